@@ -1,0 +1,8 @@
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  plugins: [
+    ['inline-import', { extensions: ['.sql'] }],
+    // A failed query's error quotes its values, so a release logs nothing, libraries included.
+    ...(api.env('production') ? ['transform-remove-console'] : []),
+  ],
+});

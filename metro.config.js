@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+config.resolver.sourceExts.push('sql');
+
+// The demo and the benchmark's bare page swap the entry module, so that src/ never imports them.
+const APP_ENTRY = './src/main';
+const entry = process.env.EVENKEEL_ENTRY ?? APP_ENTRY;
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === APP_ENTRY ? entry : name, platform);
+
+module.exports = config;

@@ -1,0 +1,23 @@
+/** How each health metric is measured and summed up by day. */
+export const HEALTH_MEASURES = {
+  steps: { unit: 'count', aggregation: 'sum' },
+  activeEnergy: { unit: 'kcal', aggregation: 'sum' },
+  distance: { unit: 'm', aggregation: 'sum' },
+  heartRate: { unit: 'bpm', aggregation: 'avg' },
+  restingHR: { unit: 'bpm', aggregation: 'avg' },
+  walkingHRAvg: { unit: 'bpm', aggregation: 'avg' },
+} as const;
+
+export type HealthMetric = keyof typeof HEALTH_MEASURES;
+
+export type HealthProvider = 'appleHealth' | 'healthConnect';
+
+/** Held in memory only. */
+export interface HealthSample {
+  metric: HealthMetric;
+  /** The local calendar day, as `2027-01-07`. */
+  date: string;
+  value: number;
+  unit: 'count' | 'kcal' | 'm' | 'bpm';
+  aggregation: 'sum' | 'avg' | 'latest';
+}

@@ -1,0 +1,43 @@
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+
+/** UTC ISO text with milliseconds, so that text order is time order. */
+export type Instant = string;
+
+export interface Profile {
+  id: 'me';
+  heightCm: number;
+  unitSystem: UnitSystem;
+  theme: ThemeChoice;
+  disclaimerAcceptedAt: Instant;
+  healthConnected: boolean;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+/** What a person records; always metric and unrounded. */
+export interface EntryValues {
+  takenAt: Instant;
+  weightKg: number | null;
+  waistCm: number | null;
+  note: string | null;
+}
+
+export interface Measurement extends EntryValues {
+  id: string;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export type BodyField = 'weightKg' | 'waistCm';
+
+/** An entry's place in the history: entries are ordered by these three, in turn. */
+export type EntryCursor = Pick<Measurement, 'takenAt' | 'createdAt' | 'id'>;
+
+export interface Bounds {
+  min: number;
+  max: number;
+}

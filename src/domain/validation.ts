@@ -1,0 +1,59 @@
+import type { Bounds, EntryValues } from './model';
+import { roundInward } from './rounding';
+import { toUnit, type Unit } from './units';
+
+const LIMITS = {
+  heightCm: { min: 50, max: 250 },
+  weightKg: { min: 20, max: 400 },
+  waistCm: { min: 30, max: 250 },
+} as const satisfies Record<string, Bounds>;
+
+type Limited = keyof typeof LIMITS;
+
+export const MAX_NOTE_LENGTH = 500;
+/** An earlier year is a slip of the finger, and would stretch the All chart over centuries. */
+export const FIRST_YEAR = 1900;
+
+export function withinLimits(field: Limited, stored: number): boolean {
+  return stored >= LIMITS[field].min && stored <= LIMITS[field].max;
+}
+
+/** A field's limits in a unit, rounded inward so that typing either one is accepted. */
+export function shownLimits(field: Limited, unit: Unit, stepsPerUnit = 10): Bounds {
+  const { min, max } = LIMITS[field];
+  return roundInward({ min: toUnit(min, unit), max: toUnit(max, unit) }, stepsPerUnit);
+}
+
+export type ValueProblem = 'notNumber' | 'outOfRange';
+
+export interface EntryProblems {
+  takenAt?: 'noDate' | 'future' | 'tooOld';
+  weightKg?: ValueProblem;
+  waistCm?: ValueProblem;
+  note?: 'tooLong';
+  entry?: 'empty';
+}
+
+/** The rules for an entry, whether typed or imported. A valid one gives no keys. */
+export function checkEntry(entry: EntryValues, now: Date): EntryProblems {
+  const problems: EntryProblems = {};
+  const takenAt = new Date(entry.takenAt);
+  if (Number.isNaN(takenAt.getTime())) problems.takenAt = 'noDate';
+  else if (takenAt > now) problems.takenAt = 'future';
+  else if (takenAt.getFullYear() < FIRST_YEAR) problems.takenAt = 'tooOld';
+  if (entry.weightKg !== null && !withinLimits('weightKg', entry.weightKg)) problems.weightKg = 'outOfRange';
+  if (entry.waistCm !== null && !withinLimits('waistCm', entry.waistCm)) problems.waistCm = 'outOfRange';
+  if (entry.note !== null && noteLength(entry.note) > MAX_NOTE_LENGTH) problems.note = 'tooLong';
+  if (entry.weightKg === null && entry.waistCm === null) problems.entry = 'empty';
+  return problems;
+}
+
+/** In code points, so that an emoji does not count twice. */
+export function noteLength(note: string): number {
+  return Array.from(note).length;
+}
+
+/** A note as stored: outer spaces dropped, and null when blank. */
+export function cleanNote(text: string): string | null {
+  return text.trim() || null;
+}
