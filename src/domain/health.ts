@@ -1,3 +1,13 @@
+export const HEALTH_METRICS = [
+  'steps',
+  'activeEnergy',
+  'distance',
+  'heartRate',
+  'restingHR',
+  'walkingHRAvg',
+] as const;
+export type HealthMetric = (typeof HEALTH_METRICS)[number];
+
 /** How each health metric is measured and summed up by day. */
 export const HEALTH_MEASURES = {
   steps: { unit: 'count', aggregation: 'sum' },
@@ -7,8 +17,6 @@ export const HEALTH_MEASURES = {
   restingHR: { unit: 'bpm', aggregation: 'avg' },
   walkingHRAvg: { unit: 'bpm', aggregation: 'avg' },
 } as const;
-
-export type HealthMetric = keyof typeof HEALTH_MEASURES;
 
 export type HealthProvider = 'appleHealth' | 'healthConnect';
 

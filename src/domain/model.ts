@@ -32,7 +32,8 @@ export interface Measurement extends EntryValues {
   updatedAt: Instant;
 }
 
-export type BodyField = 'weightKg' | 'waistCm';
+export const BODY_FIELDS = ['weightKg', 'waistCm'] as const;
+export type BodyField = (typeof BODY_FIELDS)[number];
 
 /** An entry's place in the history: entries are ordered by these three, in turn. */
 export type EntryCursor = Pick<Measurement, 'takenAt' | 'createdAt' | 'id'>;

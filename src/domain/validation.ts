@@ -1,4 +1,4 @@
-import type { Bounds, EntryValues } from './model';
+import { BODY_FIELDS, type Bounds, type EntryValues } from './model';
 import { roundInward } from './rounding';
 import { toUnit, type Unit } from './units';
 
@@ -41,8 +41,11 @@ export function checkEntry(entry: EntryValues, now: Date): EntryProblems {
   if (Number.isNaN(takenAt.getTime())) problems.takenAt = 'noDate';
   else if (takenAt > now) problems.takenAt = 'future';
   else if (takenAt.getFullYear() < FIRST_YEAR) problems.takenAt = 'tooOld';
-  if (entry.weightKg !== null && !withinLimits('weightKg', entry.weightKg)) problems.weightKg = 'outOfRange';
-  if (entry.waistCm !== null && !withinLimits('waistCm', entry.waistCm)) problems.waistCm = 'outOfRange';
+  for (const field of BODY_FIELDS) {
+    const value = entry[field];
+    if (value === null || withinLimits(field, value)) continue;
+    problems[field] = Number.isNaN(value) ? 'notNumber' : 'outOfRange';
+  }
   if (entry.note !== null && noteLength(entry.note) > MAX_NOTE_LENGTH) problems.note = 'tooLong';
   if (entry.weightKg === null && entry.waistCm === null) problems.entry = 'empty';
   return problems;
@@ -53,7 +56,7 @@ export function noteLength(note: string): number {
   return Array.from(note).length;
 }
 
-/** A note as stored: outer spaces dropped, and null when blank. */
+/** A note as stored: one kind of line end, no NUL (SQLite ends text there), no outer spaces, null when blank. */
 export function cleanNote(text: string): string | null {
-  return text.trim() || null;
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim() || null;
 }

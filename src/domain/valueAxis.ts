@@ -1,0 +1,48 @@
+import { HEALTHY_BMI } from './bmi';
+import { METRICS, type Metric } from './metrics';
+import type { Bounds } from './model';
+import { round } from './rounding';
+import type { Point } from './series';
+import { decimalsOf, toUnit, type Unit } from './units';
+
+export interface ValueAxis extends Bounds {
+  ticks: number[];
+}
+
+const MOST_INTERVALS = 6;
+const MARGIN = 0.06;
+
+export function boundsOf(values: readonly number[]): Bounds {
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
+
+/** The tightest axis around the bounds whose step is 1, 2 or 5 times a power of ten. */
+function withRoundTicks({ min, max }: Bounds, finestStep: number): ValueAxis {
+  for (let power = finestStep; ; power *= 10) {
+    for (const step of [power, power * 2, power * 5]) {
+      const first = Math.floor(round(min / step, 6));
+      const last = Math.ceil(round(max / step, 6));
+      if (last - first > MOST_INTERVALS) continue;
+      const ticks = Array.from({ length: last - first + 1 }, (_, index) => round((first + index) * step, 6));
+      return { ...boundsOf(ticks), ticks };
+    }
+  }
+}
+
+function nearestHealthyEdge({ min, max }: Bounds): number {
+  return min + max < HEALTHY_BMI.min + HEALTHY_BMI.max ? HEALTHY_BMI.min : HEALTHY_BMI.max;
+}
+
+/** Bars start at zero. A line's axis fits what is drawn, and is never so tight that noise looks like a cliff. */
+export function valueAxis(metric: Metric, points: readonly Point[], unit: Unit): ValueAxis {
+  const finest = 10 ** -decimalsOf(unit);
+  const values = points.map((point) => toUnit(point.value, unit));
+  if (METRICS[metric].chart === 'bars') {
+    return withRoundTicks({ min: 0, max: Math.max(finest * 4, ...values) }, finest);
+  }
+  if (metric === 'weight') values.push(...points.map((point) => toUnit(point.trend, unit)));
+  if (metric === 'bmi') values.push(nearestHealthyEdge(boundsOf(values)));
+  const { min, max } = boundsOf(values);
+  const margin = Math.max((max - min) * MARGIN, (finest * 10 - (max - min)) / 2);
+  return withRoundTicks({ min: Math.max(0, min - margin), max: max + margin }, finest);
+}
