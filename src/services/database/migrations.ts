@@ -1,0 +1,23 @@
+import initial from '../../../drizzle/0000_initial.sql';
+import { inTransaction, type Connection } from './connection';
+import { StorageError } from './repository';
+
+/** drizzle-kit's files, in order. A database's `user_version` counts those that it has had. */
+export const MIGRATIONS: readonly string[] = [initial];
+
+export async function migrate(connection: Connection, migrations: readonly string[]): Promise<void> {
+  const [row] = await connection.query('pragma user_version', []);
+  const version = Number(row?.[0]);
+  if (version > migrations.length) throw new StorageError('newerVersion');
+
+  for (const [index, script] of migrations.entries()) {
+    if (index < version) continue;
+    try {
+      await inTransaction(connection, () =>
+        connection.exec(`${script}\n;pragma user_version = ${index + 1}`),
+      );
+    } catch (error) {
+      throw new StorageError('migration', error);
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { orCleanUp, type Connection } from './connection';
+import { migrate, MIGRATIONS } from './migrations';
+import { StorageError, type Repository } from './repository';
+import { createSqliteRepository } from './sqliteRepository';
+
+/** A browser gives a database's files to one tab at a time. */
+const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError/;
+
+/** Rejects with a `StorageError`, and never replaces a database that it cannot read. */
+export async function openRepository(
+  connect: () => Promise<Connection>,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Repository> {
+  try {
+    const connection = await connect();
+    await orCleanUp(
+      async () => {
+        // With the default journal (never WAL), this overwrites whatever is deleted.
+        await connection.exec('pragma secure_delete = on');
+        await migrate(connection, migrations);
+      },
+      () => connection.close(),
+    );
+    return createSqliteRepository(connection);
+  } catch (error) {
+    if (error instanceof StorageError) throw error;
+    throw HELD_BY_ANOTHER_TAB.test(String(error))
+      ? new StorageError('otherTab')
+      : new StorageError('unreadable', error);
+  }
+}

@@ -1,0 +1,61 @@
+import { DrizzleQueryError } from 'drizzle-orm/errors';
+import { count, eq } from 'drizzle-orm/sql';
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import { inTransaction, type Connection } from './connection';
+import { selectDailyMeans, selectEntries } from './entryQueries';
+import type { Repository } from './repository';
+import { measurement, profile } from './schema';
+
+/** Drizzle's wrapper quotes the query's values, which must never reach a screen or a log. */
+function throwCause(error: unknown): never {
+  throw error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function createSqliteRepository(connection: Connection): Repository {
+  const db = drizzle(async (statement, values) => ({ rows: await connection.query(statement, values) }));
+
+  // On one connection, a call made during another's transaction would become part of it.
+  let queue: Promise<unknown> = Promise.resolve();
+  function inTurn<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+    const result = queue.then(work).catch(throwCause);
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+  const write = async (work: () => PromiseLike<unknown>): Promise<void> => void (await inTurn(work));
+
+  return {
+    getProfile: () => inTurn(async () => (await db.select().from(profile))[0] ?? null),
+    saveProfile: (row) =>
+      write(() => db.insert(profile).values(row).onConflictDoUpdate({ target: profile.id, set: row })),
+    listMeasurements: (filter = {}) => inTurn(() => selectEntries(db, filter)),
+    countMeasurements: () =>
+      inTurn(async () => (await db.select({ total: count() }).from(measurement))[0]?.total ?? 0),
+    dailyMeans: (field, days) => inTurn(() => selectDailyMeans(db, field, days)),
+    saveMeasurement: (row) =>
+      write(() =>
+        db.insert(measurement).values(row).onConflictDoUpdate({ target: measurement.id, set: row }),
+      ),
+    deleteMeasurement: (id) => write(() => db.delete(measurement).where(eq(measurement.id, id))),
+    addMeasurements: (batches, onProgress) =>
+      write(() =>
+        inTransaction(connection, async () => {
+          let written = 0;
+          for (const batch of batches) {
+            await db.insert(measurement).values(batch);
+            written += batch.length;
+            onProgress?.(written);
+          }
+        }),
+      ),
+    clearAll: () =>
+      write(async () => {
+        await inTransaction(connection, async () => {
+          await db.delete(measurement);
+          await db.delete(profile);
+        });
+        // The rows are already overwritten; this only shrinks the file, so its failure is not the reset's.
+        await Promise.allSettled([connection.exec('vacuum')]);
+      }),
+  };
+}
