@@ -1,0 +1,1 @@
+export { healthConnect as deviceHealthStore } from './healthConnect';

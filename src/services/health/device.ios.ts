@@ -1,0 +1,1 @@
+export { healthKit as deviceHealthStore } from './healthKit';
