@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+
+import { useRequired } from './required';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirm: string;
+  /** Set where confirming destroys nothing. */
+  harmless?: boolean;
+}
+
+type Confirm = (confirmation: Confirmation) => Promise<boolean>;
+
+export const ConfirmContext = createContext<Confirm | null>(null);
+
+export function useConfirm(): Confirm {
+  return useRequired(ConfirmContext);
+}

@@ -1,0 +1,32 @@
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { applyAppearance } from '@/services/appearance';
+import { PALETTES, type Palette } from '@/theme/palette';
+
+import { useStoredProfile } from './profile';
+import { useRequired } from './required';
+
+const ThemeContext = createContext<Palette | null>(null);
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const choice = useStoredProfile()?.theme ?? 'system';
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = PALETTES[choice === 'system' ? system : choice];
+
+  useLayoutEffect(() => applyAppearance(choice, palette), [choice, palette]);
+
+  return (
+    <ThemeContext value={palette}>
+      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function usePalette(): Palette {
+  return useRequired(ThemeContext);
+}

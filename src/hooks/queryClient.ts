@@ -1,0 +1,20 @@
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+/** The first part of every query that reads measurements, so that one write outdates them all. */
+export const ENTRIES = 'entries';
+export const HEALTH = 'health';
+
+export function createQueryClient(): QueryClient {
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    return () => subscription.remove();
+  });
+  // All data is local: being offline pauses nothing, and stored values change only by the app's own writes.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

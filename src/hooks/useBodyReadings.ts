@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '@/context/services';
+import type { BodyField } from '@/domain/model';
+import { readingOf, type Readings } from '@/domain/readings';
+
+import { ENTRIES } from './queryClient';
+
+/** A value's whole history as one number a day, from which every period is cut. Read only while on screen. */
+export function useBodyReadings(field: BodyField): UseQueryResult<Readings> {
+  const { repository } = useServices();
+  return useQuery({
+    queryKey: [ENTRIES, 'days', field],
+    enabled: useIsFocused(),
+    structuralSharing: false,
+    queryFn: async () => {
+      const [days, [last]] = await Promise.all([
+        repository.dailyMeans(field),
+        repository.listMeasurements({ having: field, limit: 1 }),
+      ]);
+      return { days, newest: readingOf(last, field) };
+    },
+  });
+}

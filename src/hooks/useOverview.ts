@@ -1,0 +1,38 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '@/context/services';
+import { lastDays, type DayValue } from '@/domain/days';
+import type { BodyField } from '@/domain/model';
+import { readingOf, type Readings } from '@/domain/readings';
+import type { Repository } from '@/services/database/repository';
+
+import { ENTRIES } from './queryClient';
+
+const SPARKLINE_DAYS = 30;
+
+/** A value's newest two readings, and its days in the month up to the newest. */
+export interface Recent extends Readings {
+  previous: DayValue | null;
+}
+
+async function readRecent(repository: Repository, field: BodyField): Promise<Recent> {
+  const [last, beforeLast] = await repository.listMeasurements({ having: field, limit: 2 });
+  const newest = readingOf(last, field);
+  const days = newest ? await repository.dailyMeans(field, lastDays(SPARKLINE_DAYS, newest.day)) : [];
+  return { newest, previous: readingOf(beforeLast, field), days };
+}
+
+/** All that Today needs, at a cost that does not grow with the history. */
+export function useOverview(): UseQueryResult<Record<BodyField, Recent>> {
+  const { repository } = useServices();
+  return useQuery({
+    queryKey: [ENTRIES, 'overview'],
+    queryFn: async () => {
+      const [weightKg, waistCm] = await Promise.all([
+        readRecent(repository, 'weightKg'),
+        readRecent(repository, 'waistCm'),
+      ]);
+      return { weightKg, waistCm };
+    },
+  });
+}

@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useConfirm } from '@/context/confirm';
+import { useLocale } from '@/context/locale';
+import { useShowProfile } from '@/context/profile';
+import { useServices } from '@/context/services';
+import { settings } from '@/locales/settings';
+import { haptics } from '@/services/haptics';
+import { toast } from '@/services/toast';
+
+import { useAction } from './useAction';
+
+/** "Delete all my data": the database, every cache, and a toast's Undo, which holds an entry. */
+export function useReset(): () => void {
+  const { repository, preferences, files } = useServices();
+  const { format } = useLocale();
+  const client = useQueryClient();
+  const confirm = useConfirm();
+  const showProfile = useShowProfile();
+
+  return useAction(
+    async () => {
+      const message = settings.resetMessage(format.number(await repository.countMeasurements()));
+      if (!(await confirm({ title: settings.resetTitle, message, confirm: settings.resetConfirm }))) return;
+      toast.hide();
+      await repository.clearAll();
+      const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);
+      showProfile(null);
+      client.clear();
+      haptics.deleted();
+      if (outcomes.some(({ status }) => status === 'rejected')) toast.failed(settings.resetIncomplete);
+    },
+    () => toast.failed(settings.resetFailed),
+  ).run;
+}

@@ -1,0 +1,12 @@
+import type { UnitSystem } from '@/domain/model';
+import type { Weekday } from '@/domain/periods';
+
+/** What follows the device's locale. Words and month names are always English. */
+export interface Conventions {
+  decimal: string;
+  grouping: string;
+  monthFirst: boolean;
+  clock24: boolean;
+  firstWeekday: Weekday;
+  unitSystem: UnitSystem;
+}

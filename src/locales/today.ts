@@ -1,0 +1,22 @@
+export const today = {
+  bmi: 'Body Mass Index',
+  emptyTitle: 'Log your first weight.',
+  emptyDetail: 'Your BMI and trends appear here.',
+  firstEntry: 'First entry',
+  change: (change: string): string => `change ${change}`,
+  ring: (date: string, logged: boolean, opens: boolean): string =>
+    `${date}, ${logged ? 'logged' : 'nothing logged'}. ${opens ? 'Open the entry' : 'Log this day'}`,
+} as const;
+
+export const aboutBmi = {
+  title: 'About BMI',
+  intro: 'Body Mass Index compares weight with height. It is the same sum for everyone:',
+  formula: { metric: 'weight (kg) ÷ height (m)²', imperial: '703 × weight (lb) ÷ height (in)²' },
+  bandsAt: (height: string): string => `The four bands at ${height}`,
+  below: (value: string): string => `below ${value}`,
+  from: (value: string): string => `${value} and up`,
+  rounding: 'BMI is rounded to one decimal, so a weight right at an edge can fall in the next band.',
+  adultsTitle: 'The bands are for adults',
+  adults:
+    'They do not apply to children or teenagers, or during pregnancy. BMI does not tell muscle from fat, and it says nothing about any one person’s health.',
+} as const;

@@ -1,0 +1,26 @@
+import { connect } from './database/expoConnection';
+import { openRepository } from './database/open';
+import type { Repository } from './database/repository';
+import { deviceFiles } from './files/device';
+import type { FileExchange } from './files/exchange';
+import { deviceHealthStore } from './health/device';
+import type { HealthStore } from './health/store';
+import { createPreferences, type Preferences } from './preferences';
+
+/** All that the app reaches outside itself, handed in at the root. */
+export interface Environment {
+  openRepository(): Promise<Repository>;
+  health: HealthStore | null;
+  preferences: Preferences;
+  files: FileExchange;
+}
+
+/** `name` is the database's file name and the prefix of every storage key. */
+export function deviceEnvironment(name: string): Environment {
+  return {
+    openRepository: () => openRepository(() => connect(`${name}.db`)),
+    health: deviceHealthStore,
+    preferences: createPreferences(name),
+    files: deviceFiles,
+  };
+}
