@@ -1,0 +1,45 @@
+import { dayOf, daysIn, type Day, type DayValue } from '@/domain/days';
+import { HEALTH_METRICS, type HealthMetric } from '@/domain/health';
+import { toSamples } from '@/services/health/samples';
+import { NotSharedError, type HealthStore } from '@/services/health/store';
+
+import { noise } from './noise';
+
+export const SCENARIOS = ['granted', 'partial', 'empty', 'error', 'slow', 'none', 'outdated'] as const;
+type Scenario = (typeof SCENARIOS)[number];
+
+const SLOW_MS = 7000;
+
+const VALUES: Record<HealthMetric, { today: number; swing: number }> = {
+  steps: { today: 8000, swing: 3800 },
+  activeEnergy: { today: 412, swing: 170 },
+  distance: { today: 5900, swing: 2800 },
+  heartRate: { today: 72, swing: 5 },
+  restingHR: { today: 58, swing: 3 },
+  walkingHRAvg: { today: 96, swing: 6 },
+};
+
+function valuesOn(metric: HealthMetric, day: Day): DayValue[] {
+  const age = dayOf(new Date()) - day;
+  return age < 0 || age % 23 === 18
+    ? []
+    : [{ day, value: VALUES[metric].today + VALUES[metric].swing * noise(age) }];
+}
+
+export function createFakeHealthStore(scenario: Scenario): HealthStore {
+  return {
+    provider: scenario === 'outdated' ? 'healthConnect' : 'appleHealth',
+    metrics: HEALTH_METRICS,
+    isAvailable: async () =>
+      scenario === 'none' ? 'unavailable' : scenario === 'outdated' ? 'needsProvider' : 'available',
+    requestRead: async () => true,
+    manage: () => Promise.reject(new Error('The fake health store has no settings page.')),
+    async readDaily(metric, from, to) {
+      if (scenario === 'error') throw new Error('The fake health store is failing.');
+      if (scenario === 'partial' && metric === 'heartRate') throw new NotSharedError();
+      if (scenario === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
+      const days = scenario === 'empty' ? [] : daysIn({ from, to }).flatMap((day) => valuesOn(metric, day));
+      return toSamples(metric, { from, to }, days, metric === 'heartRate' ? days.at(-1) : undefined);
+    },
+  };
+}

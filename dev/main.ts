@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { inBatches } from '@/domain/transfer/batches';
+import type { Repository } from '@/services/database/repository';
+import { deviceEnvironment } from '@/services/environment';
+import { start } from '@/start';
+
+import { createFakeHealthStore, SCENARIOS } from './fakeHealthStore';
+import { sampleEntries, sampleProfile } from './sampleData';
+
+const NAME = 'evenkeel-demo';
+const SEEDED = `${NAME}.seeded`;
+
+const query = new URLSearchParams(globalThis.location?.search);
+const count = Number(query.get('entries') ?? 365);
+const scenario = SCENARIOS.find((name) => name === query.get('health')) ?? 'granted';
+
+/** Once, so that a reload keeps what was changed and a reset stays a reset. */
+async function seed(repository: Repository): Promise<Repository> {
+  if (count > 0 && !(await AsyncStorage.getItem(SEEDED)) && !(await repository.getProfile())) {
+    const now = new Date();
+    await repository.addMeasurements(inBatches(sampleEntries(count, now), randomUUID, now));
+    await repository.saveProfile(sampleProfile(now));
+  }
+  await AsyncStorage.setItem(SEEDED, 'true');
+  return repository;
+}
+
+const device = deviceEnvironment(NAME);
+start({
+  ...device,
+  openRepository: () => device.openRepository().then(seed),
+  health: createFakeHealthStore(scenario),
+});

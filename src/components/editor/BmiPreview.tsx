@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryPill } from '@/components/ui/Pill';
+import { Spread } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import { bmiOf } from '@/domain/bmi';
+import { common } from '@/locales/common';
+import { editor } from '@/locales/editor';
+import { METRIC_NAMES } from '@/locales/metrics';
+
+export function BmiPreview({ weightKg }: { weightKg: number | null }): ReactElement {
+  const { format } = useLocale();
+  const { heightCm } = useProfile();
+  const bmi = weightKg === null ? null : bmiOf(weightKg, heightCm);
+  return (
+    <Spread accessible style={styles.preview}>
+      <View style={styles.reading}>
+        <Text size="small" tone="muted">
+          {METRIC_NAMES.bmi.label}
+        </Text>
+        <Text size="title" weight="bold" tabular>
+          {bmi ? format.amount(bmi.value, 'bmi') : common.noValue}
+        </Text>
+      </View>
+      {bmi ? (
+        <CategoryPill category={bmi.category} />
+      ) : (
+        <Text size="caption" tone="muted" style={styles.hint}>
+          {editor.noBmi}
+        </Text>
+      )}
+    </Spread>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { minHeight: 48, paddingTop: 10 },
+  reading: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  hint: { flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/ui/Button';
+import { Spread } from '@/components/ui/Row';
+import { useLocale } from '@/context/locale';
+import { dayOf } from '@/domain/days';
+import type { FormField } from '@/hooks/useEntryForm';
+import { editor } from '@/locales/editor';
+
+export function DateTimeField({ field }: { field: FormField }): ReactElement {
+  const { format, clock24 } = useLocale();
+  const titles = { date: format.pastDate(dayOf(field.text)), time: format.time(field.text) };
+
+  function pick(mode: 'date' | 'time'): void {
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(field.text),
+      is24Hour: clock24,
+      maximumDate: new Date(),
+      onValueChange: (_, date) => field.onChange(startOfMinute(date).toISOString()),
+    });
+  }
+
+  return (
+    <Spread>
+      {(['date', 'time'] as const).map((mode) => (
+        <PillButton
+          key={mode}
+          label={`${editor[mode]}, ${titles[mode]}`}
+          title={titles[mode]}
+          onPress={() => pick(mode)}
+        />
+      ))}
+    </Spread>
+  );
+}

@@ -1,0 +1,24 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import type { ReactElement } from 'react';
+
+import { usePalette } from '@/context/theme';
+import type { FormField } from '@/hooks/useEntryForm';
+import { editor } from '@/locales/editor';
+import { TINTS } from '@/theme/palette';
+
+/** The iOS field; Android and the browser have twins. */
+export function DateTimeField({ field }: { field: FormField }): ReactElement {
+  const palette = usePalette();
+  return (
+    <DateTimePicker
+      accessibilityLabel={editor.dateTime}
+      mode="datetime"
+      display="compact"
+      themeVariant={palette.scheme}
+      accentColor={TINTS.indigo}
+      value={new Date(field.text)}
+      onValueChange={(_, date) => field.onChange(startOfMinute(date).toISOString())}
+    />
+  );
+}

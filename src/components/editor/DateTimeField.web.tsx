@@ -1,0 +1,44 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { useState, type CSSProperties, type ReactElement } from 'react';
+
+import { usePalette } from '@/context/theme';
+import type { FormField } from '@/hooks/useEntryForm';
+import { editor } from '@/locales/editor';
+import { TOUCH_TARGET } from '@/theme/layout';
+import { FONTS } from '@/theme/type';
+
+const toLocal = (date: Date): string => lightFormat(date, "yyyy-MM-dd'T'HH:mm");
+
+/** Uncontrolled, so that a half-typed date is left alone. */
+export function DateTimeField({ field }: { field: FormField }): ReactElement {
+  const palette = usePalette();
+  const [opened] = useState(() => ({
+    value: toLocal(new Date(field.text)),
+    max: lightFormat(new Date(), "yyyy-MM-dd'T23:59'"),
+  }));
+  return (
+    <input
+      type="datetime-local"
+      aria-label={editor.dateTime}
+      defaultValue={opened.value}
+      max={opened.max}
+      onChange={({ target }) => field.onChange(new Date(target.value).toJSON() ?? '')}
+      onBlur={field.onLeave}
+      style={{ ...INPUT, color: palette.ink, backgroundColor: palette.fill }}
+    />
+  );
+}
+
+const INPUT: CSSProperties = {
+  boxSizing: 'border-box',
+  height: TOUCH_TARGET,
+  maxWidth: '100%',
+  padding: '0 10px 0 12px',
+  border: 'solid transparent',
+  borderWidth: '5px 0',
+  borderRadius: '17px / 22px',
+  backgroundClip: 'padding-box',
+  fontFamily: FONTS.semibold,
+  fontSize: 'min(0.75rem, 18px)',
+  letterSpacing: -0.3,
+};

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/components/ui/Amount';
+import { CardButton } from '@/components/ui/Card';
+import { onKeys } from '@/components/ui/keys';
+import { CategoryDot, ChangePill } from '@/components/ui/Pill';
+import { Spread } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import { bmiOf } from '@/domain/bmi';
+import type { HistoryEntry } from '@/domain/history';
+import { BODY_UNITS } from '@/domain/units';
+import { useEntryText } from '@/hooks/useEntryText';
+import { common } from '@/locales/common';
+import { history } from '@/locales/history';
+import { CATEGORY_NAMES, METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
+import { today } from '@/locales/today';
+
+const ACTIONS = [{ name: 'delete', label: common.delete }];
+
+interface Props {
+  item: HistoryEntry;
+  onPress: () => void;
+  onDelete: () => void;
+}
+
+export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Props): ReactElement {
+  const { format } = useLocale();
+  const { heightCm, unitSystem } = useProfile();
+  const textOf = useEntryText();
+  const { when, values } = textOf(entry);
+
+  // The big number and the change are the weight's, or the waist's where there is no weight.
+  const weighed = entry.weightKg !== null;
+  const field = weighed ? 'weightKg' : 'waistCm';
+  const unit = BODY_UNITS[field][unitSystem];
+  const value = entry[field] ?? 0;
+  const before = previous[field];
+  const change = before !== null && format.change(before, value, unit);
+  const bmi = weighed && bmiOf(value, heightCm);
+  const bmiText =
+    bmi && `${METRIC_NAMES.bmi.label} ${format.amount(bmi.value, 'bmi')} · ${CATEGORY_NAMES[bmi.category]}`;
+  const waist = weighed && textOf({ ...entry, weightKg: null }).values;
+  const note = entry.note?.split('\n')[0];
+
+  return (
+    <CardButton
+      label={[when, values, bmiText, change && today.change(change), note].filter(Boolean).join(', ')}
+      onPress={onPress}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={onDelete}
+      {...onKeys({ Delete: onDelete })}
+      style={styles.card}
+    >
+      <Spread>
+        <Text size="caption" tone="muted" style={styles.shrink}>
+          {when}
+        </Text>
+        {bmi && (
+          <View style={styles.bmi}>
+            <CategoryDot category={bmi.category} />
+            <Text size="caption" tone="muted" style={styles.shrink}>
+              {bmiText}
+            </Text>
+          </View>
+        )}
+      </Spread>
+      <Spread>
+        <View style={styles.values}>
+          <Amount
+            size="title"
+            value={format.amount(value, unit)}
+            unit={weighed ? UNIT_SYMBOLS[unit] : `${UNIT_SYMBOLS[unit]} ${history.waist}`}
+          />
+          {waist ? (
+            <Text size="small" tone="muted">
+              {waist}
+            </Text>
+          ) : null}
+        </View>
+        {change ? <ChangePill text={change} /> : null}
+      </Spread>
+      {note ? (
+        <Text size="small" tone="muted" numberOfLines={1}>
+          {note}
+        </Text>
+      ) : null}
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12, gap: 3, boxShadow: 'none' },
+  values: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  bmi: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  shrink: { flexShrink: 1 },
+});

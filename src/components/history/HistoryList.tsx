@@ -1,0 +1,58 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionLabel } from '@/components/ui/Section';
+import { TabTitle } from '@/components/ui/TabPage';
+import { useLocale } from '@/context/locale';
+import type { Day } from '@/domain/days';
+import type { HistoryItem } from '@/domain/history';
+import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import { common } from '@/locales/common';
+import { GUTTER } from '@/theme/layout';
+
+import { SwipeRow } from './SwipeRow';
+
+function MonthHeader({ day }: { day: Day }): ReactElement {
+  const { format } = useLocale();
+  return (
+    <View style={styles.month}>
+      <SectionLabel title={format.monthHeading(day)} />
+    </View>
+  );
+}
+
+const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
+  item.kind === 'month' ? <MonthHeader day={item.day} /> : <SwipeRow item={item} />;
+
+export function HistoryList({
+  items,
+  onEndReached,
+}: {
+  items: HistoryItem[];
+  onEndReached: () => void;
+}): ReactElement {
+  const { clearance } = useTabBarSpace();
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  useScrollToTop(list);
+  return (
+    <FlashList
+      ref={list}
+      testID="history-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      showsVerticalScrollIndicator={false}
+      ListHeaderComponent={<TabTitle title={common.tabs.History} />}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: 10 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
+import { TextCard } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { common } from '@/locales/common';
+import { disclaimer } from '@/locales/notices';
+import { onboarding } from '@/locales/onboarding';
+
+export function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactElement {
+  // On a short screen the disclaimer, which the button accepts, comes before the selling points.
+  const short = useWindowDimensions().height < 700;
+  return (
+    <Page footer={<Button label={onboarding.accept} onPress={onAccept} />}>
+      <View style={styles.brand}>
+        <Logo size={short ? 64 : 104} />
+        <Text heading={1} size="large" weight="bold">
+          {common.appName}
+        </Text>
+        <Text tone="muted" centered>
+          {onboarding.tagline}
+        </Text>
+      </View>
+      <View style={[styles.cards, short && styles.reversed]}>
+        <RowGroup>
+          <Row
+            strong
+            lead={<IconDisc icon="trending-down" tint="indigo" size={40} />}
+            {...onboarding.trend}
+          />
+          <Row strong lead={<IconDisc icon="lock-closed" tint="green" size={40} />} {...onboarding.privacy} />
+        </RowGroup>
+        <TextCard title={disclaimer.heading} detail={disclaimer.text} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingVertical: 12 },
+  cards: { gap: 10 },
+  reversed: { flexDirection: 'column-reverse' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { RowGroup } from '@/components/ui/Row';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import { waistToHeight } from '@/domain/bmi';
+import { useHealthyRange } from '@/hooks/useHealthyRange';
+import type { Progress } from '@/hooks/useProgress';
+import { progress as words } from '@/locales/progress';
+
+import { Fact } from './Fact';
+
+export function BodyFacts({
+  progress: { metric, newest, series, unit },
+}: {
+  progress: Progress;
+}): ReactElement {
+  const { format } = useLocale();
+  const { heightCm } = useProfile();
+  const healthy = useHealthyRange();
+  const last = series.points.at(-1);
+  const rate = series.ratePerWeek;
+  return (
+    <RowGroup>
+      {metric === 'weight' && <Fact title={words.trend} value={last && format.quantity(last.trend, unit)} />}
+      {metric === 'bmi' && <Fact {...healthy} />}
+      {metric === 'waist' && (
+        <Fact title={words.ratio} value={newest && format.number(waistToHeight(newest.value, heightCm), 2)} />
+      )}
+      <Fact
+        title={words.rate}
+        value={rate === null ? null : words.perWeek(format.change(0, rate, unit))}
+        absence={words.rateNeeds}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { common } from '@/locales/common';
+
+interface Props {
+  lead?: ReactNode;
+  title: string;
+  value: string | null | undefined;
+  /** Why there is no value. */
+  absence?: string;
+}
+
+export function Fact({ lead, title, value, absence = common.noData }: Props): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${title} ${value ?? absence}`}>
+      <Row lead={lead} title={title} tone="muted">
+        {value ? (
+          <Text weight="bold">{value}</Text>
+        ) : (
+          <Text size="small" tone="muted" style={SHRINK}>
+            {absence}
+          </Text>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const SHRINK = { flexShrink: 1 };

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/Icon';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/context/services';
+import { usePalette } from '@/context/theme';
+import { isHealthMetric, METRICS } from '@/domain/metrics';
+import { useOpen } from '@/hooks/useOpen';
+import type { Progress } from '@/hooks/useProgress';
+import { common } from '@/locales/common';
+import { health, PROVIDERS } from '@/locales/health';
+import { progress as words } from '@/locales/progress';
+import { RADIUS } from '@/theme/layout';
+
+import { CHART_HEIGHT } from './chart/plot';
+
+/** Stands in the chart's place, at the chart's height. */
+export function NoChart({ progress: { metric, absence } }: { progress: Progress }): ReactElement {
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const open = useOpen();
+  const provider = useServices().health?.provider;
+  if (absence === 'loading') return <Skeleton height={CHART_HEIGHT} />;
+
+  const empty = absence === 'noData';
+  return (
+    <View style={[styles.box, { borderColor: palette.hairline }]}>
+      <IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} size={44} />
+      <Text size="small" weight="semibold" centered>
+        {absence && !empty ? health.states[absence] : words.notEnough}
+      </Text>
+      {(!absence || empty) && (
+        <Text size="caption" tone="muted" centered>
+          {empty && provider ? health.noDataHint(PROVIDERS[provider].name) : words.notEnoughDetail}
+        </Text>
+      )}
+      {!isHealthMetric(metric) && (
+        <PillButton label={common.add} title={common.addWithPlus} onPress={open.newEntry} />
+      )}
+      {absence && absence !== 'unavailable' && (
+        <PillButton
+          label={words.openSettings}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: CHART_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: 10,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+});

@@ -1,0 +1,77 @@
+import { Fragment, type ReactElement } from 'react';
+import Svg, { Line, Rect, Text } from 'react-native-svg';
+
+import { useLocale } from '@/context/locale';
+import { usePalette } from '@/context/theme';
+import { HEALTHY_BMI } from '@/domain/bmi';
+import { dateAxis } from '@/domain/dateAxis';
+import { clamp } from '@/domain/rounding';
+import type { Progress } from '@/hooks/useProgress';
+import { FONTS } from '@/theme/type';
+
+import { CHART_HEIGHT, type Plot } from './plot';
+
+/** Of the font size. Inter's digits are a little narrower. */
+export const CHARACTER_WIDTH = 0.6;
+export const LABEL_GAP = 8;
+
+interface Props {
+  progress: Progress;
+  plot: Plot;
+  width: number;
+  fontSize: number;
+}
+
+/** What lies behind the marks: BMI's healthy band, the dashed grid and both axes' labels. */
+export function Axes({ progress: { metric, series }, plot, width, fontSize }: Props): ReactElement {
+  const palette = usePalette();
+  const { format } = useLocale();
+  const label = { fontSize, fontFamily: FONTS.regular, fill: palette.muted };
+  const { range } = series;
+  const dates = dateAxis(range, (plot.x(range.to + 1) - plot.x(range.from)) / (fontSize * CHARACTER_WIDTH));
+  const bandTop = plot.y(clamp(HEALTHY_BMI.max, plot.axis));
+  const bandBottom = plot.y(clamp(HEALTHY_BMI.min, plot.axis));
+
+  return (
+    <Svg aria-hidden width={width} height={CHART_HEIGHT}>
+      {metric === 'bmi' && (
+        <Rect
+          testID="healthy-band"
+          y={bandTop}
+          width={plot.width}
+          height={bandBottom - bandTop}
+          fill={palette.bmiWash.healthy}
+        />
+      )}
+      {plot.axis.ticks.map((tick) => (
+        <Fragment key={tick}>
+          <Line
+            testID="grid-line"
+            x1={0}
+            x2={plot.width}
+            y1={plot.y(tick)}
+            y2={plot.y(tick)}
+            stroke={palette.muted}
+            strokeOpacity={0.22}
+            strokeDasharray="4 4"
+          />
+          <Text testID="value-label" {...label} x={plot.width + LABEL_GAP} y={plot.y(tick) + fontSize * 0.35}>
+            {format.short(tick)}
+          </Text>
+        </Fragment>
+      ))}
+      {dates.ticks.map((day) => (
+        <Text
+          key={day}
+          testID="date-label"
+          {...label}
+          x={plot.x(day)}
+          y={CHART_HEIGHT - 4}
+          textAnchor="middle"
+        >
+          {format[dates.style](day)}
+        </Text>
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,46 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useLocale } from '@/context/locale';
+import { valueAxis } from '@/domain/valueAxis';
+import { useFontScale } from '@/hooks/useFontScale';
+import type { Progress } from '@/hooks/useProgress';
+import { METRIC_NAMES } from '@/locales/metrics';
+import { withUnit } from '@/locales/numberFormat';
+import { figureText, progress as words } from '@/locales/progress';
+import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
+import { SIZES } from '@/theme/type';
+
+import { Axes, CHARACTER_WIDTH, LABEL_GAP } from './Axes';
+import { Marks } from './Marks';
+import { createPlot } from './plot';
+import { Scrubber } from './Scrubber';
+
+export function Chart({ progress }: { progress: Progress }): ReactElement {
+  const { metric, series, summary, unit } = progress;
+  const { format } = useLocale();
+  // Inside the page's gutters and the card's; known without a layout pass, so the chart draws in one frame.
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
+  const fontSize = SIZES.caption.fontSize * Math.min(useFontScale(), 1.25);
+
+  const plot = useMemo(() => {
+    const axis = valueAxis(metric, series.points, unit);
+    const characters = Math.max(2.5, ...axis.ticks.map((tick) => format.short(tick).length));
+    return createPlot(width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 2, series.extent, axis);
+  }, [fontSize, format, metric, series, unit, width]);
+
+  const label = words.spoken(
+    METRIC_NAMES[metric].label,
+    format.dateRange(series.range),
+    series.points.length,
+    (figure) => withUnit(figureText(summary, figure, unit, format), unit),
+  );
+
+  return (
+    <View>
+      <Axes progress={progress} plot={plot} width={width} fontSize={fontSize} />
+      <Marks progress={progress} plot={plot} />
+      <Scrubber progress={progress} plot={plot} label={label} />
+    </View>
+  );
+}

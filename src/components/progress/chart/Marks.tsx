@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-chart-kit/v2';
+
+import { usePalette } from '@/context/theme';
+import { METRICS } from '@/domain/metrics';
+import { toUnit } from '@/domain/units';
+import type { Progress } from '@/hooks/useProgress';
+import { TINTS } from '@/theme/palette';
+
+import type { Plot } from './plot';
+
+/**
+ * The padding that chart-kit keeps around its plot when it has no labels. It has no option for this and reports
+ * it for lines only, so its version is pinned and a browser test holds the marks to our axes.
+ */
+const PADDING = {
+  line: { top: 16, right: 18, bottom: 12, left: 10 },
+  bars: { top: 18, right: 14, bottom: 34, left: 10 },
+};
+const ROOM_FOR_A_DOT = 7;
+export const TREND_DASH = [2, 4];
+
+const CLEAR = { background: 'transparent', plotBackground: 'transparent' };
+const noLabel = (): string => '';
+
+/** chart-kit's line or bars, placed so that its plot is exactly ours. */
+export function Marks({
+  progress: { metric, series, unit },
+  plot,
+}: {
+  progress: Progress;
+  plot: Plot;
+}): ReactElement {
+  const palette = usePalette();
+  const { chart, tint } = METRICS[metric];
+  const color = TINTS[tint];
+  const padding = PADDING[chart];
+  const shared = {
+    width: plot.width + padding.left + padding.right,
+    height: plot.bottom - plot.top + padding.top + padding.bottom,
+    yDomain: { min: plot.axis.min, max: plot.axis.max },
+    theme: CLEAR,
+    legend: false,
+    showHorizontalGridLines: false,
+    formatXLabel: noLabel,
+    formatYLabel: noLabel,
+  };
+  // chart-kit has no x domain, so an empty row stands at each edge.
+  const edge = (x: number): Record<'at' | 'value' | 'trend', number | null> => ({
+    at: plot.dayAt(x),
+    value: null,
+    trend: null,
+  });
+  const trend = {
+    yKey: 'trend',
+    color: palette.muted,
+    strokeWidth: 1.5,
+    strokeDasharray: TREND_DASH,
+    dot: false,
+  } as const;
+
+  return (
+    <View
+      aria-hidden
+      testID="chart-marks"
+      style={[styles.marks, { left: -padding.left, top: plot.top - padding.top }]}
+    >
+      {chart === 'bars' ? (
+        <BarChart
+          {...shared}
+          data={series.slots.map((point, slot) => ({ slot, value: point && toUnit(point.value, unit) }))}
+          xKey="slot"
+          series={[{ yKey: 'value', color }]}
+          barRadius={6}
+          barWidthRatio={0.74}
+          showXAxisLabels={false}
+          showYAxisLabels={false}
+        />
+      ) : (
+        <LineChart
+          {...shared}
+          data={[
+            edge(0),
+            ...series.points.map((point) => ({
+              at: point.at,
+              value: toUnit(point.value, unit),
+              trend: toUnit(point.trend, unit),
+            })),
+            edge(plot.width),
+          ]}
+          xKey="at"
+          series={[
+            ...(metric === 'weight' ? [trend] : []),
+            {
+              yKey: 'value',
+              color,
+              strokeWidth: 2.5,
+              area: metric !== 'bmi',
+              areaFill: { fromOpacity: 0.2, toOpacity: 0 },
+              dot: series.points.length * ROOM_FOR_A_DOT <= plot.width && {
+                radius: 2.75,
+                fill: palette.card,
+                stroke: color,
+                strokeWidth: 1.5,
+              },
+            },
+          ]}
+          curve="linear"
+          decimation={false}
+          labelStrategy="hide"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { onKeys } from '@/components/ui/keys';
+import { nearestPoint, type Point } from '@/domain/series';
+import type { Progress } from '@/hooks/useProgress';
+import { haptics } from '@/services/haptics';
+
+import type { Plot } from './plot';
+import { Readout } from './Readout';
+
+interface Props {
+  progress: Progress;
+  plot: Plot;
+  /** What a screen reader hears for the chart. */
+  label: string;
+}
+
+/** A tap or a sideways drag reads out the nearest real point. An upward drag is left to the scroll view. */
+export function Scrubber({ progress, plot, label }: Props): ReactElement {
+  const { points } = progress.series;
+  const [touched, setTouched] = useState<Point | null>(null);
+  const point = touched && points.includes(touched) ? touched : null;
+
+  useEffect(() => {
+    if (point) haptics.tick();
+  }, [point]);
+
+  const gesture = useMemo(() => {
+    const touch = ({ x }: { x: number }): void => setTouched(nearestPoint(points, plot.dayAt(x)));
+    return Gesture.Race(
+      Gesture.Pan()
+        .runOnJS(true)
+        .withTestId('scrub')
+        .activeOffsetX([-6, 6])
+        .failOffsetY([-12, 12])
+        .onStart(touch)
+        .onUpdate(touch),
+      Gesture.Tap().runOnJS(true).maxDistance(10).maxDuration(5000).onEnd(touch),
+    );
+  }, [plot, points]);
+
+  const step = (by: number) => (): void =>
+    setTouched((point ? points[points.indexOf(point) + by] : points.at(-1)) ?? point);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        tabIndex={0}
+        {...onKeys({ ArrowLeft: step(-1), ArrowRight: step(1), Escape: () => setTouched(null) })}
+        style={StyleSheet.absoluteFill}
+      >
+        {point && <Readout progress={progress} plot={plot} point={point} />}
+      </View>
+    </GestureDetector>
+  );
+}

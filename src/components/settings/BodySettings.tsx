@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/ui/Icon';
+import { Row, RowButton, RowGroup } from '@/components/ui/Row';
+import { Segmented } from '@/components/ui/Segmented';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import { UNIT_SYSTEMS } from '@/domain/model';
+import { useStacked } from '@/hooks/useFontScale';
+import { useChangeSetting } from '@/hooks/useProfileWrite';
+import { editor } from '@/locales/editor';
+import { SYSTEM_NAMES } from '@/locales/metrics';
+import { settings } from '@/locales/settings';
+
+export function BodySettings(): ReactElement {
+  const navigation = useNavigation();
+  const { format } = useLocale();
+  const { heightCm, unitSystem } = useProfile();
+  const change = useChangeSetting();
+  const stacked = useStacked();
+  return (
+    <RowGroup>
+      <Row lead={<IconTile name="swap-horizontal" />} title={settings.units}>
+        <Segmented
+          label={settings.units}
+          options={UNIT_SYSTEMS}
+          value={unitSystem}
+          titleOf={(system) => SYSTEM_NAMES[system].label}
+          onChange={(system) => change({ unitSystem: system })}
+          style={{ width: stacked ? '100%' : 164 }}
+        />
+      </Row>
+      <RowButton
+        lead={<IconTile name="resize" />}
+        title={editor.height}
+        value={format.height(heightCm, unitSystem)}
+        onPress={() => navigation.navigate('Height')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,27 @@
+import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmContext, type Confirmation } from '@/context/confirm';
+
+import { Dialog } from './Dialog';
+
+export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
+  const [open, setOpen] = useState<(Confirmation & { resolve: (confirmed: boolean) => void }) | null>(null);
+
+  const confirm = useCallback((confirmation: Confirmation) => {
+    Keyboard.dismiss();
+    return new Promise<boolean>((resolve) => setOpen({ ...confirmation, resolve }));
+  }, []);
+
+  function answer(confirmed: boolean): void {
+    setOpen(null);
+    open?.resolve(confirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {open && <Dialog confirmation={open} onAnswer={answer} />}
+    </ConfirmContext>
+  );
+}

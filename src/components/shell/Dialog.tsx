@@ -1,0 +1,80 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { Confirmation } from '@/context/confirm';
+import { usePalette } from '@/context/theme';
+import { common } from '@/locales/common';
+import { SHADOWS } from '@/theme/palette';
+
+import { Overlay } from './Overlay';
+
+interface Props {
+  confirmation: Confirmation;
+  onAnswer: (confirmed: boolean) => void;
+}
+
+export function Dialog({
+  confirmation: { title, message, confirm, harmless },
+  onAnswer,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const cancel = (): void => onAnswer(false);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <Overlay label={title} onDismiss={cancel}>
+      <ScrollView
+        style={{ backgroundColor: palette.scrim }}
+        contentContainerStyle={styles.scrim}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Card
+          hero
+          testID="dialog"
+          accessibilityViewIsModal
+          onAccessibilityEscape={cancel}
+          style={[styles.dialog, { borderColor: palette.hairline }]}
+        >
+          <Text heading={2} size="title" weight="bold" centered>
+            {title}
+          </Text>
+          <Text size="small" tone="muted" centered>
+            {message}
+          </Text>
+          {/* Cancel is drawn last but comes first, so that the focus never starts on what destroys. */}
+          <View style={styles.buttons}>
+            <Button kind="secondary" label={common.cancel} onPress={cancel} />
+            <Button
+              kind={harmless ? 'primary' : 'destructive'}
+              label={confirm}
+              onPress={() => onAnswer(true)}
+            />
+          </View>
+        </Card>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 24,
+    paddingVertical: 56,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    gap: 8,
+    paddingTop: 24,
+    borderWidth: 1,
+    boxShadow: SHADOWS.floating,
+  },
+  buttons: { flexDirection: 'column-reverse', gap: 8, paddingTop: 12 },
+});

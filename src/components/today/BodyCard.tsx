@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/components/ui/Amount';
+import { CardButton } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { ChangePill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import { METRICS, unitOf } from '@/domain/metrics';
+import { useOpen } from '@/hooks/useOpen';
+import type { Recent } from '@/hooks/useOverview';
+import { common } from '@/locales/common';
+import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
+import { today as words } from '@/locales/today';
+import { TINTS } from '@/theme/palette';
+
+import { Sparkline } from './Sparkline';
+
+export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recent: Recent }): ReactElement {
+  const open = useOpen();
+  const { format, today } = useLocale();
+  const unit = unitOf(metric, useProfile().unitSystem);
+  const { icon, tint } = METRICS[metric];
+  const { label } = METRIC_NAMES[metric];
+  const { newest, previous, days } = recent;
+  const change = newest && previous && format.change(previous.value, newest.value, unit);
+  const date = newest && newest.day !== today && format.pastDate(newest.day);
+  const spoken = [
+    label,
+    newest ? format.quantity(newest.value, unit) : common.noData,
+    change && words.change(change),
+    date,
+  ];
+
+  return (
+    <CardButton
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => open.progress(metric)}
+      style={styles.card}
+    >
+      <View style={styles.line}>
+        <View style={styles.title}>
+          <Text size="small" tone="muted">
+            {label}
+          </Text>
+          {date ? (
+            <Text size="caption" tone="muted">
+              {date}
+            </Text>
+          ) : null}
+        </View>
+        <IconDisc icon={icon} tint={tint} size={28} />
+      </View>
+      {newest ? (
+        <View style={styles.reading}>
+          <Amount size="heading" value={format.amount(newest.value, unit)} unit={UNIT_SYMBOLS[unit]} />
+          <View style={styles.line}>
+            <ChangePill text={change ?? words.firstEntry} />
+            <Sparkline days={days} color={TINTS[tint]} />
+          </View>
+        </View>
+      ) : (
+        <View style={styles.reading}>
+          <Text size="heading" weight="bold" tone="muted">
+            {common.noValue}
+          </Text>
+          <View style={styles.line}>
+            <Text size="caption" weight="semibold" tone="muted">
+              {common.noData}
+            </Text>
+          </View>
+        </View>
+      )}
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between', padding: 14 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    minHeight: 26,
+  },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  reading: { gap: 4 },
+});

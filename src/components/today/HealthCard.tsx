@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/components/ui/Amount';
+import { CardButton } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { Spread } from '@/components/ui/Row';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import type { Day, DayValue } from '@/domain/days';
+import type { HealthMetric } from '@/domain/health';
+import { isActivity, METRICS, unitOf } from '@/domain/metrics';
+import { useHealthReadings, type Absence, type ReadingsState } from '@/hooks/useHealthReadings';
+import { useOpen } from '@/hooks/useOpen';
+import { useReadingNote } from '@/hooks/useReadingNote';
+import { health } from '@/locales/health';
+import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
+
+/** Yesterday's heart rate is still the latest one, but yesterday's steps are not today's. */
+function currentReading(metric: HealthMetric, state: ReadingsState, today: Day): DayValue | Absence {
+  if (typeof state === 'string') return state;
+  return state.newest && (state.newest.day === today || !isActivity(metric)) ? state.newest : 'noData';
+}
+
+export function HealthCard({ metric }: { metric: HealthMetric }): ReactElement {
+  const open = useOpen();
+  const { format, today } = useLocale();
+  const unit = unitOf(metric, useProfile().unitSystem);
+  const reading = currentReading(metric, useHealthReadings(metric), today);
+  const missing = typeof reading === 'string';
+  const note = useReadingNote(metric, missing ? null : reading);
+  const hint = reading === 'noData' && health.checkSharing;
+  const { label, short = label } = METRIC_NAMES[metric];
+  const text = missing ? health.states[reading] : format.quantity(reading.value, unit);
+
+  return (
+    <CardButton
+      label={[label, text, note, hint].filter(Boolean).join(', ')}
+      onPress={() => open.progress(metric)}
+      style={styles.card}
+    >
+      <Spread style={styles.top}>
+        <IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} size={28} />
+        {note ? (
+          <Text size="caption" tone="muted">
+            {note}
+          </Text>
+        ) : null}
+      </Spread>
+      <View style={styles.value}>
+        {reading === 'loading' ? (
+          <Skeleton width={56} height={20} />
+        ) : missing ? (
+          <Text size="caption" weight="semibold">
+            {text}
+          </Text>
+        ) : (
+          <Amount size="title" value={format.amount(reading.value, unit)} unit={UNIT_SYMBOLS[unit]} />
+        )}
+        {hint ? (
+          <Text size="caption" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <Text size="caption" tone="muted">
+        {short}
+      </Text>
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, paddingVertical: 12, paddingLeft: 10, paddingRight: 2 },
+  top: { columnGap: 2, paddingRight: 8, paddingBottom: 4 },
+  value: { flexGrow: 1, minHeight: 28, justifyContent: 'center' },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Page, PageHeader } from '@/components/ui/Page';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useLocale } from '@/context/locale';
+import type { HeldFile } from '@/context/pickedFile';
+import { FileRefusal } from '@/domain/transfer/fileProblem';
+import { useImportPreview } from '@/hooks/useImportPreview';
+import { useImportWrite } from '@/hooks/useImportWrite';
+import { usePickFile } from '@/hooks/usePickFile';
+import { refusalMessage, transfer } from '@/locales/transfer';
+
+import { PreviewCards } from './PreviewCards';
+import { QuestionCard } from './QuestionCard';
+
+export function ImportFile({ file }: { file: HeldFile }): ReactElement {
+  const { format } = useLocale();
+  const { questions, answers, answer, waitingForAnswer, preview, error } = useImportPreview(file);
+  const write = useImportWrite();
+  const pickFile = usePickFile();
+
+  function footer(): ReactElement {
+    const entries = preview?.entries;
+    if (error || entries?.length === 0) return <Button label={transfer.chooseAnother} onPress={pickFile} />;
+    const waiting = write.busy
+      ? transfer.importing
+      : waitingForAnswer
+        ? transfer.answerToContinue
+        : transfer.reading;
+    const ready = entries && !write.busy;
+    return (
+      <View style={styles.footer}>
+        {write.busy && <ProgressBar label={transfer.importing} done={write.done} />}
+        <Button
+          disabled={!ready}
+          label={ready ? transfer.confirm(format.number(entries.length)) : waiting}
+          onPress={() => write.run(entries ?? [])}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Page header={<PageHeader title={transfer.import} />} footer={footer()}>
+      <RowGroup>
+        <Row lead={<IconDisc icon="document-text" tint="blue" />} title={file.name} />
+      </RowGroup>
+      {error && (
+        <Notice
+          icon="alert-circle"
+          tint="coral"
+          title={transfer.refused}
+          detail={error instanceof FileRefusal ? refusalMessage(error, format) : transfer.pickFailed}
+        />
+      )}
+      {questions.map((question) => (
+        <QuestionCard
+          key={question.about}
+          question={question}
+          answer={answers[question.about]}
+          onAnswer={(option) => answer(question.about, option)}
+        />
+      ))}
+      {preview ? (
+        <PreviewCards preview={preview} />
+      ) : (
+        !error && !waitingForAnswer && <Skeleton card height={124} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: 10 },
+});

@@ -1,0 +1,104 @@
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useFontScale } from '@/hooks/useFontScale';
+
+import { Card, Divider } from './Card';
+import { Icon } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+/** Past this text size an icon's room goes to the words. */
+const ICONS_UP_TO_SCALE = 1.5;
+
+interface Props {
+  lead?: ReactNode;
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  strong?: boolean;
+}
+
+/** Children at both ends of a line, which wraps when they do not fit. */
+export function Spread({ style, ...rest }: ViewProps): ReactElement {
+  return <View style={[styles.spread, style]} {...rest} />;
+}
+
+export function Row({ lead, title, detail, tone, strong, children }: PropsWithChildren<Props>): ReactElement {
+  const scale = useFontScale();
+  return (
+    <View style={styles.row}>
+      {scale <= ICONS_UP_TO_SCALE && lead}
+      <Spread style={styles.grow}>
+        <View style={styles.words}>
+          <Text tone={tone} weight={strong ? 'semibold' : 'regular'}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text size="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {children}
+      </Spread>
+    </View>
+  );
+}
+
+export function RowButton({
+  value,
+  onPress,
+  ...row
+}: Props & { value?: string; onPress: () => void }): ReactElement {
+  return (
+    <Touchable
+      label={[row.title, value, row.detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={styles.grow}>
+        <Row {...row}>{value ? <Text tone="muted">{value}</Text> : null}</Row>
+      </View>
+      <Icon name="chevron-forward" tone="muted" />
+    </Touchable>
+  );
+}
+
+export function RowGroup({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 54, paddingVertical: 4 },
+  words: { flexShrink: 1, paddingVertical: 8 },
+  grow: { flex: 1 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  group: { paddingVertical: 0 },
+});

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { clamp, round } from '@/domain/rounding';
+import { haptics } from '@/services/haptics';
+import { COLUMN_WIDTH } from '@/theme/layout';
+import { TINTS } from '@/theme/palette';
+
+import { onKeys } from '../keys';
+import { EdgeFade } from './EdgeFade';
+import { RulerSegment } from './RulerSegment';
+import { TICK_GAP, TICK_HEIGHT, type RulerScale } from './scale';
+import { useRulerDrag } from './useRulerDrag';
+
+interface Props {
+  label: string;
+  scale: RulerScale;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const NEEDLE_RISE = 10;
+
+export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
+  const { limits, ticksPerUnit, labelEvery, markEvery } = scale;
+  const ticks = { min: round(limits.min * ticksPerUnit, 0), max: round(limits.max * ticksPerUnit, 0) };
+  const tick = clamp(round(value * ticksPerUnit, 0), ticks);
+
+  function moveTo(next: number): void {
+    haptics.tick();
+    onChange(clamp(next, ticks) / ticksPerUnit);
+  }
+  const step = (by: number) => (): void => moveTo(tick + by);
+
+  const { gesture, position } = useRulerDrag(tick, ticks, moveTo);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * TICK_GAP }] }));
+
+  // Only the segments in sight are drawn.
+  const reach = Math.ceil(COLUMN_WIDTH / 2 / TICK_GAP / labelEvery);
+  const firstTicks = Array.from(
+    { length: reach * 2 + 1 },
+    (_, index) => (Math.floor(tick / labelEvery) - reach + index) * labelEvery,
+  ).filter((first) => first + labelEvery > ticks.min && first <= ticks.max);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={scale.spokenOf(tick / ticksPerUnit)}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moveTo(tick + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        // A phone takes only whole numbers here, and would speak them as a percentage.
+        {...(Platform.OS === 'web' && {
+          tabIndex: 0,
+          'aria-valuemin': limits.min,
+          'aria-valuemax': limits.max,
+          'aria-valuenow': tick / ticksPerUnit,
+        })}
+        {...onKeys({
+          ArrowLeft: step(-1),
+          ArrowDown: step(-1),
+          ArrowRight: step(1),
+          ArrowUp: step(1),
+          PageDown: step(-labelEvery),
+          PageUp: step(labelEvery),
+        })}
+        style={styles.ruler}
+      >
+        <Animated.View aria-hidden style={[styles.strip, slide]}>
+          {firstTicks.map((first) => (
+            <RulerSegment
+              key={first}
+              firstTick={first}
+              count={Math.min(labelEvery, ticks.max - first + 1)}
+              markEvery={markEvery}
+              label={scale.labelOf(first / ticksPerUnit)}
+            />
+          ))}
+        </Animated.View>
+        <EdgeFade />
+        <View style={styles.needle} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruler: { height: NEEDLE_RISE + TICK_HEIGHT + 28, overflow: 'hidden' },
+  strip: { position: 'absolute', left: '50%', top: NEEDLE_RISE, bottom: 0, width: 1 },
+  needle: {
+    alignSelf: 'center',
+    width: 3,
+    height: NEEDLE_RISE + TICK_HEIGHT,
+    borderRadius: 2,
+    backgroundColor: TINTS.coral,
+  },
+});

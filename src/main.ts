@@ -1,0 +1,5 @@
+import { deviceEnvironment } from '@/services/environment';
+
+import { start } from './start';
+
+start(deviceEnvironment('evenkeel'));

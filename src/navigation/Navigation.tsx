@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useStoredProfile } from '@/context/profile';
+import { usePalette } from '@/context/theme';
+import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
+import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { HeightScreen } from '@/screens/HeightScreen';
+import { ImportScreen } from '@/screens/ImportScreen';
+import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { SCREEN_MS } from '@/theme/layout';
+
+import type { StackRoutes } from './routes';
+import { Scene } from './Scene';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function presented(as: 'card' | 'fullScreenModal', still: boolean): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    // In a browser, any other presentation throws away the layout of the screen beneath.
+    presentation: Platform.OS === 'web' ? 'transparentModal' : as,
+    animation: still ? 'none' : as === 'card' ? 'default' : 'slide_from_bottom',
+    animationDuration: SCREEN_MS,
+  };
+}
+
+export function Navigation(): ReactElement {
+  const palette = usePalette();
+  const still = useReducedMotion();
+  const onboarded = useStoredProfile() !== null;
+  const modal = presented('fullScreenModal', still);
+  const theme = {
+    ...DefaultTheme,
+    dark: palette.scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: palette.page, card: palette.card, text: palette.ink },
+  };
+  // Health Connect's "privacy policy" link arrives as evenkeel://privacy, even during onboarding.
+  const linking: LinkingOptions<StackRoutes> = {
+    enabled: Platform.OS !== 'web',
+    prefixes: ['evenkeel://'],
+    config: { initialRouteName: onboarded ? 'Tabs' : 'Onboarding', screens: { Privacy: 'privacy' } },
+  };
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenOptions={presented('card', still)}
+      >
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Editor" component={EditorScreen} options={modal} />
+            <Stack.Screen name="Height" component={HeightScreen} options={modal} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} options={modal} />
+        )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { ProgressScreen } from '@/screens/ProgressScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { TodayScreen } from '@/screens/TodayScreen';
+
+import type { TabRoutes } from './routes';
+import { Scene } from './Scene';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

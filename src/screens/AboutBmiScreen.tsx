@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BmiBands } from '@/components/today/BmiBands';
+import { TextCard } from '@/components/ui/Notice';
+import { Page, PageHeader } from '@/components/ui/Page';
+import { Footnote, SectionLabel } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
+import { useProfile } from '@/context/profile';
+import { usePalette } from '@/context/theme';
+import { disclaimer } from '@/locales/notices';
+import { aboutBmi, today } from '@/locales/today';
+
+export function AboutBmiScreen(): ReactElement {
+  const palette = usePalette();
+  const { format } = useLocale();
+  const { heightCm, unitSystem } = useProfile();
+  return (
+    <Page header={<PageHeader title={aboutBmi.title} />}>
+      <TextCard title={today.bmi} detail={aboutBmi.intro}>
+        <View style={[styles.formula, { backgroundColor: palette.fill }]}>
+          <Text weight="semibold" centered>
+            {aboutBmi.formula[unitSystem]}
+          </Text>
+        </View>
+      </TextCard>
+      <SectionLabel title={aboutBmi.bandsAt(format.height(heightCm, unitSystem))} />
+      <BmiBands />
+      <Footnote text={aboutBmi.rounding} />
+      <TextCard title={aboutBmi.adultsTitle} detail={aboutBmi.adults} />
+      <TextCard title={disclaimer.heading} detail={disclaimer.text} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  formula: { padding: 14, borderRadius: 12 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { HistoryList } from '@/components/history/HistoryList';
+import { NoEntries } from '@/components/history/NoEntries';
+import { ReadFailure } from '@/components/ui/Notice';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TabFrame, TabPage, TabTitle } from '@/components/ui/TabPage';
+import { useHistory } from '@/hooks/useHistory';
+import { common } from '@/locales/common';
+
+export function HistoryScreen(): ReactElement {
+  const { items, loadMore, retry } = useHistory();
+
+  if (items?.length && !retry) {
+    return (
+      <TabFrame>
+        <HistoryList items={items} onEndReached={loadMore} />
+      </TabFrame>
+    );
+  }
+  return (
+    <TabPage>
+      <TabTitle title={common.tabs.History} />
+      {retry ? (
+        <ReadFailure onRetry={retry} />
+      ) : items ? (
+        <NoEntries />
+      ) : (
+        [0, 1, 2, 3].map((row) => <Skeleton key={row} card height={69} />)
+      )}
+    </TabPage>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActivityFacts } from '@/components/progress/ActivityFacts';
+import { BodyFacts } from '@/components/progress/BodyFacts';
+import { Chart } from '@/components/progress/chart/Chart';
+import { Legend } from '@/components/progress/chart/Legend';
+import { Headline } from '@/components/progress/Headline';
+import { MetricPicker } from '@/components/progress/MetricPicker';
+import { NoChart } from '@/components/progress/NoChart';
+import { SummaryCard } from '@/components/progress/SummaryCard';
+import { Card } from '@/components/ui/Card';
+import { ReadFailure } from '@/components/ui/Notice';
+import { Segmented } from '@/components/ui/Segmented';
+import { TabPage, TabTitle } from '@/components/ui/TabPage';
+import { useProfile } from '@/context/profile';
+import { BODY_METRICS, isHealthMetric, type Metric } from '@/domain/metrics';
+import { FIXED_PERIODS, PERIODS, type Period } from '@/domain/periods';
+import { useHealthStore } from '@/hooks/useHealthStore';
+import { useOpen } from '@/hooks/useOpen';
+import { useProgress } from '@/hooks/useProgress';
+import { common } from '@/locales/common';
+import { progress as words } from '@/locales/progress';
+
+export function ProgressScreen({ route }: { route: { params?: { metric: Metric } } }): ReactElement {
+  const open = useOpen();
+  const present = useHealthStore();
+  const { healthConnected } = useProfile();
+  const [chosen, setChosen] = useState<Period>('30D');
+  const metric = route.params?.metric ?? 'weight';
+  const fromStore = isHealthMetric(metric);
+  const period = fromStore && chosen === 'All' ? '1Y' : chosen;
+  const { progress, retry } = useProgress(metric, period);
+
+  return (
+    <TabPage>
+      <TabTitle title={common.tabs.Progress} />
+      <MetricPicker
+        metrics={[...BODY_METRICS, ...(present?.store.metrics ?? [])]}
+        value={metric}
+        onChange={open.progress}
+      />
+      {retry ? (
+        <ReadFailure onRetry={retry} />
+      ) : (
+        <>
+          <Card style={styles.chart}>
+            <Segmented
+              label={words.period}
+              options={fromStore ? FIXED_PERIODS : PERIODS}
+              value={period}
+              onChange={setChosen}
+              titleOf={String}
+              spokenOf={(option) => `${option}, ${words.periods[option]}`}
+            />
+            <Headline progress={progress} />
+            {progress.summary ? <Chart progress={progress} /> : <NoChart progress={progress} />}
+            <Legend progress={progress} />
+          </Card>
+          <SummaryCard progress={progress} />
+          {!fromStore && <BodyFacts progress={progress} />}
+          {metric === 'weight' && present && healthConnected && (
+            <ActivityFacts range={progress.series.range} />
+          )}
+        </>
+      )}
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 8, paddingBottom: 14 },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { AboutSettings } from '@/components/settings/AboutSettings';
+import { BodySettings } from '@/components/settings/BodySettings';
+import { DataSettings } from '@/components/settings/DataSettings';
+import { HealthSettings } from '@/components/settings/HealthSettings';
+import { ThemePicker } from '@/components/settings/ThemePicker';
+import { SectionLabel } from '@/components/ui/Section';
+import { TabPage, TabTitle } from '@/components/ui/TabPage';
+import { useHealthStore } from '@/hooks/useHealthStore';
+import { common } from '@/locales/common';
+import { settings } from '@/locales/settings';
+
+export function SettingsScreen(): ReactElement {
+  const present = useHealthStore();
+  return (
+    <TabPage>
+      <TabTitle title={common.tabs.Settings} />
+      <SectionLabel title={settings.body} />
+      <BodySettings />
+      {present && <HealthSettings present={present} />}
+      <SectionLabel title={settings.theme} />
+      <ThemePicker />
+      <SectionLabel title={settings.yourData} />
+      <DataSettings />
+      <SectionLabel title={settings.about} />
+      <AboutSettings />
+    </TabPage>
+  );
+}
