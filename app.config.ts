@@ -4,6 +4,23 @@ import { version } from './package.json';
 
 const PAGE = { light: '#F9F7F5', dark: '#000000' };
 
+const HEALTH_READS = [
+  'STEPS',
+  'ACTIVE_CALORIES_BURNED',
+  'DISTANCE',
+  'HEART_RATE',
+  'RESTING_HEART_RATE',
+  'HEALTH_DATA_HISTORY',
+];
+
+/** Apple's codes for why the libraries call these system APIs, as their own manifests give them. */
+const API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Evenkeel',
   slug: 'evenkeel',
@@ -13,9 +30,27 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
-  ios: { bundleIdentifier: 'app.evenkeel' },
+  ios: {
+    bundleIdentifier: 'app.evenkeel',
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
     package: 'app.evenkeel',
+    allowBackup: false,
+    permissions: HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -24,6 +59,23 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
+    './plugins/withSealedAndroid',
+    './plugins/withNoICloudBackup',
+    './plugins/withPrivacyLink',
+    'react-native-health-connect',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Evenkeel reads your steps, active energy, distance and heart rates to show them beside your weight. They never leave this device.',
+        // The App Store refuses a HealthKit app without this text, even one that only reads.
+        NSHealthUpdateUsageDescription: 'Evenkeel never writes to or changes your health data.',
+      },
+    ],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
       {
