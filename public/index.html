@@ -43,6 +43,9 @@
       textarea:focus-visible {
         outline: none;
       }
+      ::-webkit-calendar-picker-indicator {
+        margin: 0;
+      }
     </style>
     <script>
       // The stored theme, before the first paint.

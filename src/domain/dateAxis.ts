@@ -27,7 +27,7 @@ export function dateAxis(range: DayRange, characters: number): DateAxis {
   const usable = { from: range.from - 0.5 + daysPerLabel * 0.42, to: range.to };
 
   if (style === 'weekday' || style === 'date') {
-    const step = daysPerLabel > 4 ? Math.ceil(daysPerLabel / 7) * 7 : Math.ceil(daysPerLabel);
+    const step = Math.max(Math.ceil(daysPerLabel), daysPerLabel > 4 ? 7 : 1);
     const count = Math.floor((usable.to - usable.from) / step) + 1;
     return { style, ticks: Array.from({ length: count }, (_, index) => range.to - index * step).reverse() };
   }

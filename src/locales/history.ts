@@ -1,5 +1,5 @@
 export const history = {
   emptyTitle: 'No entries yet.',
-  emptyDetail: 'Every weight and waist that you log is listed here.',
+  emptyDetail: 'Everything you log is listed here.',
   waist: 'waist',
 } as const;

@@ -35,7 +35,7 @@ export const progress = {
   } satisfies Record<keyof Summary, string>,
   pointName,
   caption: (grain: Grain, summed: boolean): string =>
-    `Latest is the newest reading. The rest are over ${pointName(grain, summed).toLowerCase()}.` +
+    `${pointName(grain, summed)}; Latest is the newest reading.` +
     (summed ? ' Today is left out of Min and Average.' : ''),
   spoken: (metric: string, dates: string, points: number, figure: (name: keyof Summary) => string): string =>
     `${metric} chart, ${dates}, ${points} points. Start ${figure('start')}, latest ${figure('latest')}, change ${figure('change')}. Lowest ${figure('min')}, highest ${figure('max')}.`,

@@ -10,7 +10,7 @@ export const today = {
 
 export const aboutBmi = {
   title: 'About BMI',
-  intro: 'Body Mass Index compares weight with height. It is the same sum for everyone:',
+  intro: 'BMI compares weight with height, by one formula for everyone:',
   formula: { metric: 'weight (kg) ÷ height (m)²', imperial: '703 × weight (lb) ÷ height (in)²' },
   bandsAt: (height: string): string => `The four bands at ${height}`,
   below: (value: string): string => `below ${value}`,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { Fade } from '@/components/ui/Fade';
 import { Icon } from '@/components/ui/Icon';
 import { choiceKeys } from '@/components/ui/keys';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +23,11 @@ const TABS = [
   { name: 'Settings', icon: 'settings' },
 ] as const;
 
+const FADE = [
+  [0, 0],
+  [0.45, 0.88],
+  [0.8, 1],
+] as const;
 const SPRING = { duration: 300, dampingRatio: 0.8 };
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
@@ -43,6 +49,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <View role="navigation" style={[styles.bar, { bottom: below }]}>
+      <Fade downward color={palette.page} stops={FADE} style={[styles.fade, { bottom: -below }]} />
       <View style={[styles.pill, { backgroundColor: palette.card, borderColor: palette.hairline }]}>
         <View role="tablist" style={styles.tabs}>
           <Animated.View style={[styles.indicator, { backgroundColor: palette.fill }, slide]} />
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 8,
   },
+  fade: { top: -GUTTER, left: -GUTTER, right: -GUTTER },
   pill: { flex: 1, padding: 3, borderWidth: 1, borderRadius: RADIUS.pill, boxShadow: SHADOWS.floating },
   tabs: { flex: 1, flexDirection: 'row' },
   indicator: {

@@ -31,14 +31,15 @@ export function DateTimeField({ field }: { field: FormField }): ReactElement {
 
 const INPUT: CSSProperties = {
   boxSizing: 'border-box',
+  width: '14.2em',
   height: TOUCH_TARGET,
   maxWidth: '100%',
-  padding: '0 10px 0 12px',
+  padding: '0 6px 0 9px',
   border: 'solid transparent',
   borderWidth: '5px 0',
   borderRadius: '17px / 22px',
   backgroundClip: 'padding-box',
   fontFamily: FONTS.semibold,
   fontSize: 'min(0.75rem, 18px)',
-  letterSpacing: -0.3,
+  letterSpacing: -0.4,
 };

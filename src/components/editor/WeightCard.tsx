@@ -71,7 +71,11 @@ export function WeightCard({ field, weightKg, autoFocus, onSubmit }: Props): Rea
       <Divider />
       <BmiPreview weightKg={weightKg} />
       {field.text !== '' && (
-        <CornerButton label={editor.clearWeight} icon="close-circle" onPress={() => field.onChange('')} />
+        <CornerButton
+          label={editor.clearWeight}
+          icon="close-circle-outline"
+          onPress={() => field.onChange('')}
+        />
       )}
     </RulerCard>
   );

@@ -1,7 +1,7 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -16,74 +16,55 @@ import { RADIUS } from '@/theme/layout';
 import { DESTRUCTIVE } from '@/theme/palette';
 
 import { EntryCard } from './EntryCard';
+import { SWIPE_WIDTH, useSwipe } from './useSwipe';
 
 export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
   const open = useOpen();
   const { remove } = useEntryWrites();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useRecyclingState(false, [item.key]);
-  // A swipe by mouse ends in a click, which is no tap.
-  const dragging = useRef(false);
+  const { gesture, offset, phase, close } = useSwipe(item.key);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  // FlashList hands this component on to other rows, open or not.
-  useLayoutEffect(() => {
-    const row = swipeable.current;
-    return swiped ? () => row?.reset() : undefined;
-  }, [swiped]);
-
-  function startDrag(): void {
-    dragging.current = true;
-    setSwiped(true, true);
-  }
-  function settle(isOpen: boolean): void {
-    dragging.current = false;
-    setSwiped(isOpen, true);
-  }
+  // A swipe by mouse ends in a click, which arrives while the row is still moving.
   function press(): void {
-    if (!swiped) open.entry(item.entry);
-    else if (!dragging.current) swipeable.current?.close();
+    if (phase === 'closed') open.entry(item.entry);
+    if (phase === 'open') close();
   }
+
   function askToDelete(): void {
-    swipeable.current?.close();
+    close();
     remove(item.entry).catch(() => toast.failed(editor.deleteFailed));
   }
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      containerStyle={styles.row}
-      onSwipeableOpenStartDrag={startDrag}
-      onSwipeableCloseStartDrag={startDrag}
-      onSwipeableOpen={() => settle(true)}
-      onSwipeableClose={() => settle(false)}
-      renderRightActions={() => (
-        <View style={styles.slot}>
-          {swiped && (
-            <Touchable label={common.delete} onPress={askToDelete} style={styles.delete}>
-              <Icon name="trash" size={20} color={DESTRUCTIVE.text} />
-              <Text size="caption" weight="semibold" maxScale={1.5} style={styles.label}>
-                {common.delete}
-              </Text>
-            </Touchable>
-          )}
-        </View>
+    <View style={styles.row}>
+      {phase !== 'closed' && (
+        <Touchable label={common.delete} onPress={askToDelete} style={styles.delete}>
+          <Icon name="trash" size={20} color={DESTRUCTIVE.text} />
+          <Text size="small" weight="semibold" maxScale={1.5} style={styles.label}>
+            {common.delete}
+          </Text>
+        </Touchable>
       )}
-    >
-      <EntryCard item={item} onPress={press} onDelete={askToDelete} />
-    </Swipeable>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={slide}>
+          <EntryCard item={item} onPress={press} onDelete={askToDelete} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: 8, borderRadius: RADIUS.card },
-  slot: { width: 92, paddingLeft: 8 },
+  row: { marginTop: 8, borderRadius: RADIUS.card, overflow: 'hidden' },
   delete: {
-    flex: 1,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: SWIPE_WIDTH + RADIUS.card,
+    paddingLeft: RADIUS.card,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADIUS.card,
     backgroundColor: DESTRUCTIVE.fill,
   },
   label: { color: DESTRUCTIVE.text },

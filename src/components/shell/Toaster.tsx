@@ -8,7 +8,7 @@ import { IconDisc } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/context/theme';
 import type { ToastAction, ToastKind } from '@/services/toast';
-import { GUTTER } from '@/theme/layout';
+import { GUTTER, RADIUS } from '@/theme/layout';
 import { SHADOWS } from '@/theme/palette';
 
 type Params = ToastConfigParams<{ action?: ToastAction }>;
@@ -51,14 +51,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 52,
-    maxWidth: '92%',
+    minHeight: 54,
+    alignSelf: 'stretch',
     marginHorizontal: GUTTER,
     paddingHorizontal: 10,
-    borderRadius: 26,
+    borderRadius: RADIUS.card,
     borderWidth: 1,
     boxShadow: SHADOWS.floating,
   },
-  words: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  text: { flexShrink: 1, paddingVertical: 8, paddingRight: 10 },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, paddingVertical: 8, paddingRight: 10 },
 });

@@ -1,22 +1,25 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { usePalette } from '@/context/theme';
+interface Props {
+  color: string;
+  stops: readonly (readonly [offset: number, opacity: number])[];
+  downward?: boolean;
+  style: StyleProp<ViewStyle>;
+}
 
-/** Lets the ruler's ends melt into the card. */
-export function EdgeFade(): ReactElement {
-  const { card } = usePalette();
+/** Lets what lies under it melt into a colour. */
+export function Fade({ color, stops, downward, style }: Props): ReactElement {
   const id = useId().replace(/\W/g, '');
   return (
-    <View style={styles.cover}>
+    <View aria-hidden style={[styles.fade, style]}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={id}>
-            <Stop offset={0} stopColor={card} />
-            <Stop offset={0.16} stopColor={card} stopOpacity={0} />
-            <Stop offset={0.84} stopColor={card} stopOpacity={0} />
-            <Stop offset={1} stopColor={card} />
+          <LinearGradient id={id} x1={0} y1={0} x2={downward ? 0 : 1} y2={downward ? 1 : 0}>
+            {stops.map(([offset, opacity]) => (
+              <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
@@ -26,5 +29,5 @@ export function EdgeFade(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  fade: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFieldInSight } from '@/hooks/useFieldInSight';
 import { common } from '@/locales/common';
+import { toast } from '@/services/toast';
 import { CARD_GAP, GUTTER, TOUCH_TARGET } from '@/theme/layout';
 
 import { RoundButton } from './Button';
@@ -58,6 +59,8 @@ export function PageHeader({
   children,
 }: PropsWithChildren<{ title: string; modal?: boolean }>): ReactElement {
   const navigation = useNavigation();
+  // A toast left over from the screen before would cover the buttons.
+  useEffect(() => toast.hide(), []);
   return (
     <>
       <RoundButton

@@ -3,13 +3,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { usePalette } from '@/context/theme';
 import { clamp, round } from '@/domain/rounding';
 import { haptics } from '@/services/haptics';
 import { COLUMN_WIDTH } from '@/theme/layout';
 import { TINTS } from '@/theme/palette';
 
+import { Fade } from '../Fade';
 import { onKeys } from '../keys';
-import { EdgeFade } from './EdgeFade';
 import { RulerSegment } from './RulerSegment';
 import { TICK_GAP, TICK_HEIGHT, type RulerScale } from './scale';
 import { useRulerDrag } from './useRulerDrag';
@@ -22,9 +23,16 @@ interface Props {
 }
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ENDS = [
+  [0, 1],
+  [0.16, 0],
+  [0.84, 0],
+  [1, 1],
+] as const;
 const NEEDLE_RISE = 10;
 
 export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
+  const palette = usePalette();
   const { limits, ticksPerUnit, labelEvery, markEvery } = scale;
   const ticks = { min: round(limits.min * ticksPerUnit, 0), max: round(limits.max * ticksPerUnit, 0) };
   const tick = clamp(round(value * ticksPerUnit, 0), ticks);
@@ -84,7 +92,7 @@ export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
             />
           ))}
         </Animated.View>
-        <EdgeFade />
+        <Fade color={palette.card} stops={ENDS} style={StyleSheet.absoluteFill} />
         <View style={styles.needle} />
       </View>
     </GestureDetector>
