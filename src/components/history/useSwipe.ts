@@ -37,6 +37,7 @@ export function useSwipe(rowKey: string): Swipe {
     return {
       close: () => settle('closed'),
       gesture: Gesture.Pan()
+        .withTestId(`swipe-${rowKey}`)
         .activeOffsetX([-10, 10])
         .failOffsetY([-12, 12])
         .onStart(() => scheduleOnRN(setPhase, 'moving'))
@@ -48,7 +49,7 @@ export function useSwipe(rowKey: string): Swipe {
           );
         }),
     };
-  }, [offset]);
+  }, [offset, rowKey]);
 
   return { gesture, offset, phase, close };
 }

@@ -14,6 +14,11 @@ const NO_VALUE = /^([-–—]*|#?n\/?a|null|none|nan)$/i;
 const STONES_AND_POUNDS = /^(\d+)\s*st(?:ones?)?\.?\s*([\d.,]+)\s*(?:lbs?|pounds?)?$/i;
 const NUMBER_AND_UNIT = /^'?(.*?)\s*([a-zа-я]+\.?|["″])?$/i;
 
+/** Unlike a typed value, a file's may have been saved as 8.15E+01. */
+function readNumber(text: string): number | null {
+  return /^\d([.,]\d+)?e[+-]?\d\d?$/i.test(text) ? Number(text.replace(',', '.')) : parseDecimal(text);
+}
+
 /** Null for no value, which apps write as a blank, a dash or 0. */
 export function readAmountCell(cell: string, field: BodyField): Amount | null {
   if (NO_VALUE.test(cell)) return null;
@@ -22,7 +27,7 @@ export function readAmountCell(cell: string, field: BodyField): Amount | null {
 
   const [, number = '', suffix] = NUMBER_AND_UNIT.exec(cell) ?? [];
   const unit = suffix ? unitNamedIn(wordsOf(suffix.replace(/["″]/, 'in')), field) : undefined;
-  const value = suffix && !unit ? null : parseDecimal(number);
+  const value = suffix && !unit ? null : readNumber(number);
   return value === 0 ? null : { value: value ?? NaN, unit };
 }
 

@@ -19,7 +19,7 @@ export interface Columns extends Partial<Record<BodyField, ValueColumn>> {
 /** Where several headings fit, the plainest one wins: "Weight (kg)" over "Max weight (kg)". */
 function plainestFirst(headings: readonly string[], fits: (words: string) => boolean): number[] {
   const length = (index: number): number =>
-    (headings[index] ?? '').replace(/ (kg|lbs?|st|cm|in)$|^(start|measurement) /g, '').split(' ').length;
+    (headings[index] ?? '').replace(/ (kg|lbs?|cm|in)$|^(start|measurement) /g, '').split(' ').length;
   return headings.flatMap((words, index) => (fits(words) ? index : [])).sort((a, b) => length(a) - length(b));
 }
 
@@ -50,8 +50,8 @@ export function columnsOf(cells: readonly string[]): Columns {
   };
 }
 
-export function hasValues(columns: Columns): boolean {
-  return columns.weightKg !== undefined || columns.waistCm !== undefined;
+export function isReadable(columns: Columns): boolean {
+  return columns.when.length > 0 && (columns.weightKg ?? columns.waistCm) !== undefined;
 }
 
 const NUMBER_DATE_OR_TIME = /^[\d.,-]*\d$|\d[-/.:]\d|\d{4}/;
@@ -62,6 +62,9 @@ export function couldBeHeader(cells: readonly string[]): boolean {
 }
 
 /** Only a bare date heading ends a table: a remark that mentions a day or a time must not hide the rows below. */
-export function startsOtherTable(cells: readonly string[]): boolean {
-  return cells.some((cell) => /^((start |end )?(date|time|timestamp)|datum|dato|fecha)$/.test(wordsOf(cell)));
+export function startsTable(cells: readonly string[]): boolean {
+  return (
+    cells.filter(Boolean).length > 1 &&
+    cells.some((cell) => /^((start |end )?(date|time|timestamp)|datum|dato|fecha)$/.test(wordsOf(cell)))
+  );
 }

@@ -1,11 +1,11 @@
 import { parse, type ParseResult } from 'papaparse';
 
 import type { Job } from '../job';
-import { columnsOf, couldBeHeader, hasValues } from './columns';
+import { columnsOf, couldBeHeader, isReadable } from './columns';
 import { FileRefusal } from './fileProblem';
 import { HEADINGS, wordsOf } from './vocabulary';
 
-/** Spaces are tried last, since any title splits on them. */
+/** Any title splits on spaces, so they are tried last, and only above numbers that they separate. */
 const SEPARATORS = [[',', ';', '\t', '|'], [' ']];
 const CHUNK_ROWS = 500;
 const LONGEST_HEADER = 20_000;
@@ -43,7 +43,8 @@ export function* findSeparator(text: string): Job<string> {
       sawWeight ||= HEADINGS.weightKg.test(wordsOf(line));
       for (const separator of separators.filter((candidate) => line.includes(candidate))) {
         const columns = columnsOf(tidy(parseRows(line, separator, 1).data[0] ?? [], separator));
-        if (columns.when.length > 0 && hasValues(columns)) return separator;
+        const below = lines.slice(index + 1, index + 5).find((next) => /\S/.test(next)) ?? '';
+        if (isReadable(columns) && (separator !== ' ' || /\d[A-Z]? +\d/.test(below))) return separator;
       }
     }
   }

@@ -1,12 +1,11 @@
 import type { Job } from '../job';
 import { BODY_FIELDS, type BodyField } from '../model';
-import { columnsOf, couldBeHeader, hasValues, startsOtherTable, type Columns } from './columns';
-import type { DateOrder, WrittenDate } from './dateCell';
+import type { DateOrder } from './dateCell';
 import { possibleOrders } from './dateOrder';
-import { hasOnlyTime, readRecord, type FileRecord } from './fileRecord';
-import { findSeparator, forEachRow } from './rows';
+import { findSeparator } from './rows';
+import { readTables, type Tables } from './tables';
 import { checkRowCount, decodeUtf8 } from './text';
-import { FILE_UNITS, unitNamedIn, wordsOf, type FileUnit } from './vocabulary';
+import { FILE_UNITS, type FileUnit } from './vocabulary';
 
 export interface Answers extends Partial<Record<BodyField, FileUnit>> {
   dateOrder?: DateOrder;
@@ -19,55 +18,9 @@ export interface Question {
   example: string;
 }
 
-export interface ScannedFile {
-  records: FileRecord[];
-  /** Rows with a date but no weight or waist. */
-  blankRows: number;
+export interface ScannedFile extends Tables {
   dateOrder: DateOrder;
   questions: Question[];
-}
-
-/** A title or comment such as "#Units: lbs" gives the unit; one such as "Goal: 70 kg" does not. */
-function withUnitsFrom(preamble: readonly string[], columns: Columns): Columns {
-  const lines = preamble.map((line) => wordsOf(line).replace(/(^| )\d{1,3} [a-z]+/g, ''));
-  const settled = { ...columns };
-  for (const field of BODY_FIELDS) {
-    const column = columns[field];
-    const [unit, other] = new Set(
-      lines.flatMap((words) => unitNamedIn(words.replace(/(weigh|check) in$/, ''), field) ?? []),
-    );
-    if (column && !column.unit && !other) settled[field] = { ...column, unit };
-  }
-  return settled;
-}
-
-function* readTables(text: string, separator: string): Job<Pick<ScannedFile, 'records' | 'blankRows'>> {
-  const records: FileRecord[] = [];
-  const preamble: string[] = [];
-  let blankRows = 0;
-  // Undefined above the first header; null inside a table of something else.
-  let columns: Columns | null | undefined;
-  let dateAbove: WrittenDate | undefined;
-
-  yield* forEachRow(text, separator, (row) => {
-    const filled = row.cells.filter(Boolean);
-    const header = filled.length > 1 && couldBeHeader(filled) ? columnsOf(row.cells) : undefined;
-    if (header && (hasValues(header) ? header.when.length > 0 : columns && startsOtherTable(filled))) {
-      columns = hasValues(header) ? withUnitsFrom(preamble, header) : null;
-      return;
-    }
-    if (columns === undefined && preamble.length < 50) preamble.push(filled.join(' '));
-    if (!columns || filled.length === 0) return;
-
-    const record = readRecord(row, columns, separator);
-    if (!record.weightKg && !record.waistCm) {
-      dateAbove = filled.length === 1 ? record.date : undefined;
-      if (record.date && row.cells.length >= columns.width) blankRows += 1;
-    } else {
-      records.push(hasOnlyTime(row, columns) ? { ...record, date: dateAbove } : record);
-    }
-  });
-  return { records, blankRows };
 }
 
 /** Finds a file's tables and columns by meaning and reads its rows as written. Throws `FileRefusal`. */
