@@ -1,12 +1,38 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const shared = {
+  testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+/** The screens run once under each phone's preset, compiled as Metro compiles them. */
+function phone(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    testMatch: ['<rootDir>/test/screens/*.test.js'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/phone.js'],
+    transform: { '^(?!.*node_modules).*[\\\\/]src[\\\\/].*\\.tsx?$': ['babel-jest', { caller }] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
+    ],
+  };
+}
 
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
+      ...shared,
       displayName: 'core',
-      testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
-      testMatch: ['<rootDir>/test/{domain,services,native}/**/*.test.js'],
-      moduleNameMapper,
+      testMatch: ['<rootDir>/test/{domain,services,native}/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/seed.js'],
     },
+    phone('ios'),
+    phone('android'),
+    { displayName: 'bundles', testMatch: ['<rootDir>/test/bundles/*.test.js'] },
   ],
 };

@@ -12,3 +12,5 @@ exports.launchOptions = {
   ...(executablePath ? { executablePath } : { channel: 'chrome' }),
   args: ['--disable-gpu', '--disable-quic', '--disable-sync'],
 };
+
+exports.PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'America/New_York' };

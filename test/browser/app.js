@@ -1,0 +1,92 @@
+const { PHONE } = require('../support/chromium');
+
+/** The app's screens as a person uses them, by the start of each control's accessible name. */
+exports.drive = (page) => {
+  const named =
+    (role, scope = page) =>
+    (name) =>
+      scope.getByRole(role, { name: name instanceof RegExp ? name : new RegExp(`^${name}`) });
+  const app = {
+    page,
+    button: (name) => named('button')(name).first(),
+    radio: named('radio'),
+    field: named('textbox'),
+    figure: named('group'),
+    rows: () => page.getByTestId('history-list').getByRole('button'),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
+    tab: (name) => named('tab')(name).click(),
+    press: (name) => app.button(name).click(),
+    choose: (name) => app.radio(name).click(),
+    answer: (name) => named('button', page.getByRole('dialog'))(name).click(),
+
+    async openDemo(query = '') {
+      await page.goto(`${process.env.DEMO_URL}?${query}`);
+      await app.button(/^(BMI|I understand|Add measurement)/).waitFor();
+    },
+
+    /** A first run of the real build. */
+    async onboard(heightCm = '175') {
+      await page.goto(process.env.WEB_URL);
+      await app.press('I understand');
+      await app.choose('Metric');
+      await app.field('Height').fill(heightCm);
+      await app.press('Continue');
+      await app.text('Log your first weight.').waitFor();
+    },
+
+    async log({ at, ...fields }) {
+      await app.press('Add measurement');
+      for (const [name, text] of Object.entries(fields)) await app.field(name).fill(text);
+      if (at) await page.getByLabel('Date and time').fill(at);
+      await app.press('Save');
+      await app.button('Save').waitFor({ state: 'hidden' });
+    },
+
+    async pickFile(content, button = 'Import measurements') {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
+      await chooser.setFiles({ name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+    },
+
+    async exportFile() {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export measurements')]);
+      return Buffer.concat(await (await download.createReadStream()).toArray()).toString();
+    },
+
+    /** A drag from a share of an element's width, by mouse or by a real touch. */
+    async drag(locator, { from = 0.5, dx = 0, dy = 0, touch = false }) {
+      const box = await locator.boundingBox();
+      const at = (share) => ({
+        x: box.x + box.width * from + dx * share,
+        y: box.y + box.height / 2 + dy * share,
+      });
+      const devtools = await page.context().newCDPSession(page);
+      const send = (phase, share) =>
+        touch
+          ? devtools.send('Input.dispatchTouchEvent', {
+              type: ['touchStart', 'touchMove', 'touchEnd'][phase],
+              touchPoints: phase === 2 ? [] : [at(share)],
+            })
+          : devtools.send('Input.dispatchMouseEvent', {
+              type: ['mousePressed', 'mouseMoved', 'mouseReleased'][phase],
+              button: 'left',
+              buttons: phase === 2 ? 0 : 1,
+              clickCount: 1,
+              ...at(share),
+            });
+      await send(0, 0);
+      // It comes to rest before lifting, so that it is no flick.
+      for (let step = 1; step <= 20; step += 1) {
+        await send(1, Math.min(1, step / 12) + step / 4000);
+        await page.waitForTimeout(16);
+      }
+      await send(2, 1);
+    },
+  };
+  return app;
+};
+
+/** A date in the browser's time zone, as 2027-01-07. */
+exports.daysAgo = (days) => {
+  const today = new Date().toLocaleDateString('en-CA', { timeZone: PHONE.timezoneId });
+  return new Date(Date.parse(today) - days * 86_400_000).toISOString().slice(0, 10);
+};

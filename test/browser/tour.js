@@ -1,0 +1,123 @@
+const { drive } = require('./app');
+
+const UNCLEAR_FILE =
+  'Date,Weight,Note\n02/03/2026,81.5,After a run\n04/03/2026,80.25,\n05/03/2026,815,\n06/03/2026,,';
+
+async function firstRun(app, stop) {
+  await app.openDemo('entries=0&health=partial');
+  await stop('welcome');
+  await app.press('I understand');
+  await app.press('Continue');
+  await stop('height-missing', 'Type your height or slide the ruler.');
+  await app.field('Height').fill('175');
+  await app.choose('Imperial');
+  await stop('height-imperial');
+  await app.press('Continue');
+  await stop('health-step');
+  await app.press('Skip');
+  await stop('today-empty', 'Log your first weight.');
+  await app.tab('Progress');
+  await stop('progress-empty', 'Not enough data for this period.');
+  await app.choose('Steps');
+  await stop('progress-not-connected', 'Not connected');
+  await app.tab('History');
+  await stop('history-empty', 'No entries yet.');
+  await app.pickFile('Date,Steps\n2026-03-02,8000');
+  await stop('import-refused', 'This file cannot be imported');
+  await app.pickFile(UNCLEAR_FILE, 'Choose another file');
+  await stop('import-questions', 'How are the dates written?');
+  await app.choose('kg');
+  await app.choose('Day first');
+  await app.text('Line 4').scrollIntoViewIfNeeded();
+  await stop('import-preview');
+  await app.press('Import 2 entries');
+  await app.tab('Settings');
+  await app.press('Connect health data');
+  await app.press('Manage');
+  await stop('manage-dialog', 'Change what is shared');
+  await app.answer('Cancel');
+  await app.tab('Today');
+  await app.text('Not shared – enable in Settings').evaluate((text) => text.scrollIntoView());
+  await stop('today-partial');
+  for (const [scenario, text] of [
+    ['empty', 'Check sharing'],
+    ['error', 'Unavailable right now'],
+    ['outdated', 'Needs installing or updating'],
+    ['slow', 'Steps'],
+  ]) {
+    await app.openDemo(`health=${scenario}`);
+    await stop(`today-health-${scenario}`, text);
+  }
+}
+
+async function everyday(app, stop) {
+  await app.openDemo();
+  await stop('today', '8,000');
+  await app.press('About BMI');
+  await stop('about-bmi', 'The bands are for adults');
+  await app.press('Back');
+  await app.press('Add measurement');
+  await stop('editor-new', 'Save');
+  await app.field('Weight').fill('74.1');
+  await stop('editor');
+  await app.field('Weight').fill('10');
+  await app.field('Waist').fill('8o');
+  await app.press('Save');
+  await stop('editor-errors', 'Waist must be a number.');
+  await app.press('Cancel');
+  await stop('discard-dialog', 'Discard');
+  await app.answer('Discard');
+  await app.tab('Progress');
+  for (const metric of ['Weight', 'BMI', 'Waist', 'Steps', 'Resting HR']) {
+    await app.choose(metric);
+    await app.page.getByRole('img', { name: `${metric} chart` }).waitFor();
+    await stop(`progress-${metric.toLowerCase().replace(' ', '-')}`);
+  }
+  await app.tab('Settings');
+  await stop('settings', 'Units');
+  for (const [row, back] of [
+    ['Height', 'Cancel'],
+    ['Privacy', 'Back'],
+    ['Disclaimer', 'Back'],
+  ]) {
+    await app.press(row);
+    await app.button(back).waitFor();
+    await stop(row.toLowerCase());
+    await app.press(back);
+  }
+  await app.press('Delete all my data');
+  await stop('reset-dialog', 'Delete everything');
+  await app.answer('Cancel');
+  await app.tab('History');
+  await app.button('Today, ').waitFor();
+  await stop('history');
+  await app.press('Today, ');
+  await stop('editor-edit', 'Edit measurement');
+  await app.press('Cancel');
+  await app.drag(app.button('Today, '), { dx: -110 });
+  await stop('history-swiped', 'Delete');
+  await app.press('Delete');
+  await stop('delete-dialog', 'Delete this entry?');
+  await app.answer('Delete');
+  await stop('undo-toast', 'Undo');
+}
+
+/** Visits every screen, state and dialog of the demo, each part in a fresh context from `newContext`. */
+exports.tour = async (newContext, visit) => {
+  const stopOn = (app) => async (name, text) => {
+    if (text) await app.text(text).waitFor();
+    await app.page.waitForTimeout(500);
+    await visit(name, app.page);
+  };
+  for (const part of [firstRun, everyday]) {
+    const context = await newContext();
+    const app = drive(await context.newPage());
+    await part(app, stopOn(app));
+    if (part === everyday) {
+      const second = drive(await context.newPage());
+      await second.page.goto(process.env.DEMO_URL);
+      await stopOn(second)('other-tab', 'Evenkeel is open in another tab');
+    }
+    await context.close();
+  }
+};

@@ -1,0 +1,80 @@
+import * as fc from 'fast-check';
+
+import { dateAxis } from '@/domain/dateAxis';
+import { lastDays } from '@/domain/days';
+import { weeklyRate, withTrend } from '@/domain/trend';
+import { valueAxis } from '@/domain/valueAxis';
+import { createDateFormat } from '@/locales/dateFormat';
+
+import { TODAY } from '../support/records';
+
+const days = (values) => Object.entries(values).map(([day, value]) => ({ day: Number(day), value }));
+const axisOf = (metric, unit, values) =>
+  valueAxis(
+    metric,
+    values.map((value) => ({ value, trend: value })),
+    unit,
+  );
+
+test('80 kg, then 78 kg a week later, gives a trend of 78.7', () => {
+  expect(withTrend(days({ 0: 80, 7: 78 })).map(({ trend }) => trend)).toEqual([
+    80,
+    expect.closeTo(78.736, 3),
+  ]);
+});
+
+test('the rate is the least-squares slope, from three points spanning seven days', () => {
+  expect(weeklyRate(days({ 0: 80, 7: 80, 14: 79, 21: 77 }))).toBeCloseTo(-1);
+  expect(weeklyRate(days({ 1: 80, 4: 80.3, 7: 80.6 }))).toBeCloseTo(0.7);
+  expect(weeklyRate(days({ 1: 80, 4: 79, 6: 78 }))).toBeNull();
+  expect(weeklyRate(days({ 0: 80, 20: 76 }))).toBeNull();
+});
+
+test.each([
+  ['weight', 'kg', [76, 80], 75, 81],
+  ['weight', 'kg', [70, 70, 70], 69.4, 70.6],
+  ['bmi', 'bmi', [16, 16.2], 15, 19],
+  ['bmi', 'bmi', [44, 45], 20, 50],
+  ['steps', 'steps', [8000, 11384], 0, 12000],
+])('the axis of %s in %s over %j', (metric, unit, values, min, max) => {
+  expect(axisOf(metric, unit, values)).toMatchObject({ min, max });
+});
+
+test('a value axis holds its data, on few round ticks, and BMI’s shows some of the band', () => {
+  fc.assert(
+    fc.property(
+      fc.array(
+        fc.integer({ min: 50, max: 900 }).map((value) => value / 10),
+        { minLength: 2 },
+      ),
+      (values) => {
+        const { min, max, ticks } = axisOf('bmi', 'bmi', values);
+        expect(min).toBeLessThan(Math.min(...values, 24.9));
+        expect(max).toBeGreaterThan(Math.max(...values, 18.5));
+        expect(ticks.length).toBeLessThanOrEqual(7);
+        expect((ticks[1] - ticks[0]).toExponential(4)).toMatch(/^[125]\.0000e/);
+      },
+    ),
+  );
+});
+
+test('date labels never touch or leave the plot', () => {
+  const format = createDateFormat({ monthFirst: false }, TODAY);
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.integer({ min: 7, max: 1200 }), fc.integer({ min: 7, max: 20_000 })),
+      fc.integer({ min: 22, max: 55 }),
+      (count, characters) => {
+        const range = lastDays(count, TODAY);
+        const { style, ticks } = dateAxis(range, characters);
+        let edge = 0;
+        for (const day of ticks) {
+          const centre = ((day - range.from + 0.5) / count) * characters;
+          expect(centre - format[style](day).length / 2).toBeGreaterThan(edge);
+          edge = centre + format[style](day).length / 2;
+        }
+        expect(ticks.length).toBeGreaterThan(0);
+      },
+    ),
+  );
+});

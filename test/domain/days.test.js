@@ -1,0 +1,101 @@
+import { dayOf, daysIn, fromIsoDate, startOf, toIsoDate } from '@/domain/days';
+import { periodRange, PERIODS } from '@/domain/periods';
+import { buildSeries } from '@/domain/series';
+import { summarize } from '@/domain/summary';
+
+import { TODAY } from '../support/records';
+import { inEveryZone } from '../support/zones';
+
+const valuesOn = (values) =>
+  Object.entries(values).map(([date, value]) => ({ day: fromIsoDate(date), value }));
+const seriesOf = (metric, values, period, firstWeekday = 1) =>
+  buildSeries(metric, valuesOn(values), period, { today: TODAY, firstWeekday });
+
+inEveryZone(() => {
+  test('a day is the device’s calendar day', () => {
+    expect(
+      ['2026-10-05T00:30', '2026-10-05T23:30'].map((local) =>
+        toIsoDate(dayOf(new Date(local).toISOString())),
+      ),
+    ).toEqual(['2026-10-05', '2026-10-05']);
+  });
+
+  test('each day of a year begins where the last ended, and its 7D has seven days', () => {
+    for (const today of daysIn(periodRange('1Y', TODAY))) {
+      expect([dayOf(startOf(today)), dayOf(new Date(startOf(today) - 1))]).toEqual([today, today - 1]);
+      expect(buildSeries('weight', [], '7D', { today, firstWeekday: 1 }).slots).toHaveLength(7);
+    }
+  });
+
+  test.each([
+    ['7D', '2027-01-07', '2027-01-01'],
+    ['30D', '2027-01-07', '2026-12-09'],
+    ['3M', '2027-01-07', '2026-10-08'],
+    ['1Y', '2027-01-07', '2026-01-08'],
+    ['3M', '2027-05-31', '2027-03-01'],
+    ['3M', '2026-12-05', '2026-09-06'],
+    ['1Y', '2028-02-29', '2027-03-01'],
+  ])('%s on %s starts on %s', (period, today, first) => {
+    expect(toIsoDate(periodRange(period, fromIsoDate(today)).from)).toBe(first);
+  });
+
+  test('a week’s point is the mean of its daily values inside the period', () => {
+    const { points, slots } = seriesOf(
+      'steps',
+      { '2026-01-07': 50, '2026-01-08': 8000, '2026-01-10': 10000 },
+      '1Y',
+    );
+    expect(points).toMatchObject([
+      { value: 9000, from: fromIsoDate('2026-01-08'), to: fromIsoDate('2026-01-11') },
+    ]);
+    expect(slots).toHaveLength(53);
+  });
+
+  test('weeks start on the locale’s first weekday', () => {
+    const weekend = { '2026-09-05': 80, '2026-09-06': 78 };
+    expect(
+      [0, 1].map((first) => seriesOf('weight', weekend, '1Y', first).points.map(({ value }) => value)),
+    ).toEqual([[80, 78], [79]]);
+  });
+
+  test('today’s sum stays out of Min and of averages, a week’s included', () => {
+    const steps = { '2027-01-04': 8000, '2027-01-06': 10000, '2027-01-07': 300 };
+    expect(summarize(seriesOf('steps', steps, '7D').points, null, 'steps')).toMatchObject({
+      min: 8000,
+      average: 9000,
+      latest: 300,
+    });
+    expect(seriesOf('steps', steps, '1Y').points).toMatchObject([{ value: 9000, soFar: false }]);
+  });
+
+  test('points sit at their dates', () => {
+    const { points } = seriesOf('weight', { '2026-11-01': 80, '2026-11-02': 80, '2026-11-10': 80 }, '3M');
+    expect(points.map(({ at }) => at - points[0].at)).toEqual([0, 1, 9]);
+  });
+
+  test('a missing day is missing, not zero', () => {
+    const { slots, points } = seriesOf('steps', { '2027-01-02': 6000, '2027-01-05': 8000 }, '7D');
+    expect(slots.map((point) => point?.value ?? null)).toEqual([null, 6000, null, null, 8000, null, null]);
+    expect(summarize(points, null, 'steps').average).toBe(7000);
+  });
+
+  test('a day’s trend is the same in every period, and a week plots its last', () => {
+    const weights = { '2024-05-01': 95, '2026-12-20': 84, '2027-01-04': 80, '2027-01-06': 78 };
+    expect(
+      new Set(PERIODS.map((period) => seriesOf('weight', weights, period).points.at(-1).trend)).size,
+    ).toBe(1);
+  });
+
+  test.each([
+    [120, 'day'],
+    [121, 'week'],
+    [840, 'week'],
+    [841, 'month'],
+    [3650, 'month'],
+  ])('All over %s days is by %s', (count, grain) => {
+    const days = daysIn({ from: TODAY - count + 1, to: TODAY }).map((day) => ({ day, value: 70 }));
+    const series = buildSeries('weight', days, 'All', { today: TODAY, firstWeekday: 1 });
+    expect(series.grain).toBe(grain);
+    expect(series.points.length).toBeLessThanOrEqual(121);
+  });
+});

@@ -1,0 +1,60 @@
+import { openRepository } from '@/services/database/open';
+import { StorageError } from '@/services/database/repository';
+import * as series from '@/domain/series';
+
+import { launch, press, tab } from '../support/app';
+import { createMemoryRepository } from '../support/memoryRepository';
+import { daysAgo, profile } from '../support/records';
+import { connectSqlJs } from '../support/sqlite';
+
+async function filledRepository() {
+  const repository = createMemoryRepository();
+  await repository.saveProfile(profile());
+  await repository.saveMeasurement(daysAgo(0, 70));
+  return repository;
+}
+
+test('a damaged database is named, and never taken for a first run', async () => {
+  await launch({ openRepository: () => openRepository(() => connectSqlJs(Buffer.alloc(4096, 'x'))) });
+  expect('Your data could not be opened').toBeShown();
+  expect('file is not a database').toBeShown();
+  expect('I understand').not.toBeShown();
+});
+
+test.each([
+  ['newerVersion', 'Your data is from a newer version'],
+  ['migration', 'Your data could not be updated'],
+])('%s has its own screen, and Retry opens the data', async (fault, title) => {
+  await launch({ openRepository: jest.fn(filledRepository).mockRejectedValueOnce(new StorageError(fault)) });
+  expect(title).toBeShown();
+  await press('Retry');
+  expect('22.9').toBeShown();
+});
+
+test.each(['Today', 'Progress', 'History'])('a failed read on %s is not shown as no data', async (name) => {
+  const repository = await filledRepository();
+  const failing = jest.spyOn(repository, 'listMeasurements').mockRejectedValue(new Error('disk I/O error'));
+  await launch({ openRepository: async () => repository });
+  await tab(name);
+  expect('Your entries could not be read').toBeShown();
+  failing.mockRestore();
+  await press('Retry');
+  expect('70.0 kg').toBeShown();
+});
+
+test('a screen’s crash is caught, and the other tabs still work', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(series, 'buildSeries').mockImplementation(() => {
+    throw new Error('a bug');
+  });
+  await launch();
+  await tab('Progress');
+  expect('Something went wrong').toBeShown();
+  await tab('Settings');
+  expect('Export measurements').toBeShown();
+  broken.mockRestore();
+  await tab('Progress');
+  await press('Retry');
+  expect('Not enough data for this period.').toBeShown();
+  logged.mockRestore();
+});

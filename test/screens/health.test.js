@@ -1,0 +1,184 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import { createFakeHealthStore } from '../../dev/fakeHealthStore';
+import {
+  answer,
+  choose,
+  fill,
+  launch,
+  log,
+  names,
+  press,
+  returnToForeground,
+  settle,
+  tab,
+} from '../support/app';
+import { library, realStore } from '../support/phoneHealth';
+import { daysAgo } from '../support/records';
+
+const connected = (health, entries) => launch({ profile: { healthConnected: true }, health, entries });
+
+async function onboard(health) {
+  const app = await launch({ profile: null, health });
+  await press('I understand');
+  fill('Height', '175');
+  await press('Continue');
+  return app;
+}
+
+test('connecting in onboarding shows each metric that the platform has', async () => {
+  library.hold({
+    days: {
+      steps: { '2027-01-06': 9000 },
+      distance: { '2027-01-07': 5900 },
+      restingHR: { '2027-01-05': 57 },
+      heartRate: { '2027-01-07': 80 },
+    },
+    beats: { '2027-01-07T09:00': 64 },
+  });
+  await onboard(realStore);
+  await press('Connect health data');
+  expect(names('button', '(Steps|Distance|Heart|Resting|Walking)')).toEqual([
+    'Steps, No data, Check sharing',
+    'Distance, 5.9 km, so far',
+    'Heart rate, 64 bpm',
+    'Resting HR, 57 bpm, 5 Jan',
+    ...(Platform.OS === 'ios' ? ['Walking HR average, No data, Check sharing'] : []),
+  ]);
+  await tab('Settings');
+  await choose('Imperial');
+  await tab('Today');
+  expect('3.7 mi').toBeShown();
+});
+
+test('a refusal is named where the platform reveals it', async () => {
+  library.hold({ days: { heartRate: { '2027-01-07': 80 } }, refused: ['heartRate'] });
+  await connected(realStore);
+  expect(names('button', 'Heart rate')).toEqual([
+    Platform.select({
+      ios: 'Heart rate, No data, Check sharing',
+      android: 'Heart rate, Not shared – enable in Settings',
+    }),
+  ]);
+});
+
+test('with no store, the step, the cards, the chips and the row are absent', async () => {
+  await onboard(createFakeHealthStore('none'));
+  expect('Log your first weight.').toBeShown();
+  for (const name of ['Today', 'Progress', 'Settings']) {
+    await tab(name);
+    expect(/Steps|Health data/).not.toBeShown();
+  }
+});
+
+test('a provider that needs installing says so and leads there', async () => {
+  const store = { ...createFakeHealthStore('outdated'), manage: jest.fn(async () => {}) };
+  await onboard(store);
+  expect(/needs installing or updating/).toBeShown();
+  await press('Get Health Connect');
+  expect(store.manage).toHaveBeenCalled();
+  store.isAvailable = async () => 'available';
+  await returnToForeground();
+  expect('Connect health data').toBeShown();
+});
+
+test('when nothing is granted it stays unconnected, reads nothing, and offers the system page', async () => {
+  const store = {
+    ...createFakeHealthStore('granted'),
+    requestRead: async () => false,
+    readDaily: jest.fn(),
+    manage: jest.fn(async () => {}),
+  };
+  await launch({ health: store });
+  await tab('Settings');
+  await press('Connect health data');
+  await answer('Open');
+  expect(store.manage).toHaveBeenCalled();
+  expect(store.readDaily).not.toHaveBeenCalled();
+  expect('Not connected').toBeShown();
+});
+
+test('Disconnect takes the values off the screen', async () => {
+  await connected(createFakeHealthStore('granted'));
+  await tab('Settings');
+  await press('Disconnect');
+  await tab('Today');
+  expect(names('button', 'Steps')).toEqual(['Steps, Not connected']);
+});
+
+test('a slow or failing metric holds up no other, and a late answer replaces its placeholder', async () => {
+  const scenarios = { steps: 'slow', distance: 'error' };
+  const readDaily = (metric, ...range) =>
+    createFakeHealthStore(scenarios[metric] ?? 'granted').readDaily(metric, ...range);
+  await connected({ ...createFakeHealthStore('granted'), readDaily }, [daysAgo(0, 70)]);
+  expect('22.9').toBeShown();
+  expect(names('button', '(Steps|Active|Distance)')).toEqual([
+    'Steps, Loading',
+    'Active energy, 412 kcal, so far',
+    'Distance, Unavailable right now',
+  ]);
+  await settle(5000);
+  expect(names('button', 'Steps')).toEqual(['Steps, Unavailable right now']);
+  await settle(2000);
+  expect('8,000').toBeShown();
+});
+
+test('a late answer never lands on another metric or period', async () => {
+  await connected(createFakeHealthStore('slow'));
+  await tab('Progress');
+  await choose('1Y');
+  await choose('Steps');
+  await settle(4000);
+  await choose('3M');
+  await choose('Distance');
+  await settle(3500);
+  expect(names('group', 'Latest')).toEqual(['Latest No data']);
+  await settle(4000);
+  expect(names('img', 'Distance chart, 8 Oct')).toHaveLength(1);
+});
+
+test('reads again on focus and in the foreground, and merges reads that overlap', async () => {
+  const store = createFakeHealthStore('granted');
+  const readDaily = jest.fn(
+    (...args) => new Promise((resolve) => setTimeout(() => resolve(store.readDaily(...args)), 2000)),
+  );
+  const stepReads = () => readDaily.mock.calls.filter(([metric]) => metric === 'steps').length;
+  await connected({ ...store, readDaily });
+  await tab('Progress');
+  await returnToForeground();
+  expect(stepReads()).toBe(1);
+  await settle(2000);
+  await tab('Today');
+  expect(stepReads()).toBe(2);
+  expect('8,000').toBeShown();
+  await settle(2000);
+  await returnToForeground();
+  expect(stepReads()).toBe(3);
+});
+
+test('today’s sum stays out of Min and averages, on its chart and under the weight’s', async () => {
+  library.hold({ days: { steps: { '2027-01-04': 8000, '2027-01-06': 10000, '2027-01-07': 300 } } });
+  await connected(realStore);
+  await press('Steps');
+  expect(names('group', '(Latest|Min|Average)')).toEqual(['Latest 300', 'Min 8,000', 'Average 9,000']);
+  expect('300 so far').toBeShown();
+  expect(names('radio', 'All')).toEqual([]);
+  await choose('Weight');
+  expect(names('group', '(Steps|Resting)')).toEqual(['Steps 9,000', 'Resting HR No data']);
+});
+
+test('no health value reaches SQLite, AsyncStorage or an export', async () => {
+  library.hold({ days: { steps: { '2027-01-06': 7654321, '2027-01-07': 7654321 } } });
+  const { connection, files } = await connected(realStore);
+  await press('Steps, 7,654,321');
+  await log({ Weight: '70' });
+  await tab('Settings');
+  await press('Export measurements');
+
+  const tables = (await connection.query("select name from sqlite_master where type = 'table'")).flat();
+  const stored = await Promise.all(tables.map((table) => connection.query(`select * from ${table}`)));
+  const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(tables).toEqual(['measurement', 'profile']);
+  expect(JSON.stringify([stored, kept, files.shareCsv.mock.lastCall[1]])).not.toMatch(/7,?654,?321/);
+});

@@ -1,0 +1,65 @@
+import { act } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { choose, launch, log, names, tab } from '../support/app';
+import { daysAgo } from '../support/records';
+
+async function openProgress(entries, profile) {
+  await launch({ entries, profile });
+  await tab('Progress');
+}
+
+test('Latest is the newest reading, and the other figures are over daily means', async () => {
+  await openProgress([daysAgo(7, 80), daysAgo(0, 78), daysAgo(0, 79)]);
+  expect(names('group', '.').slice(0, 6)).toEqual([
+    'Start 80.0 kg',
+    'Latest 79.0 kg',
+    'Change −1.5 kg',
+    'Min 78.5 kg',
+    'Max 80.0 kg',
+    'Average 79.3 kg',
+  ]);
+  expect(/^Daily means;/).toBeShown();
+});
+
+test('the trend reads the same in every period, and the rate needs three days', async () => {
+  await openProgress([daysAgo(7, 80), daysAgo(0, 78)]);
+  for (const period of ['7D', '1Y', 'All']) {
+    await choose(period);
+    expect(names('group', '(Smoothed|Rate)')).toEqual([
+      'Smoothed trend 78.7 kg',
+      'Rate Needs 3 days across a week',
+    ]);
+  }
+});
+
+test('a new entry shows at once, in the user’s units', async () => {
+  await openProgress([daysAgo(14, 80), daysAgo(7, 79)], { unitSystem: 'imperial' });
+  await log({ Weight: '172' });
+  expect(names('group', 'Rate')).toEqual(['Rate −2.2 lb / week']);
+  expect(names('img', 'Weight')).toEqual([
+    'Weight chart, 9 Dec – 7 Jan, 3 points. Start 176.4 lb, latest 172.0 lb, change −4.4 lb. Lowest 172.0 lb, highest 176.4 lb.',
+  ]);
+});
+
+test('waist shows its ratio to height', async () => {
+  await openProgress([daysAgo(0, null, { waistCm: 84.5 })]);
+  await choose('Waist');
+  expect(names('group', 'Waist-to')).toEqual(['Waist-to-height ratio 0.48']);
+});
+
+test('a drag reads out the nearest real point, with a tick', async () => {
+  await openProgress([daysAgo(20, 80), daysAgo(0, 76)]);
+  selectionAsync.mockClear();
+  act(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: 0 }, { x: 10 }, { x: 20 }]));
+  expect('18 Dec · 80.0 kg').toBeShown();
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('All reaches back to the first entry, by month', async () => {
+  await openProgress([daysAgo(3000, 90), daysAgo(0, 76)]);
+  await choose('All');
+  expect('21 Oct 2018 – 7 Jan 2027').toBeShown();
+  expect(/^Monthly means;/).toBeShown();
+});

@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import * as fc from 'fast-check';
+
+import { PALETTES } from '@/theme/palette';
+
+import { answer, choose, controls, fill, launch, press, rows, tab } from '../support/app';
+import { daysAgo } from '../support/records';
+
+async function openSettings(options) {
+  const app = await launch(options);
+  await tab('Settings');
+  return app;
+}
+
+test('a new height recomputes every BMI', async () => {
+  await openSettings({ entries: [daysAgo(0, 70)] });
+  await press('Height');
+  fill('Height', '160');
+  await press('Save');
+  await tab('History');
+  expect(rows()).toEqual(['Today, 07:00, 70.0 kg, BMI 27.3 · Overweight']);
+});
+
+test('a theme applies at once and is kept', async () => {
+  const { relaunch } = await openSettings();
+  expect(screen.getByText('Units')).toHaveStyle({ color: PALETTES.light.ink });
+  await choose('Dark');
+  expect(screen.getByText('Units')).toHaveStyle({ color: PALETTES.dark.ink });
+  await relaunch();
+  expect(screen.getByText('Evenkeel')).toHaveStyle({ color: PALETTES.dark.ink });
+});
+
+test('a failed settings write says so and changes nothing', async () => {
+  const { repository } = await openSettings();
+  jest.spyOn(repository, 'saveProfile').mockRejectedValue(new Error('disk full'));
+  await choose('Imperial');
+  expect(/could not be saved/).toBeShown();
+  expect(controls('radio', 'Metric')[0]).toBeChecked();
+});
+
+test('any run of unit switches and untouched saves leaves stored values identical', async () => {
+  const between = (min, max) => fc.integer({ min: min * 997, max: max * 997 }).map((value) => value / 997);
+  const steps = fc.array(fc.constantFrom('Metric', 'Imperial', 'Height', 'Today, '), {
+    minLength: 5,
+    maxLength: 8,
+  });
+  const property = fc.asyncProperty(
+    between(50, 250),
+    between(20, 400),
+    between(30, 250),
+    steps,
+    async (heightCm, weightKg, waistCm, run) => {
+      const stored = daysAgo(0, weightKg, { waistCm, takenAt: '2027-01-07T12:00:17.250Z' });
+      const { repository } = await launch({
+        profile: { heightCm, unitSystem: 'imperial' },
+        entries: [stored],
+      });
+      for (const step of run) {
+        await tab(step === 'Today, ' ? 'History' : 'Settings');
+        if (step === 'Metric' || step === 'Imperial') await choose(step);
+        else await press(step).then(() => press('Save'));
+      }
+      screen.unmount();
+      expect(await repository.listMeasurements()).toEqual([{ ...stored, updatedAt: expect.any(String) }]);
+      expect((await repository.getProfile()).heightCm).toBe(heightCm);
+    },
+  );
+  await fc.assert(property, { numRuns: 6 });
+});
+
+test('a reset empties the database, the stored keys and the file cache, and ends Undo', async () => {
+  const { repository, files } = await launch({
+    entries: [daysAgo(0, 70), daysAgo(1, 71)],
+    storage: { 'evenkeel.lastExport': '2027-01-01T12:00:00.000Z' },
+  });
+  await press('Wed 6 Jan');
+  await press('Delete');
+  await answer('Delete');
+  await tab('Settings');
+  files.removeCopies.mockClear();
+  await press('Delete all my data');
+  expect(/erases 1 entry,/).toBeShown();
+  await answer('Delete');
+
+  expect([await repository.getProfile(), await repository.countMeasurements()]).toEqual([null, 0]);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(files.removeCopies).toHaveBeenCalled();
+  expect('Undo').not.toBeShown();
+});
+
+test('a failed reset says so and stays in Settings', async () => {
+  const { repository } = await openSettings();
+  jest.spyOn(repository, 'clearAll').mockRejectedValue(new Error('locked'));
+  await press('Delete all my data');
+  await answer('Delete');
+  expect('Your data could not be deleted. Nothing was changed.').toBeShown();
+  expect('Units').toBeShown();
+});

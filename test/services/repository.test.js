@@ -1,0 +1,94 @@
+import { daysIn, fromIsoDate, startOf } from '@/domain/days';
+import { historyItems } from '@/domain/history';
+import { HISTORY_PAGE, readHistoryPage } from '@/services/database/pages';
+
+import { createMemoryRepository } from '../support/memoryRepository';
+import { daysAgo, entry, profile, TODAY } from '../support/records';
+import { openSqlite } from '../support/sqlite';
+import { inEveryZone } from '../support/zones';
+
+describe.each([
+  ['SQLite', async () => (await openSqlite()).repository],
+  ['in-memory', createMemoryRepository],
+])('the %s repository', (_, create) => {
+  let repository;
+  beforeEach(async () => {
+    repository = await create();
+  });
+  const weights = async (filter) =>
+    (await repository.listMeasurements(filter)).map(({ weightKg }) => weightKg);
+
+  test('keeps one profile', async () => {
+    expect(await repository.getProfile()).toBeNull();
+    await repository.saveProfile(profile());
+    await repository.saveProfile(profile({ heightCm: 175.26, healthConnected: true }));
+    expect(await repository.getProfile()).toEqual(profile({ heightCm: 175.26, healthConnected: true }));
+  });
+
+  test('saves, replaces and deletes an entry, and keeps its values exact', async () => {
+    const first = daysAgo(0, 151 / 2.20462, { waistCm: 84, note: "'); drop table measurement; -- 🙂" });
+    await repository.saveMeasurement(first);
+    await repository.saveMeasurement({ ...first, waistCm: null });
+    expect(await repository.listMeasurements()).toEqual([{ ...first, waistCm: null }]);
+    await repository.deleteMeasurement(first.id);
+    expect(await repository.countMeasurements()).toBe(0);
+  });
+
+  test('orders and pages by takenAt, then createdAt, then id', async () => {
+    const early = daysAgo(1, 80, { id: 'z' });
+    const late = daysAgo(1, 79, { id: 'a' });
+    await repository.addMeasurements([[late, daysAgo(2, 81), { ...late, id: 'b', weightKg: 78 }, early]]);
+    expect(await weights()).toEqual([78, 79, 80, 81]);
+    expect(await weights({ having: 'weightKg', limit: 1 })).toEqual([78]);
+    expect(await weights({ before: late, limit: 1 })).toEqual([80]);
+  });
+
+  test('filters by value and by day', async () => {
+    await repository.addMeasurements([
+      [daysAgo(3, 80), daysAgo(2, null, { waistCm: 85 }), daysAgo(1, 79), daysAgo(0, 78)],
+    ]);
+    expect(await weights({ having: 'waistCm' })).toEqual([null]);
+    expect(await weights({ having: 'weightKg', days: { from: TODAY - 2, to: TODAY - 1 } })).toEqual([79]);
+    expect(await repository.dailyMeans('weightKg', { from: TODAY - 2, to: TODAY - 1 })).toEqual([
+      { day: TODAY - 1, value: 79 },
+    ]);
+  });
+
+  test('a change is right across a page’s edge', async () => {
+    const weighed = Array.from({ length: HISTORY_PAGE }, (_, age) => daysAgo(age, 70));
+    await repository.addMeasurements([weighed, [daysAgo(100, null, { waistCm: 85 }), daysAgo(101, 80)]]);
+    const last = historyItems([await readHistoryPage(repository)]).at(-1);
+    expect(last).toMatchObject({ entry: weighed.at(-1), previous: { weightKg: 80, waistCm: 85 } });
+  });
+
+  test('a bulk save reports progress and, failing, takes no other write with it', async () => {
+    const twice = daysAgo(1, 80);
+    const progress = jest.fn();
+    const outcomes = await Promise.allSettled([
+      repository.addMeasurements([[twice, daysAgo(2, 81)], [twice]], progress),
+      repository.saveMeasurement(daysAgo(0, 70)),
+    ]);
+    expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+    expect(progress.mock.calls).toEqual([[2]]);
+    expect(await weights()).toEqual([70]);
+  });
+
+  test('clears both tables', async () => {
+    await repository.saveProfile(profile());
+    await repository.saveMeasurement(daysAgo(0, 70));
+    await repository.clearAll();
+    expect([await repository.getProfile(), await weights(), await repository.dailyMeans('weightKg')]).toEqual(
+      [null, [], []],
+    );
+  });
+
+  inEveryZone(() => {
+    test('a daily mean covers a local day from its first moment to its last, all year', async () => {
+      const year = daysIn({ from: fromIsoDate('2026-01-01'), to: fromIsoDate('2026-12-31') });
+      await repository.addMeasurements([
+        year.flatMap((day) => [entry(startOf(day), day), entry(startOf(day + 1) - 1, day + 1)]),
+      ]);
+      expect(await repository.dailyMeans('weightKg')).toEqual(year.map((day) => ({ day, value: day + 0.5 })));
+    });
+  });
+});

@@ -1,0 +1,131 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { App } from '@/App';
+import { createPreferences } from '@/services/preferences';
+
+import { profile as makeProfile } from './records';
+import { openSqlite } from './sqlite';
+
+const LOCALES = {
+  'en-GB': { regionCode: 'GB', measurementSystem: 'uk', decimalSeparator: '.', digitGroupingSeparator: ',' },
+  'en-US': { regionCode: 'US', measurementSystem: 'us', decimalSeparator: '.', digitGroupingSeparator: ',' },
+  'de-DE': {
+    regionCode: 'DE',
+    measurementSystem: 'metric',
+    decimalSeparator: ',',
+    digitGroupingSeparator: '.',
+  },
+};
+
+/** Lets time pass, and whatever that starts finish. */
+export async function settle(ms = 60) {
+  for (const step of [ms, 1, 1, 1]) await act(() => jest.advanceTimersByTimeAsync(step));
+}
+
+/** The real app on real SQLite. `profile: null` is a first run; anything else replaces part of the environment. */
+export async function launch({ profile = {}, entries = [], locale = 'en-GB', storage = {}, ...others } = {}) {
+  const american = locale === 'en-US';
+  getLocales.mockReturnValue([{ languageTag: locale, ...LOCALES[locale] }]);
+  getCalendars.mockReturnValue([{ uses24hourClock: !american, firstWeekday: american ? 1 : 2 }]);
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(storage));
+
+  const { repository, connection } = await openSqlite();
+  if (profile) await repository.saveProfile(makeProfile(profile));
+  for (const entry of entries) await repository.saveMeasurement(entry);
+
+  const files = { shareCsv: jest.fn(), pick: jest.fn(), removeCopies: jest.fn() };
+  const environment = {
+    openRepository: async () => repository,
+    health: null,
+    preferences: createPreferences('evenkeel'),
+    files,
+    ...others,
+  };
+  const start = () => {
+    render(<App environment={environment} />);
+    return settle();
+  };
+  await start();
+  return {
+    repository,
+    connection,
+    files,
+    relaunch: () => {
+      screen.unmount();
+      return start();
+    },
+  };
+}
+
+const starting = (name) => (name instanceof RegExp ? name : new RegExp(`^${name}`));
+
+export const controls = (role, name, scope = screen) => scope.queryAllByRole(role, { name: starting(name) });
+export const nameOf = (element) => element.props['aria-label'] ?? element.props.accessibilityLabel;
+export const names = (role, name) => controls(role, name).map(nameOf);
+export const rows = () => names('button', /^[^.]*, \d+:\d\d/);
+
+async function activate(role, name, scope = screen) {
+  fireEvent.press(scope.getAllByRole(role, { name: starting(name) }).at(-1));
+  await settle();
+}
+
+export const press = (name) => activate('button', name);
+export const choose = (name) => activate('radio', name);
+export const tab = (name) => activate('tab', name);
+export const answer = (name) => activate('button', name, within(screen.getByTestId('dialog')));
+
+export const field = (name) =>
+  screen.getAllByLabelText(starting(name)).find(({ type }) => type === 'TextInput');
+export const fill = (name, text) => fireEvent.changeText(field(name), text);
+
+export async function log(fields) {
+  await press('Add measurement');
+  for (const [name, text] of Object.entries(fields)) fill(name, text);
+  await press('Save');
+}
+
+export async function pickMoment(date) {
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByLabelText('Date and time'), 'valueChange', {}, date);
+    return;
+  }
+  DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
+  await press('Date, ');
+}
+
+export const nudgeRuler = (actionName) =>
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+export async function returnToForeground() {
+  for (const state of ['background', 'active']) {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  }
+  await settle();
+}
+
+export async function swipe(entry) {
+  const moves = [0, -40, -90].map((translationX) => ({ translationX, velocityX: 0 }));
+  act(() => fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), moves));
+  await settle(300);
+}
+
+expect.extend({
+  toBeShown(text) {
+    const pass = screen.queryAllByText(text).length > 0;
+    const all = () =>
+      screen
+        .queryAllByText(/./)
+        .flatMap(({ props }) => props.children)
+        .filter((child) => typeof child === 'string');
+    return {
+      pass,
+      message: () => `Expected ${text} ${pass ? 'not ' : ''}to be shown among: ${all().join(' | ')}`,
+    };
+  },
+});
