@@ -37,7 +37,8 @@ export function createFakeHealthStore(scenario: Scenario): HealthStore {
     async readDaily(metric, from, to) {
       if (scenario === 'error') throw new Error('The fake health store is failing.');
       if (scenario === 'partial' && metric === 'heartRate') throw new NotSharedError();
-      if (scenario === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
+      // Like a real store, it never answers within the task that asked.
+      await new Promise((resolve) => setTimeout(resolve, scenario === 'slow' ? SLOW_MS : 0));
       const days = scenario === 'empty' ? [] : daysIn({ from, to }).flatMap((day) => valuesOn(metric, day));
       return toSamples(metric, { from, to }, days, metric === 'heartRate' ? days.at(-1) : undefined);
     },

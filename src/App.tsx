@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ConfirmProvider } from '@/components/shell/ConfirmProvider';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
@@ -11,14 +11,12 @@ import { PickedFileProvider } from '@/context/pickedFile';
 import { ProfileProvider } from '@/context/profile';
 import { ServicesContext } from '@/context/services';
 import { ThemeProvider } from '@/context/theme';
-import { createQueryClient } from '@/hooks/queryClient';
 import { useLaunch } from '@/hooks/useLaunch';
 import { Navigation } from '@/navigation/Navigation';
 import { StorageError } from '@/services/database/repository';
 import type { Environment } from '@/services/environment';
 
 export function App({ environment }: { environment: Environment }): ReactElement | null {
-  const [queryClient] = useState(createQueryClient);
   const { opened, retry } = useLaunch(environment);
 
   if (!opened) return null;
@@ -34,7 +32,7 @@ export function App({ environment }: { environment: Environment }): ReactElement
 
   return (
     <ServicesContext value={opened.services}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={opened.queryClient}>
         <ProfileProvider initial={opened.profile}>
           <ThemeProvider>
             <Frame>

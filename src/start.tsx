@@ -1,11 +1,19 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { lazy } from 'react';
 
 import type { Environment } from '@/services/environment';
 
-import { App } from './App';
+/** The database opens, off the JavaScript thread, while the screens' code is still loading. */
+export function start(device: Environment): void {
+  const headStart = [device.openRepository()];
+  void Promise.allSettled([preventAutoHideAsync(), ...headStart]);
+  const environment: Environment = {
+    ...device,
+    openRepository: () => headStart.pop() ?? device.openRepository(),
+  };
 
-export function start(environment: Environment): void {
-  void preventAutoHideAsync();
+  const screens = import('./App');
+  const App = lazy(async () => ({ default: (await screens).App }));
   registerRootComponent(() => <App environment={environment} />);
 }

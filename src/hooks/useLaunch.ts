@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -8,19 +9,27 @@ import { StorageError } from '@/services/database/repository';
 import type { Environment } from '@/services/environment';
 import { FONT_FILES } from '@/theme/fonts';
 
-type Opened = { services: Services; profile: Profile | null } | StorageError;
+import { createQueryClient } from './queryClient';
+import { overviewQuery } from './useOverview';
+
+type Opened = { services: Services; queryClient: QueryClient; profile: Profile | null } | StorageError;
 
 async function open({ openRepository, ...others }: Environment): Promise<Opened> {
   void Promise.allSettled([others.files.removeCopies()]);
   try {
     const repository = await openRepository();
-    return { services: { ...others, repository }, profile: await repository.getProfile() };
+    const queryClient = createQueryClient();
+    const [profile] = await Promise.all([
+      repository.getProfile(),
+      queryClient.prefetchQuery(overviewQuery(repository)),
+    ]);
+    return { services: { ...others, repository }, queryClient, profile };
   } catch (error) {
     return error instanceof StorageError ? error : new StorageError('unreadable', error);
   }
 }
 
-/** `opened` is null until the fonts and the stored theme are known, so the first frame is the right one. */
+/** `opened` is null until the fonts, the theme and Today's figures are known, so the first frame is the right one. */
 export function useLaunch(environment: Environment): { opened: Opened | null; retry: () => void } {
   const [opened, setOpened] = useState<Opened | null>(null);
   useEffect(() => void open(environment).then(setOpened), [environment]);

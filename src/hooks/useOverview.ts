@@ -15,6 +15,8 @@ export interface Recent extends Readings {
   previous: DayValue | null;
 }
 
+type Overview = Record<BodyField, Recent>;
+
 async function readRecent(repository: Repository, field: BodyField): Promise<Recent> {
   const [last, beforeLast] = await repository.listMeasurements({ having: field, limit: 2 });
   const newest = readingOf(last, field);
@@ -23,9 +25,8 @@ async function readRecent(repository: Repository, field: BodyField): Promise<Rec
 }
 
 /** All that Today needs, at a cost that does not grow with the history. */
-export function useOverview(): UseQueryResult<Record<BodyField, Recent>> {
-  const { repository } = useServices();
-  return useQuery({
+export function overviewQuery(repository: Repository): { queryKey: string[]; queryFn(): Promise<Overview> } {
+  return {
     queryKey: [ENTRIES, 'overview'],
     queryFn: async () => {
       const [weightKg, waistCm] = await Promise.all([
@@ -34,5 +35,9 @@ export function useOverview(): UseQueryResult<Record<BodyField, Recent>> {
       ]);
       return { weightKg, waistCm };
     },
-  });
+  };
+}
+
+export function useOverview(): UseQueryResult<Overview> {
+  return useQuery(overviewQuery(useServices().repository));
 }
