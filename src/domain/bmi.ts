@@ -17,7 +17,7 @@ export const BMI_BANDS: readonly (Bounds & { category: BmiCategory })[] = [
   { category: 'obese', min: OBESE_FROM, max: SCALE.max },
 ];
 
-export interface Bmi {
+interface Bmi {
   value: number;
   category: BmiCategory;
 }
@@ -51,7 +51,7 @@ export function healthyRangeKg(heightCm: number): Bounds {
 
 export type Span = { below: number } | Bounds | { from: number };
 
-export interface WeightBand {
+interface WeightBand {
   category: BmiCategory;
   bmi: Span;
   weight: Span;

@@ -3,7 +3,7 @@ import { slotsOf } from './periods';
 
 export type DateStyle = 'weekday' | 'date' | 'month' | 'monthYear' | 'year';
 
-export interface DateAxis {
+interface DateAxis {
   style: DateStyle;
   ticks: Day[];
 }

@@ -34,9 +34,14 @@ export function noonOf(day: Day): Date {
   return new Date(1970, 0, 1 + day, 12);
 }
 
+export function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 /** As `2027-01-07`. */
 export function toIsoDate(day: Day): string {
-  return new Date(day * UTC_DAY_MS).toISOString().slice(0, 10);
+  const date = new Date(day * UTC_DAY_MS);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
 
 export function fromIsoDate(date: string): Day {

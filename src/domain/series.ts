@@ -29,10 +29,6 @@ export interface Calendar {
   firstWeekday: Weekday;
 }
 
-function isSoFar(metric: Metric, day: Day, today: Day): boolean {
-  return day === today && isActivity(metric);
-}
-
 /** The mean of the days inside a range, leaving out a sum that is still growing. */
 export function dailyAverage(
   metric: Metric,
@@ -40,8 +36,9 @@ export function dailyAverage(
   range: DayRange,
   today: Day,
 ): number | null {
-  const counted = days.filter(({ day }) => isWithin(day, range) && !isSoFar(metric, day, today));
-  return counted.length > 0 ? mean(counted.map(({ value }) => value)) : null;
+  const growing = isActivity(metric) ? today : null;
+  const counted = days.filter(({ day }) => day !== growing && isWithin(day, range));
+  return counted.length > 0 ? mean(counted, ({ value }) => value) : null;
 }
 
 function groupBySlot(days: readonly TrendedDay[], slots: readonly DayRange[]): [DayRange, TrendedDay[]][] {
@@ -76,7 +73,7 @@ export function buildSeries(
     return {
       from: Math.max(slot.from, range.from),
       to: Math.min(slot.to, range.to),
-      at: mean(bars ? [slot.from, slot.to] : members.map(({ day }) => day)),
+      at: bars ? (slot.from + slot.to) / 2 : mean(members, ({ day }) => day),
       value: average ?? last.value,
       trend: last.trend,
       soFar: average === null,

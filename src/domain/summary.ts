@@ -20,6 +20,6 @@ export function summarize(points: readonly Point[], newest: DayValue | null, uni
     change: shownChange(first.value, last.value, unit),
     min: shown(Math.min(...finished), unit),
     max: shown(Math.max(...finished, last.value), unit),
-    average: shown(mean(finished), unit),
+    average: shown(mean(finished, Number), unit),
   };
 }

@@ -6,8 +6,8 @@ export interface TrendedDay extends DayValue {
   trend: number;
 }
 
-export function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+export function mean<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0) / items.length;
 }
 
 /** Exponential smoothing in which a value after a longer gap pulls the trend further. */
@@ -27,8 +27,8 @@ export function weeklyRate(days: readonly DayValue[]): number | null {
   const first = days[0];
   const last = days.at(-1);
   if (!first || !last || days.length < 3 || last.day - first.day + 1 < 7) return null;
-  const middle = mean(days.map(({ day }) => day));
-  const covariance = mean(days.map(({ day, value }) => (day - middle) * (value - first.value)));
-  const variance = mean(days.map(({ day }) => (day - middle) ** 2));
+  const middle = mean(days, ({ day }) => day);
+  const covariance = mean(days, ({ day, value }) => (day - middle) * (value - first.value));
+  const variance = mean(days, ({ day }) => (day - middle) ** 2);
   return (covariance / variance) * 7;
 }

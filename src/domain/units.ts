@@ -46,7 +46,7 @@ export function shownChange(from: number, to: number, unit: Unit): number {
 
 export const INCHES_PER_FOOT = 12;
 
-export interface FeetAndInches {
+interface FeetAndInches {
   feet: number;
   inches: number;
 }

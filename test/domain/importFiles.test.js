@@ -43,6 +43,7 @@ test.each([
   ['Last Updated,Measurement Date,Timezone,weightKg', '2026-06-01 10:00,D,America/New_York,W'],
   ['Weight\tWeight unit\tDate/Time', 'W\tkg\tD'],
   ['date|kg', 'D|W'],
+  ['Date,Weight (kg),BMI at 1.75 m,7-day average', 'D,W,22,60'],
   ['Date,Weight\n,(kg)', 'D,W'],
   ['Date,Weight (st),Weight (kg)', 'D,10,W'],
   ['Date Weight (kg)', 'D   W'],

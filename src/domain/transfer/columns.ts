@@ -54,7 +54,7 @@ export function isReadable(columns: Columns): boolean {
   return columns.when.length > 0 && (columns.weightKg ?? columns.waistCm) !== undefined;
 }
 
-const NUMBER_DATE_OR_TIME = /^[\d.,-]*\d$|\d[-/.:]\d|\d{4}/;
+const NUMBER_DATE_OR_TIME = /^[\d.,-]*\d$|\d[-/.]\w{1,3}[-/.]\d|\d:\d\d|(19|20)\d\d/;
 
 /** A header holds no number, date or time, so a note that says "weight" never starts a table. */
 export function couldBeHeader(cells: readonly string[]): boolean {

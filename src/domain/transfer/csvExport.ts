@@ -1,19 +1,18 @@
 import { unparse } from 'papaparse';
 
+import { twoDigits } from '../days';
 import type { EntryValues, Instant } from '../model';
 import { FORMULA } from './formulaGuard';
 
 /** The byte order mark is how Excel knows that the notes are UTF-8. */
 export const CSV_HEADER = '\uFEFFDate,Weight (kg),Waist (cm),Note\r\n';
 
-const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
-
 /** Shifts the instant by the offset that it writes, so it stays exact where an old offset had seconds. */
 function withOffset(instant: Instant): string {
   const date = new Date(instant);
   const offset = -Math.round(date.getTimezoneOffset());
   const local = new Date(date.getTime() + offset * 60_000).toISOString().slice(0, -1);
-  return `${local}${offset < 0 ? '-' : '+'}${twoDigits(Math.abs(offset) / 60)}:${twoDigits(Math.abs(offset) % 60)}`;
+  return `${local}${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(Math.abs(offset) / 60))}:${twoDigits(Math.abs(offset) % 60)}`;
 }
 
 export function csvLines(entries: readonly EntryValues[]): string {

@@ -1,7 +1,7 @@
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_ROWS = 200_000;
 
-export type FileProblem =
+type FileProblem =
   'tooLarge' | 'tooManyRows' | 'notText' | 'empty' | 'noDateColumn' | 'noWeightColumn' | 'openQuote';
 
 /** Why a whole file is refused. */

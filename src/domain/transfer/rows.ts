@@ -33,25 +33,27 @@ function tidy(cells: readonly string[], separator: string): string[] {
 }
 
 /** The separator under which some line reads as a header with a date and a weight or waist. */
-export function* findSeparator(text: string): Job<string> {
-  const lines = text.split('\n');
+export function* findSeparator(lines: readonly string[]): Job<string> {
+  let sawDate = false;
   let sawWeight = false;
   for (const separators of SEPARATORS) {
     for (const [index, line] of lines.entries()) {
       if (index % CHUNK_ROWS === 0) yield;
-      if (line.length > LONGEST_HEADER || !couldBeHeader([line])) continue;
-      sawWeight ||= HEADINGS.weightKg.test(wordsOf(line));
+      if (line.length > LONGEST_HEADER) continue;
+      const words = wordsOf(line);
+      const dated = HEADINGS.date.test(words);
+      sawDate ||= dated;
+      sawWeight ||= HEADINGS.weightKg.test(words);
+      if (!dated && !HEADINGS.vagueDate.test(words)) continue;
       for (const separator of separators.filter((candidate) => line.includes(candidate))) {
-        const columns = columnsOf(tidy(parseRows(line, separator, 1).data[0] ?? [], separator));
+        const cells = tidy(parseRows(line, separator, 1).data[0] ?? [], separator);
+        if (!couldBeHeader(cells) || !isReadable(columnsOf(cells))) continue;
         const below = lines.slice(index + 1, index + 5).find((next) => /\S/.test(next)) ?? '';
-        if (isReadable(columns) && (separator !== ' ' || /\d[A-Z]? +\d/.test(below))) return separator;
+        if (separator !== ' ' || /\d[A-Z]? +\d/.test(below)) return separator;
       }
     }
   }
-  if (text.includes('\0')) throw new FileRefusal('notText');
-  const sawDate = lines
-    .slice(0, 50)
-    .some((line) => HEADINGS.date.test(wordsOf(line.slice(0, LONGEST_HEADER))));
+  if (lines.some((line) => line.includes('\0'))) throw new FileRefusal('notText');
   throw new FileRefusal(sawWeight && !sawDate ? 'noDateColumn' : 'noWeightColumn');
 }
 

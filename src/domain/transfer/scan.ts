@@ -1,10 +1,11 @@
+import { twoDigits } from '../days';
 import type { Job } from '../job';
 import { BODY_FIELDS, type BodyField } from '../model';
 import type { DateOrder } from './dateCell';
 import { possibleOrders } from './dateOrder';
 import { findSeparator } from './rows';
 import { readTables, type Tables } from './tables';
-import { checkRowCount, decodeUtf8 } from './text';
+import { decodeUtf8, linesOf } from './text';
 import { FILE_UNITS, type FileUnit } from './vocabulary';
 
 export interface Answers extends Partial<Record<BodyField, FileUnit>> {
@@ -26,8 +27,7 @@ export interface ScannedFile extends Tables {
 /** Finds a file's tables and columns by meaning and reads its rows as written. Throws `FileRefusal`. */
 export function* scanFile(bytes: Uint8Array, now: Date): Job<ScannedFile> {
   const text = yield* decodeUtf8(bytes);
-  checkRowCount(text);
-  const { records, blankRows } = yield* readTables(text, yield* findSeparator(text));
+  const { records, blankRows } = yield* readTables(text, yield* findSeparator(linesOf(text)));
 
   const questions = BODY_FIELDS.flatMap((field): Question[] => {
     const amount = records.find(({ [field]: cell }) => cell && !cell.unit && !Number.isNaN(cell.value))?.[
@@ -39,7 +39,7 @@ export function* scanFile(bytes: Uint8Array, now: Date): Job<ScannedFile> {
   const orders = yield* possibleOrders(dates, now);
   if (orders.length > 1) {
     const unclear = dates.find(({ order, parts }) => !order && parts[0] !== parts[1]) ?? dates[0];
-    const example = (unclear?.parts ?? []).map((part) => String(part).padStart(2, '0')).join('/');
+    const example = (unclear?.parts ?? []).map(twoDigits).join('/');
     questions.push({ about: 'dateOrder', options: orders, example });
   }
   return { records, blankRows, questions, dateOrder: orders[0] ?? 'dmy' };

@@ -16,15 +16,13 @@ export function* decodeUtf8(bytes: Uint8Array): Job<string> {
     }
     yield;
   }
-  return text.replace(/\r\n?/g, '\n');
+  return text.replace(/\r\n?/g, '\n').trimEnd();
 }
 
-export function checkRowCount(text: string): void {
-  const filledLine = /\S.*/g;
-  let rowsUnderHeader = -1;
-  while (filledLine.test(text)) {
-    rowsUnderHeader += 1;
-    if (rowsUnderHeader > MAX_FILE_ROWS) throw new FileRefusal('tooManyRows');
-  }
-  if (rowsUnderHeader < 0) throw new FileRefusal('empty');
+/** Stops at the first line past the limit, which is the header and `MAX_FILE_ROWS` under it. */
+export function linesOf(text: string): string[] {
+  if (text === '') throw new FileRefusal('empty');
+  const lines = text.split('\n', MAX_FILE_ROWS + 2);
+  if (lines.length > MAX_FILE_ROWS + 1) throw new FileRefusal('tooManyRows');
+  return lines;
 }
