@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: 'app.evenkeel',
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -45,6 +46,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.evenkeel',
+    versionCode: 1,
     allowBackup: false,
     permissions: HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
     blockedPermissions: [

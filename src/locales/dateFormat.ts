@@ -1,5 +1,5 @@
 import type { DateStyle } from '@/domain/dateAxis';
-import { dayOf, noonOf, type Day, type DayRange } from '@/domain/days';
+import { dayOf, noonOf, twoDigits, type Day, type DayRange } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 
 import type { Conventions } from './conventions';
@@ -41,9 +41,9 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
   const time = (instant: Instant): string => {
     const at = new Date(instant);
     const hours = at.getHours();
-    const minutes = String(at.getMinutes()).padStart(2, '0');
+    const minutes = twoDigits(at.getMinutes());
     return clock24
-      ? `${String(hours).padStart(2, '0')}:${minutes}`
+      ? `${twoDigits(hours)}:${minutes}`
       : `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
   };
 
@@ -59,7 +59,10 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
     monthYear: (day) => `${month(day)} ${year(day)}`,
     monthHeading: (day) => `${longMonth(day)} ${year(day)}`,
     weekdayDate: (day) => `${weekday(day)} ${date(day)}`,
-    dateRange: ({ from, to }) => [...new Set([from, to])].map(isRecent(from) ? date : fullDate).join(' – '),
+    dateRange({ from, to }) {
+      const last = isRecent(from) ? date(to) : fullDate(to);
+      return from === to ? last : `${year(from) === year(to) ? date(from) : pastDate(from)} – ${last}`;
+    },
     moment: (instant) => `${relativeDate(dayOf(instant))}, ${time(instant)}`,
   };
 }

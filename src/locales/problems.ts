@@ -6,7 +6,7 @@ import { FIRST_YEAR, MAX_NOTE_LENGTH, shownLimits, type EntryProblems } from '@/
 import { METRIC_NAMES } from './metrics';
 import { withUnit, type NumberFormat } from './numberFormat';
 
-export type EntryMessages = Partial<Record<keyof EntryProblems, string>>;
+type EntryMessages = Partial<Record<keyof EntryProblems, string>>;
 
 const DATE_PROBLEMS = {
   noDate: 'This is not a real date and time.',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import { ImportFile } from '@/components/transfer/ImportFile';
@@ -6,13 +5,16 @@ import { usePickedFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
 
 export function ImportScreen(): ReactElement | null {
-  const navigation = useNavigation();
   const { files } = useServices();
-  const [file] = usePickedFile();
+  const [file, setFile] = usePickedFile();
 
+  // Nothing of the file outlives this screen. A copy that cannot be removed now goes at the next launch.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void Promise.allSettled([files.removeCopies()])),
-    [files, navigation],
+    () => () => {
+      setFile(null);
+      void Promise.allSettled([files.removeCopies()]);
+    },
+    [files, setFile],
   );
 
   return file && <ImportFile key={file.id} file={file} />;

@@ -1,3 +1,5 @@
+const { fileURLToPath, pathToFileURL } = require('node:url');
+
 const { PHONE } = require('../support/chromium');
 
 /** The app's screens as a person uses them, by the start of each control's accessible name. */
@@ -42,14 +44,19 @@ exports.drive = (page) => {
       await app.button('Save').waitFor({ state: 'hidden' });
     },
 
+    /** `content` is the file's text, or its URL on disk. */
     async pickFile(content, button = 'Import measurements') {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
-      await chooser.setFiles({ name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+      await chooser.setFiles(
+        content instanceof URL
+          ? fileURLToPath(content)
+          : { name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(content) },
+      );
     },
 
     async exportFile() {
       const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export measurements')]);
-      return Buffer.concat(await (await download.createReadStream()).toArray()).toString();
+      return pathToFileURL(await download.path());
     },
 
     /** A drag from a share of an element's width, by mouse or by a real touch. */

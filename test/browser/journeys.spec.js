@@ -1,3 +1,6 @@
+const { readFileSync } = require('node:fs');
+
+const { version } = require('../../package.json');
 const { daysAgo, drive } = require('./app');
 const { expect, test } = require('./fixtures');
 
@@ -46,7 +49,7 @@ test('export, delete all, import gives the same file, and the reset leaves no tr
   await app.press('Import 2 entries');
   await expect(app.rows()).toHaveCount(2);
   await app.tab('Settings');
-  expect(await app.exportFile()).toBe(file);
+  expect(readFileSync(await app.exportFile(), 'utf8')).toBe(readFileSync(file, 'utf8'));
 });
 
 test('a second tab says so, and opens the data once the first is closed', async ({ app, page, context }) => {
@@ -65,7 +68,7 @@ test('a stored dark theme is there before the app’s code runs, and no frame is
 }) => {
   await app.onboard();
   await app.tab('Settings');
-  await expect(app.text('Version 1.0.0')).toBeVisible();
+  await expect(app.text(`Version ${version}`)).toBeVisible();
   await app.choose('Dark');
   await expect.poll(() => page.evaluate(() => localStorage['evenkeel.theme'])).toBe('dark');
   await page.addInitScript(() => {

@@ -95,11 +95,13 @@ describe('HealthKit', () => {
   test('never queries a type that was not asked for', async () => {
     hold({ neverAsked: ['steps'] });
     await expect(week(healthKit, 'steps')).rejects.toBeInstanceOf(NotSharedError);
-    expect(kit.aggregate).not.toHaveBeenCalled();
+    expect(kit.queryStatisticsCollectionForQuantity).not.toHaveBeenCalled();
   });
 
   test('a locked phone is a failure, not an empty day', async () => {
-    kit.aggregate.mockRejectedValueOnce(new Error('Error Domain=com.apple.healthkit Code=6'));
+    kit.queryStatisticsCollectionForQuantity.mockRejectedValueOnce(
+      new Error('Error Domain=com.apple.healthkit Code=6'),
+    );
     await expect(week(healthKit, 'steps')).rejects.toThrow('Code=6');
   });
 
@@ -143,9 +145,9 @@ describe('Health Connect', () => {
     'IO_EXCEPTION',
     'UNKNOWN_ERROR',
   ])('%s is passed on, with no retry', async (code) => {
-    connect.aggregate.mockRejectedValueOnce(connect.failure(code));
+    connect.aggregateGroupByPeriod.mockRejectedValueOnce(connect.failure(code));
     await expect(week(healthConnect, 'steps')).rejects.toMatchObject({ code });
-    expect(connect.aggregate).toHaveBeenCalledTimes(1);
+    expect(connect.aggregateGroupByPeriod).toHaveBeenCalledTimes(1);
   });
 
   test('SDK_VERSION_ERROR means no store', async () => {

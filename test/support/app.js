@@ -66,7 +66,7 @@ export async function launch({ profile = {}, entries = [], locale = 'en-GB', sto
 const starting = (name) => (name instanceof RegExp ? name : new RegExp(`^${name}`));
 
 export const controls = (role, name, scope = screen) => scope.queryAllByRole(role, { name: starting(name) });
-export const nameOf = (element) => element.props['aria-label'] ?? element.props.accessibilityLabel;
+const nameOf = (element) => element.props['aria-label'] ?? element.props.accessibilityLabel;
 export const names = (role, name) => controls(role, name).map(nameOf);
 export const rows = () => names('button', /^[^.]*, \d+:\d\d/);
 

@@ -7,10 +7,14 @@ import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { classifyBmi } from '@/domain/bmi';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Progress } from '@/hooks/useProgress';
 import { useReadingNote } from '@/hooks/useReadingNote';
 import { common } from '@/locales/common';
 import { UNIT_SYMBOLS } from '@/locales/metrics';
+
+const HALF_A_CHARACTER = 3.6;
+const MAX_SCALE = 1.5;
 
 export function Headline({
   progress: { metric, newest, series, unit },
@@ -19,6 +23,9 @@ export function Headline({
 }): ReactElement {
   const { format } = useLocale();
   const note = useReadingNote(metric, newest);
+  const scale = Math.min(useFontScale(), MAX_SCALE);
+  // Short of room, the dates break at their dash beside the number before they move under it.
+  const dates = format.dateRange(series.range).replace(/([^–]) /g, '$1\u00a0');
   return (
     <Spread>
       {newest ? (
@@ -33,14 +40,18 @@ export function Headline({
         </Text>
       )}
       {metric === 'bmi' && newest && <CategoryPill category={classifyBmi(newest.value).category} />}
-      <Text size="caption" tone="muted" maxScale={1.5} style={styles.dates}>
-        {format.dateRange(series.range)}
+      <Text
+        size="caption"
+        tone="muted"
+        maxScale={MAX_SCALE}
+        style={[styles.dates, { flexBasis: dates.length * HALF_A_CHARACTER * scale }]}
+      >
+        {dates}
       </Text>
     </Spread>
   );
 }
 
 const styles = StyleSheet.create({
-  // Short of room, the dates take two lines beside the number before they take one under it.
-  dates: { flexGrow: 1, flexBasis: 84, textAlign: 'right' },
+  dates: { flexGrow: 1, textAlign: 'right' },
 });

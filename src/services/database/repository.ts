@@ -28,7 +28,7 @@ export interface Repository {
   clearAll(): Promise<void>;
 }
 
-export type StorageFault = 'otherTab' | 'newerVersion' | 'migration' | 'unreadable';
+type StorageFault = 'otherTab' | 'newerVersion' | 'migration' | 'unreadable';
 
 /** Why the database could not be opened. Its file is left as it was. */
 export class StorageError extends Error {

@@ -10,7 +10,7 @@ import type { HealthMetric } from '@/domain/health';
 
 import { midnights } from './samples';
 
-export interface RecordSource {
+interface RecordSource {
   recordType: AggregateResultRecordType;
   readDays(range: DayRange): Promise<DayValue[]>;
 }

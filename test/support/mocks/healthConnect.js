@@ -79,9 +79,7 @@ export async function readRecords(recordType, { timeRangeFilter }) {
   };
 }
 
-export const aggregate = aggregateGroupByPeriod;
-
 export function lastRange() {
-  const { startTime, endTime } = aggregate.mock.lastCall[0].timeRangeFilter;
+  const { startTime, endTime } = aggregateGroupByPeriod.mock.lastCall[0].timeRangeFilter;
   return [new Date(startTime), new Date(endTime)];
 }

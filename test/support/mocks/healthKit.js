@@ -56,9 +56,7 @@ export async function queryQuantitySamples(id, { limit, ascending, unit }) {
   return samples.slice(0, limit);
 }
 
-export const aggregate = queryStatisticsCollectionForQuantity;
-
 export function lastRange() {
-  const { startDate, endDate } = aggregate.mock.lastCall[4].filter.date;
+  const { startDate, endDate } = queryStatisticsCollectionForQuantity.mock.lastCall[4].filter.date;
   return [startDate, endDate];
 }

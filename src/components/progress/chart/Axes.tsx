@@ -1,11 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 
-import { useLocale } from '@/context/locale';
+import { useLocale, type Format } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { HEALTHY_BMI } from '@/domain/bmi';
 import { dateAxis } from '@/domain/dateAxis';
 import { clamp } from '@/domain/rounding';
+import type { ValueAxis } from '@/domain/valueAxis';
 import type { Progress } from '@/hooks/useProgress';
 import { FONTS } from '@/theme/type';
 
@@ -14,6 +15,10 @@ import { CHART_HEIGHT, type Plot } from './plot';
 /** Of the font size. Inter's digits are a little narrower. */
 export const CHARACTER_WIDTH = 0.6;
 export const LABEL_GAP = 8;
+
+export function tickLabel(tick: number, { ticks }: ValueAxis, format: Format): string {
+  return ticks.every(Number.isInteger) ? format.short(tick) : format.number(tick, 1);
+}
 
 interface Props {
   progress: Progress;
@@ -56,7 +61,7 @@ export function Axes({ progress: { metric, series }, plot, width, fontSize }: Pr
             strokeDasharray="4 4"
           />
           <Text testID="value-label" {...label} x={plot.width + LABEL_GAP} y={plot.y(tick) + fontSize * 0.35}>
-            {format.short(tick)}
+            {tickLabel(tick, plot.axis, format)}
           </Text>
         </Fragment>
       ))}

@@ -11,7 +11,7 @@ import { figureText, progress as words } from '@/locales/progress';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { SIZES } from '@/theme/type';
 
-import { Axes, CHARACTER_WIDTH, LABEL_GAP } from './Axes';
+import { Axes, CHARACTER_WIDTH, LABEL_GAP, tickLabel } from './Axes';
 import { Marks } from './Marks';
 import { createPlot } from './plot';
 import { Scrubber } from './Scrubber';
@@ -25,7 +25,7 @@ export function Chart({ progress }: { progress: Progress }): ReactElement {
 
   const plot = useMemo(() => {
     const axis = valueAxis(metric, series.points, unit);
-    const characters = Math.max(2.5, ...axis.ticks.map((tick) => format.short(tick).length));
+    const characters = Math.max(2.5, ...axis.ticks.map((tick) => tickLabel(tick, axis, format).length));
     return createPlot(width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 2, series.extent, axis);
   }, [fontSize, format, metric, series, unit, width]);
 
