@@ -89,6 +89,10 @@ test('every reading under a date row takes its date', () => {
   expect(times(readFile(file))).toEqual(['2026-05-04T04:10:00.000Z', '2026-05-04T16:10:00.000Z']);
 });
 
+test('a time column may use a point', () => {
+  expect(times(readFile('Date;Time;Weight (kg)\n19.05.26;6.45;68'))).toEqual(['2026-05-19T10:45:00.000Z']);
+});
+
 test('a remark between rows hides none of them', () => {
   const file = table(
     '2026-05-04,68',

@@ -36,7 +36,6 @@ export function DetailsCard({ waist, takenAt, note, onSubmit }: Props): ReactEle
               label={editor.fieldIn(label, symbol)}
               placeholder={editor.optionalIn(symbol)}
               inputMode="decimal"
-              selectTextOnFocus
               weight={waist.text ? 'semibold' : 'regular'}
               value={waist.text}
               onChangeText={waist.onChange}

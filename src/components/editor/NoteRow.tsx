@@ -8,17 +8,20 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { MAX_NOTE_LENGTH, noteLength } from '@/domain/validation';
 import type { FormField } from '@/hooks/useEntryForm';
+import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
 
+const FITS_BESIDE_TITLE = 18;
 const COUNT_FROM = MAX_NOTE_LENGTH - 100;
 
 /** A note that is too long is refused in words; a length limit would cut pasted text without any. */
 export function NoteRow({ field }: { field: FormField }): ReactElement {
   const length = noteLength(field.text);
+  const long = length * useFontScale() > FITS_BESIDE_TITLE || field.text.includes('\n');
   return (
     <View>
       <Row lead={<IconDisc icon="create" tint="orange" />} title={editor.note}>
-        <View style={styles.box}>
+        <View style={long ? styles.below : styles.beside}>
           {/* Unseen text gives the field its height on every platform. */}
           <Text aria-hidden style={[styles.text, styles.sizer]}>{`${field.text} `}</Text>
           <Input
@@ -30,7 +33,7 @@ export function NoteRow({ field }: { field: FormField }): ReactElement {
             onChangeText={field.onChange}
 
             onBlur={field.onLeave}
-            style={[styles.text, styles.input]}
+            style={[styles.text, styles.input, !long && styles.atEnd]}
           />
         </View>
       </Row>
@@ -50,8 +53,10 @@ export function NoteRow({ field }: { field: FormField }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1 },
-  text: { paddingTop: 11, paddingBottom: 11, textAlign: 'right' },
+  beside: { flex: 1 },
+  below: { width: '100%', marginTop: -11 },
+  atEnd: { textAlign: 'right' },
+  text: { paddingTop: 11, paddingBottom: 11 },
   sizer: { opacity: 0 },
   input: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   count: { textAlign: 'right', paddingBottom: 8 },

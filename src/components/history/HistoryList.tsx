@@ -46,6 +46,8 @@ export function HistoryList({
       getItemType={(item) => item.kind}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      // Anchored to its old top row, the list would hide a new month's first entry above itself.
+      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={<TabTitle title={common.tabs.History} />}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}

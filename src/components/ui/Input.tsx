@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/context/theme';
 import { TOUCH_TARGET } from '@/theme/layout';
@@ -20,6 +20,8 @@ export function Input({ label, size = 'body', weight = 'regular', style, ...rest
     <TextInput
       aria-label={label}
       autoComplete="off"
+      // Android selects at the next layout, which in a field that grows would swallow the first digit.
+      selectTextOnFocus={rest.inputMode === 'decimal' && Platform.OS !== 'android'}
       keyboardAppearance={palette.scheme}
       cursorColor={TINTS.coral}
       placeholderTextColor={palette.muted}
@@ -44,7 +46,6 @@ export function BigInput({ unit, ...rest }: Props & { unit: string }): ReactElem
           size="hero"
           weight="bold"
           inputMode="decimal"
-          selectTextOnFocus
           placeholderTextColor={palette.faint}
           style={styles.over}
           {...rest}

@@ -23,7 +23,7 @@ export interface DateCell {
 
 const CLOCK = /(?:^|[\st,_])(\d{1,2})(?:[:h](\d\d)(?::(\d\d(?:[.,]\d+)?))?|(?=\s*[ap]\.?\s?m\b))/;
 const AFTER_CLOCK = /^\s*(?:([ap])\.?\s?m\b\.?)?\s*(z\b|utc|gmt)?\s*(?:([+-])(\d{1,2}):?(\d\d)?(?!\d))?/;
-const DOTTED_CLOCK = /(\d[\s,]+\d{1,2})\.(\d\d)(?:\.(\d\d))?(?=\s*(?:[ap]m)?$)/;
+const DOTTED_CLOCK = /(\d[\s,]+\d{1,2}|^\d{1,2}(?!\.\d+\.))\.(\d\d)(?:\.(\d\d))?(?=\s*(?:[ap]m)?$)/;
 const NUMERIC_DATE = /^\D*(\d{1,4})\s*[-/.\s年]\s*(\d{1,2})\s*[-/.\s月]\s*(\d{1,4})\D*$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:t?(\d\d)(\d\d)(\d\d)?(z?))?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
