@@ -6,8 +6,8 @@ export interface Confirmation {
   title: string;
   message: string;
   confirm: string;
-  /** Set where confirming destroys nothing. */
-  harmless?: boolean;
+  /** What confirming costs; by default, something small. */
+  loses?: 'nothing' | 'everything';
 }
 
 type Confirm = (confirmation: Confirmation) => Promise<boolean>;

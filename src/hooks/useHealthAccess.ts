@@ -29,7 +29,7 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
 
   // Neither system can open on this app's own switches, so the way there is given first.
   async function leadToSystemPage(title: string): Promise<void> {
-    if (await confirm({ title, message: directions, confirm: health.open(name), harmless: true }))
+    if (await confirm({ title, message: directions, confirm: health.open(name), loses: 'nothing' }))
       await openSystemPage();
   }
 

@@ -21,7 +21,13 @@ export function useReset(): () => void {
   return useAction(
     async () => {
       const message = settings.resetMessage(format.number(await repository.countMeasurements()));
-      if (!(await confirm({ title: settings.resetTitle, message, confirm: settings.resetConfirm }))) return;
+      const confirmed = await confirm({
+        title: settings.resetTitle,
+        message,
+        confirm: settings.resetConfirm,
+        loses: 'everything',
+      });
+      if (!confirmed) return;
       toast.hide();
       await repository.clearAll();
       const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);

@@ -23,7 +23,7 @@ export const progress = {
     All: 'whole history',
   } satisfies Record<Period, string>,
   notEnough: 'Not enough data for this period.',
-  notEnoughDetail: 'A chart needs at least two points.',
+  notEnoughDetail: (grain: Grain): string => `A chart needs two ${grain}s with data.`,
   openSettings: 'Open Settings',
   figures: {
     start: 'Start',

@@ -86,7 +86,8 @@ async function everyday(app, stop) {
     await app.press(back);
   }
   await app.press('Delete all my data');
-  await stop('reset-dialog', 'Delete everything');
+  await app.button('Delete everything').click({ trial: true });
+  await stop('reset-dialog');
   await app.answer('Cancel');
   await app.tab('History');
   await app.button('Today, ').waitFor();

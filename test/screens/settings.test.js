@@ -89,6 +89,13 @@ test('a reset empties the database, the stored keys and the file cache, and ends
   expect('Undo').not.toBeShown();
 });
 
+test('a double tap cannot confirm a reset', async () => {
+  const { repository } = await openSettings({ entries: [daysAgo(0, 70)] });
+  await press('Delete all my data');
+  await answer('Delete', { after: 100 });
+  expect(await repository.countMeasurements()).toBe(1);
+});
+
 test('a failed reset says so and stays in Settings', async () => {
   const { repository } = await openSettings();
   jest.spyOn(repository, 'clearAll').mockRejectedValue(new Error('locked'));

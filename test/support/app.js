@@ -78,7 +78,11 @@ async function activate(role, name, scope = screen) {
 export const press = (name) => activate('button', name);
 export const choose = (name) => activate('radio', name);
 export const tab = (name) => activate('tab', name);
-export const answer = (name) => activate('button', name, within(screen.getByTestId('dialog')));
+
+export async function answer(name, { after = 600 } = {}) {
+  await settle(after);
+  await activate('button', name, within(screen.getByTestId('dialog')));
+}
 
 export const field = (name) =>
   screen.getAllByLabelText(starting(name)).find(({ type }) => type === 'TextInput');

@@ -72,7 +72,7 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
           <Amount
             size="title"
             value={format.amount(value, unit)}
-            unit={weighed ? UNIT_SYMBOLS[unit] : `${UNIT_SYMBOLS[unit]} ${history.waist}`}
+            unit={weighed ? UNIT_SYMBOLS[unit] : `${UNIT_SYMBOLS[unit]} · ${history.waist}`}
           />
           {waist ? (
             <Text size="small" tone="muted">

@@ -19,7 +19,7 @@ import { RADIUS } from '@/theme/layout';
 import { CHART_HEIGHT } from './chart/plot';
 
 /** Stands in the chart's place, at the chart's height. */
-export function NoChart({ progress: { metric, absence } }: { progress: Progress }): ReactElement {
+export function NoChart({ progress: { metric, series, absence } }: { progress: Progress }): ReactElement {
   const palette = usePalette();
   const navigation = useNavigation();
   const open = useOpen();
@@ -35,7 +35,9 @@ export function NoChart({ progress: { metric, absence } }: { progress: Progress 
       </Text>
       {(!absence || empty) && (
         <Text size="caption" tone="muted" centered>
-          {empty && provider ? health.noDataHint(PROVIDERS[provider].name) : words.notEnoughDetail}
+          {empty && provider
+            ? health.noDataHint(PROVIDERS[provider].name)
+            : words.notEnoughDetail(series.grain)}
         </Text>
       )}
       {!isHealthMetric(metric) && (
