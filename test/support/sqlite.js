@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import { openRepository } from '@/services/database/open';
 
-/** Real SQLite, with no native build. `file` gives the database's bytes, and ends the session's pragmas. */
+/** Real SQLite, with no native build. `file` gives the database's bytes, and resets its pragmas. */
 export async function connectSqlJs(bytes) {
   const database = new (await initSqlJs()).Database(bytes && Uint8Array.from(bytes));
   return {
