@@ -103,6 +103,16 @@ test('a remark between rows hides none of them', () => {
   expect(readFile(file).entries).toMatchObject([{ weightKg: 68 }, { weightKg: 67, note: 'one, two' }]);
 });
 
+test.each([
+  ['Log Date', 'Log Date'],
+  ['Tag', 'Tag'],
+  ['Date', 'Day'],
+  ['Date', 'Date/Time'],
+])('under a table dated by %j, one dated by %j gives no weights', (first, second) => {
+  const file = `${first},Weight (kg)\n2026-05-04,68\n\nFoods\n${second},Calories\n2026-05-04,350`;
+  expect(readFile(file)).toMatchObject({ entries: [{ weightKg: 68 }], skipped: [] });
+});
+
 test('a long file keeps every row and its line numbers', () => {
   const result = readFile(table(...Array(1700).fill('2026-05-04,68,"a\nb"'), '2026-05-04,1'));
   expect([result.entries.length, result.skipped[0].line]).toEqual([1700, 3402]);

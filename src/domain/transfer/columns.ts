@@ -12,6 +12,7 @@ export interface Columns extends Partial<Record<BodyField, ValueColumn>> {
   width: number;
   /** The columns that may hold the date or the time, likeliest first. */
   when: number[];
+  dateHeading?: string;
   units: number[];
   note?: number;
 }
@@ -40,9 +41,11 @@ export function columnsOf(cells: readonly string[]): Columns {
     return amount === undefined || kindIndex === undefined ? undefined : { index: amount, kindIndex };
   }
 
+  const when = [...new Set([...find(HEADINGS.date), ...find(HEADINGS.vagueDate)])];
   return {
     width: cells.length,
-    when: [...new Set([...find(HEADINGS.date), ...find(HEADINGS.vagueDate)])],
+    when,
+    dateHeading: when.map((index) => headings[index])[0],
     weightKg: valueColumn('weightKg'),
     waistCm: valueColumn('waistCm'),
     units: find(HEADINGS.unit),
@@ -61,10 +64,16 @@ export function couldBeHeader(cells: readonly string[]): boolean {
   return !cells.some((cell) => NUMBER_DATE_OR_TIME.test(cell));
 }
 
-/** Only a bare date heading ends a table: a remark that mentions a day or a time must not hide the rows below. */
-export function startsTable(cells: readonly string[]): boolean {
+const BARE_DATE_HEADING = /^((start |end )?(date|time|timestamp)|date ?(and )?time|day|datum|dato|fecha)$/;
+
+/**
+ * A table ends at a bare date heading, or at its own date heading again. A remark that only mentions a day or
+ * a time must not hide the rows below.
+ */
+export function startsTable(cells: readonly string[], current: Columns): boolean {
+  const headings = cells.filter(Boolean).map(wordsOf);
   return (
-    cells.filter(Boolean).length > 1 &&
-    cells.some((cell) => /^((start |end )?(date|time|timestamp)|datum|dato|fecha)$/.test(wordsOf(cell)))
+    headings.length > 1 &&
+    headings.some((words) => words === current.dateHeading || BARE_DATE_HEADING.test(words))
   );
 }

@@ -40,12 +40,14 @@ export function* readTables(text: string, separator: string): Job<Tables> {
 
   /** Takes in a header, or a row of units under one. False for any other row. */
   function takeHeading(cells: readonly string[]): boolean {
-    if (!couldBeHeader(cells) || (proven && !startsTable(cells))) return false;
+    if (!couldBeHeader(cells) || (columns && proven && !startsTable(cells, columns))) return false;
     const before = columns;
     const header = columnsOf(cells);
     if (isReadable(header)) columns = withUnits(header, () => titles);
     else if (columns)
-      columns = startsTable(cells) ? null : withUnits(columns, (index) => cells.slice(index, index + 1));
+      columns = startsTable(cells, columns)
+        ? null
+        : withUnits(columns, (index) => cells.slice(index, index + 1));
     proven = false;
     return columns !== before;
   }
