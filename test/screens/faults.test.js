@@ -1,3 +1,4 @@
+import * as entryDraft from '@/domain/entryDraft';
 import { openRepository } from '@/services/database/open';
 import { StorageError } from '@/services/database/repository';
 import * as series from '@/domain/series';
@@ -56,5 +57,17 @@ test('a screen’s crash is caught, and the other tabs still work', async () => 
   await tab('Progress');
   await press('Retry');
   expect('Not enough data for this period.').toBeShown();
+  logged.mockRestore();
+});
+
+test('a crashed editor can be left', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(entryDraft, 'readEntryDraft').mockReturnValue(undefined);
+  await launch();
+  await press('Add measurement');
+  expect('Something went wrong').toBeShown();
+  await press('Back');
+  expect('Log your first weight.').toBeShown();
+  broken.mockRestore();
   logged.mockRestore();
 });
