@@ -32,15 +32,18 @@ export function useImportPreview(file: HeldFile): ImportState {
 
   const scanned = useQuery({ ...SHORT_LIVED, queryKey: ['importScan', file.id], queryFn: () => scan(file) });
   const settled = scanned.data && isAnswered(scanned.data, answers) ? scanned.data : undefined;
+  const stored = useQuery({
+    ...SHORT_LIVED,
+    queryKey: ['importStored', file.id],
+    queryFn: async () => (await mapPages(repository, (page) => page)).flat(),
+    enabled: scanned.isSuccess,
+  });
+  const entries = stored.data;
   const preview = useQuery({
     ...SHORT_LIVED,
     queryKey: ['importPreview', file.id, answers],
-    queryFn: settled
-      ? async () => {
-          const stored = (await mapPages(repository, (page) => page)).flat();
-          return runJob(previewImport(settled, answers, stored, new Date()));
-        }
-      : skipToken,
+    queryFn:
+      settled && entries ? () => runJob(previewImport(settled, answers, entries, new Date())) : skipToken,
   });
 
   return {
@@ -49,6 +52,6 @@ export function useImportPreview(file: HeldFile): ImportState {
     answer: (about, option) => setAnswers((given) => ({ ...given, [about]: option })),
     waitingForAnswer: scanned.isSuccess && !settled,
     preview: preview.data,
-    error: scanned.error ?? preview.error,
+    error: scanned.error ?? stored.error ?? preview.error,
   };
 }
