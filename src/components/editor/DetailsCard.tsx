@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconDisc } from '@/components/ui/Icon';
+import { IconDisc, MetricDisc } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Input } from '@/components/ui/Input';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/context/profile';
-import { METRICS, unitOf } from '@/domain/metrics';
+import { unitOf } from '@/domain/metrics';
 import type { FormField } from '@/hooks/useEntryForm';
 import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
@@ -30,7 +30,7 @@ export function DetailsCard({ waist, takenAt, note, onSubmit }: Props): ReactEle
   return (
     <RowGroup>
       <View>
-        <Row lead={<IconDisc icon={METRICS.waist.icon} tint={METRICS.waist.tint} />} title={label}>
+        <Row lead={<MetricDisc metric="waist" />} title={label}>
           <View style={[styles.waist, { minWidth: 110 * scale }]}>
             <Input
               label={editor.fieldIn(label, symbol)}

@@ -30,7 +30,7 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
   const { format } = useLocale();
   const { heightCm, unitSystem } = useProfile();
   const textOf = useEntryText();
-  const { when, values } = textOf(entry);
+  const { when, values, waist, note } = textOf(entry);
 
   // The big number and the change are the weight's, or the waist's where there is no weight.
   const weighed = entry.weightKg !== null;
@@ -42,8 +42,6 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
   const bmi = weighed && bmiOf(value, heightCm);
   const bmiText =
     bmi && `${METRIC_NAMES.bmi.label} ${format.amount(bmi.value, 'bmi')} · ${CATEGORY_NAMES[bmi.category]}`;
-  const waist = weighed && textOf({ ...entry, weightKg: null }).values;
-  const note = entry.note?.split('\n')[0];
 
   return (
     <CardButton
@@ -74,7 +72,7 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
             value={format.amount(value, unit)}
             unit={weighed ? UNIT_SYMBOLS[unit] : `${UNIT_SYMBOLS[unit]} · ${history.waist}`}
           />
-          {waist ? (
+          {weighed && waist ? (
             <Text size="small" tone="muted">
               {waist}
             </Text>

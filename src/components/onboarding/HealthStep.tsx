@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { IconDisc } from '@/components/ui/Icon';
+import { IconDisc, MetricDisc } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { METRICS } from '@/domain/metrics';
 import { useAction } from '@/hooks/useAction';
 import { useHealthAccess } from '@/hooks/useHealthAccess';
 import type { PresentStore } from '@/hooks/useHealthStore';
@@ -44,16 +43,12 @@ export function HealthStep({ place, present, onDone }: Props): ReactElement {
       }
     >
       <RowGroup>
-        {store.metrics.map((metric) => (
-          <Row
-            key={metric}
-            lead={<IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} />}
-            title={METRIC_NAMES[metric].label}
-          />
-        ))}
+        <Row strong lead={<IconDisc icon="lock-closed" tint="green" />} {...onboarding.healthPromise} />
       </RowGroup>
       <RowGroup>
-        <Row strong lead={<IconDisc icon="lock-closed" tint="green" />} {...onboarding.healthPromise} />
+        {store.metrics.map((metric) => (
+          <Row key={metric} lead={<MetricDisc metric={metric} />} title={METRIC_NAMES[metric].label} />
+        ))}
       </RowGroup>
     </Step>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { IconDisc } from '@/components/ui/Icon';
+import { MetricDisc } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/Row';
 import { Footnote, SectionTitle } from '@/components/ui/Section';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import type { DayRange } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
-import { METRICS, unitOf } from '@/domain/metrics';
+import { unitOf } from '@/domain/metrics';
 import { dailyAverage } from '@/domain/series';
 import { useHealthReadings } from '@/hooks/useHealthReadings';
 import { health } from '@/locales/health';
@@ -26,7 +26,7 @@ function Average({ metric, range }: { metric: HealthMetric; range: DayRange }): 
   const average = missing ? null : dailyAverage(metric, state.days, range, today);
   return (
     <Fact
-      lead={<IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} />}
+      lead={<MetricDisc metric={metric} />}
       title={METRIC_NAMES[metric].label}
       value={average === null ? null : format.quantity(average, unit)}
       absence={missing ? health.states[state] : undefined}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -20,7 +20,7 @@ export function Fact({ lead, title, value, absence = common.noData }: Props): Re
         {value ? (
           <Text weight="bold">{value}</Text>
         ) : (
-          <Text size="small" tone="muted" style={SHRINK}>
+          <Text size="small" tone="muted" style={styles.absence}>
             {absence}
           </Text>
         )}
@@ -29,4 +29,6 @@ export function Fact({ lead, title, value, absence = common.noData }: Props): Re
   );
 }
 
-const SHRINK = { flexShrink: 1 };
+const styles = StyleSheet.create({
+  absence: { flexShrink: 1 },
+});

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/Button';
-import { IconDisc } from '@/components/ui/Icon';
+import { MetricDisc } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
-import { isHealthMetric, METRICS } from '@/domain/metrics';
+import { isHealthMetric } from '@/domain/metrics';
 import { useOpen } from '@/hooks/useOpen';
 import type { Progress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
@@ -29,7 +29,7 @@ export function NoChart({ progress: { metric, series, absence } }: { progress: P
   const empty = absence === 'noData';
   return (
     <View style={[styles.box, { borderColor: palette.hairline }]}>
-      <IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} size={44} />
+      <MetricDisc metric={metric} size={44} />
       <Text size="small" weight="semibold" centered>
         {absence && !empty ? health.states[absence] : words.notEnough}
       </Text>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { CardButton } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
+import { MetricDisc } from '@/components/ui/Icon';
 import { ChangePill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
@@ -22,7 +22,7 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
   const open = useOpen();
   const { format, today } = useLocale();
   const unit = unitOf(metric, useProfile().unitSystem);
-  const { icon, tint } = METRICS[metric];
+  const { tint } = METRICS[metric];
   const { label } = METRIC_NAMES[metric];
   const { newest, previous, days } = recent;
   const change = newest && previous && format.change(previous.value, newest.value, unit);
@@ -51,7 +51,7 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
             </Text>
           ) : null}
         </View>
-        <IconDisc icon={icon} tint={tint} size={28} />
+        <MetricDisc metric={metric} size={28} />
       </View>
       {newest ? (
         <View style={styles.reading}>

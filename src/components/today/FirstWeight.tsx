@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -10,12 +11,14 @@ import { today } from '@/locales/today';
 export function FirstWeight(): ReactElement {
   const open = useOpen();
   const { title, value } = useHealthyRange();
+  // On a narrow screen the range takes a line of its own, so that its unit is not left behind.
+  const gap = useWindowDimensions().width < 375 ? '\n' : ' ';
   return (
     <Notice
       icon="scale"
       tint="indigo"
       title={today.emptyTitle}
-      detail={`${today.emptyDetail}\n${title}: ${value}`}
+      detail={`${today.emptyDetail}\n${title}:${gap}${value}`}
     >
       <Button label={common.add} title={common.addWithPlus} onPress={open.newEntry} />
     </Notice>

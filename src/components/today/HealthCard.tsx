@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { CardButton } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
+import { MetricDisc } from '@/components/ui/Icon';
 import { Spread } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +11,7 @@ import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import type { Day, DayValue } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
-import { isActivity, METRICS, unitOf } from '@/domain/metrics';
+import { isActivity, unitOf } from '@/domain/metrics';
 import { useHealthReadings, type Absence, type ReadingsState } from '@/hooks/useHealthReadings';
 import { useOpen } from '@/hooks/useOpen';
 import { useReadingNote } from '@/hooks/useReadingNote';
@@ -42,7 +42,7 @@ export function HealthCard({ metric }: { metric: HealthMetric }): ReactElement {
       style={styles.card}
     >
       <Spread style={styles.top}>
-        <IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} size={28} />
+        <MetricDisc metric={metric} size={28} />
         {note ? (
           <Text size="caption" tone="muted">
             {note}

@@ -54,14 +54,9 @@ export function PreviewCards({
           <SectionLabel title={transfer.firstRows} />
           <RowGroup>
             {entries.slice(0, FIRST_ROWS).map((entry, index) => {
-              const { when, values } = textOf(entry);
+              const { when, values, note } = textOf(entry);
               return (
-                <Row
-                  key={index}
-                  strong
-                  title={values}
-                  detail={[when, entry.note?.split('\n')[0]].filter(Boolean).join(' · ')}
-                />
+                <Row key={index} strong title={values} detail={[when, note].filter(Boolean).join(' · ')} />
               );
             })}
           </RowGroup>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/context/theme';
+import { METRICS, type Metric } from '@/domain/metrics';
 import { RADIUS } from '@/theme/layout';
 import { TINTS, wash, type Tint } from '@/theme/palette';
 
@@ -36,6 +37,10 @@ export function IconDisc({
       <Icon name={icon} size={Math.round(size * 0.54)} color={TINTS[tint]} />
     </View>
   );
+}
+
+export function MetricDisc({ metric, size }: { metric: Metric; size?: number }): ReactElement {
+  return <IconDisc icon={METRICS[metric].icon} tint={METRICS[metric].tint} size={size} />;
 }
 
 export function IconTile(props: Omit<Props, 'size'>): ReactElement {
