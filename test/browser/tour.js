@@ -103,6 +103,51 @@ async function everyday(app, stop) {
   await stop('undo-toast', 'Undo');
 }
 
+/** Makes the page's SQLite worker refuse every statement, or never answer. */
+function breakDatabase(how) {
+  const post = Worker.prototype.postMessage;
+  Worker.prototype.postMessage = function (message) {
+    if (how === 'fail')
+      post.call(this, { ...message, data: { ...message.data, source: 'select * from gone' } });
+  };
+}
+
+async function troubles(app, stop) {
+  const { page } = app;
+  for (const [how, state] of [
+    ['hang', 'loading'],
+    ['fail', 'unread'],
+  ]) {
+    await app.openDemo();
+    await page.evaluate(breakDatabase, how);
+    for (const tab of ['Progress', 'History']) {
+      await app.tab(tab);
+      await stop(`${tab.toLowerCase()}-${state}`, how === 'fail' && 'Your entries could not be read');
+    }
+  }
+
+  await app.openDemo();
+  await app.tab('Settings');
+  await app.pickFile('Date,Weight (kg)\n2020-03-02,81.5');
+  await app.button('Import 1 entry').waitFor();
+  await page.evaluate(breakDatabase, 'hang');
+  await app.press('Import 1 entry');
+  await stop('importing', 'Importing…');
+
+  await app.openDemo();
+  await app.tab('Progress');
+  await page.getByRole('img', { name: 'Weight chart' }).waitFor();
+  await page.getByRole('tablist').locator('[style*="translateX(100%)"]').waitFor();
+  // With the tab indicator's spring at rest, only the trend calls it.
+  await page.evaluate(() => void (Math.exp = undefined));
+  await app.choose('1Y');
+  await stop('crash', 'Something went wrong');
+
+  await page.addInitScript(breakDatabase, 'fail');
+  await page.reload();
+  await stop('unopened', 'Your data could not be opened');
+}
+
 /** Visits every screen, state and dialog of the demo, each part in a fresh context from `newContext`. */
 exports.tour = async (newContext, visit) => {
   const stopOn = (app) => async (name, text) => {
@@ -110,7 +155,7 @@ exports.tour = async (newContext, visit) => {
     await app.page.waitForTimeout(500);
     await visit(name, app.page);
   };
-  for (const part of [firstRun, everyday]) {
+  for (const part of [firstRun, everyday, troubles]) {
     const context = await newContext();
     const app = drive(await context.newPage());
     await part(app, stopOn(app));
