@@ -5,7 +5,6 @@ import { ConfirmProvider } from '@/components/shell/ConfirmProvider';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { Fault } from '@/components/shell/Fault';
 import { Frame } from '@/components/shell/Frame';
-import { Toaster } from '@/components/shell/Toaster';
 import { LocaleProvider } from '@/context/locale';
 import { PickedFileProvider } from '@/context/pickedFile';
 import { ProfileProvider } from '@/context/profile';
@@ -45,7 +44,6 @@ export function App({ environment }: { environment: Environment }): ReactElement
                   </PickedFileProvider>
                 </LocaleProvider>
               </CrashBoundary>
-              <Toaster />
             </Frame>
           </ThemeProvider>
         </ProfileProvider>

@@ -6,8 +6,8 @@ export interface Confirmation {
   title: string;
   message: string;
   confirm: string;
-  /** What confirming costs; by default, something small. */
-  loses?: 'nothing' | 'everything';
+  /** Confirming loses nothing, so its button is not red. */
+  harmless?: boolean;
 }
 
 type Confirm = (confirmation: Confirmation) => Promise<boolean>;

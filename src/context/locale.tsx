@@ -1,17 +1,11 @@
-import {
-  createContext,
-  useEffect,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { AppState } from 'react-native';
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { dayOf, startOf, type Day } from '@/domain/days';
+import { dayOf, type Day } from '@/domain/days';
 import type { Conventions } from '@/locales/conventions';
 import { createDateFormat, type DateFormat } from '@/locales/dateFormat';
 import { createNumberFormat, type NumberFormat } from '@/locales/numberFormat';
+import { deviceZone, watchClock } from '@/services/clock';
 import { deviceConventions } from '@/services/conventions';
 
 import { useRequired } from './required';
@@ -20,43 +14,38 @@ export type Format = NumberFormat & DateFormat;
 
 interface Locale extends Conventions {
   today: Day;
+  zone: string | null;
   format: Format;
 }
 
 const LocaleContext = createContext<Locale | null>(null);
 
-/** Moves at midnight, and on return to the foreground, since timers sleep in the background. */
-function useCurrentDay(): Day {
-  const [today, setToday] = useState(() => dayOf(new Date()));
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const refresh = (): void => {
-      const day = dayOf(new Date());
-      setToday(day);
-      clearTimeout(timer);
-      timer = setTimeout(refresh, startOf(day + 1).getTime() - Date.now());
-    };
-    refresh();
-    const subscription = AppState.addEventListener('change', refresh);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, []);
-  return today;
+function currentLocale(): Locale {
+  const conventions = deviceConventions();
+  const today = dayOf(new Date());
+  return {
+    ...conventions,
+    today,
+    zone: deviceZone(),
+    format: { ...createNumberFormat(conventions), ...createDateFormat(conventions, today) },
+  };
 }
 
+/** Follows the device's date and time zone. In another zone entries fall on other days, so all are read again. */
 export function LocaleProvider({ children }: PropsWithChildren): ReactElement {
-  const [conventions] = useState(deviceConventions);
-  const today = useCurrentDay();
-  const locale = useMemo(
-    () => ({
-      ...conventions,
-      today,
-      format: { ...createNumberFormat(conventions), ...createDateFormat(conventions, today) },
-    }),
-    [conventions, today],
+  const client = useQueryClient();
+  const [locale, setLocale] = useState(currentLocale);
+
+  useEffect(
+    () =>
+      watchClock(() => {
+        const travelled = deviceZone() !== locale.zone;
+        if (travelled) void client.invalidateQueries();
+        if (travelled || dayOf(new Date()) !== locale.today) setLocale(currentLocale());
+      }),
+    [client, locale],
   );
+
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }
 

@@ -1,6 +1,6 @@
 import type { Bounds } from './model';
-import { clamp, round } from './rounding';
-import { shown, type Unit } from './units';
+import { clamp, round, roundInward } from './rounding';
+import { shown, toUnit, type Unit } from './units';
 
 export type BmiCategory = 'under' | 'healthy' | 'over' | 'obese';
 
@@ -57,15 +57,27 @@ interface WeightBand {
   weight: Span;
 }
 
-/** The four bands as shown weights. They meet the healthy range with no gap or overlap. */
+/**
+ * The four bands as shown weights. The healthy one is the healthy range; each of the others holds exactly the
+ * weights whose rounded BMI reads as it.
+ */
 export function weightBands(heightCm: number, unit: Unit): WeightBand[] {
-  const at = (bmi: number): number => shown(weightAt(bmi, heightCm), unit);
-  const after = (bmi: number): number => round(at(bmi) + 0.1, 1);
+  const healthy = healthyRangeKg(heightCm);
+  const firstToRead = (bmi: number): number =>
+    roundInward({ min: toUnit(weightAt(bmi - 0.05, heightCm), unit), max: Infinity }, 10).min;
   return [
-    { category: 'under', bmi: { below: HEALTHY_BMI.min }, weight: { below: at(HEALTHY_BMI.min) } },
-    { category: 'healthy', bmi: HEALTHY_BMI, weight: { min: at(HEALTHY_BMI.min), max: at(HEALTHY_BMI.max) } },
-    { category: 'over', bmi: OVER_BMI, weight: { min: after(HEALTHY_BMI.max), max: at(OVER_BMI.max) } },
-    { category: 'obese', bmi: { from: OBESE_FROM }, weight: { from: after(OVER_BMI.max) } },
+    { category: 'under', bmi: { below: HEALTHY_BMI.min }, weight: { below: firstToRead(HEALTHY_BMI.min) } },
+    {
+      category: 'healthy',
+      bmi: HEALTHY_BMI,
+      weight: { min: shown(healthy.min, unit), max: shown(healthy.max, unit) },
+    },
+    {
+      category: 'over',
+      bmi: OVER_BMI,
+      weight: { min: firstToRead(OVER_BMI.min), max: round(firstToRead(OBESE_FROM) - 0.1, 1) },
+    },
+    { category: 'obese', bmi: { from: OBESE_FROM }, weight: { from: firstToRead(OBESE_FROM) } },
   ];
 }
 

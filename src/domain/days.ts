@@ -34,6 +34,10 @@ export function noonOf(day: Day): Date {
   return new Date(1970, 0, 1 + day, 12);
 }
 
+export function firstOfMonth(day: Day): Day {
+  return day - new Date(day * UTC_DAY_MS).getUTCDate() + 1;
+}
+
 export function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

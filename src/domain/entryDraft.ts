@@ -1,14 +1,17 @@
 import { parseDecimal } from './decimal';
-import type { BodyField, EntryValues, UnitSystem } from './model';
+import { BODY_FIELDS, type BodyField, type EntryValues, type UnitSystem } from './model';
 import { BODY_UNITS, fromUnit } from './units';
 import { checkEntry, cleanNote, type EntryProblems } from './validation';
 
-/** The text of each field that was touched in the editor. */
-export type EntryDraft = Partial<Record<keyof EntryValues, string>>;
+/** Each field that was touched in the editor: its text, or a stored value that was taken whole. */
+export type EntryDraft = Partial<Record<BodyField, string | number> & Record<'takenAt' | 'note', string>>;
 
+/** In the editor's order. */
 export const ENTRY_FIELDS = ['weightKg', 'waistCm', 'takenAt', 'note'] as const;
 
-interface ReadDraft {
+export interface ReadDraft {
+  /** The touched fields alone. */
+  changes: Partial<EntryValues>;
   values: EntryValues;
   problems: EntryProblems;
 }
@@ -20,19 +23,19 @@ export function readEntryDraft(
   system: UnitSystem,
   now: Date,
 ): ReadDraft {
-  const read = (field: BodyField): number | null => {
-    const text = draft[field];
-    if (text === undefined) return base[field];
-    return text.trim() === '' ? null : fromUnit(parseDecimal(text) ?? NaN, BODY_UNITS[field][system]);
-  };
-  const values: EntryValues = {
-    takenAt: draft.takenAt ?? base.takenAt,
-    weightKg: read('weightKg'),
-    waistCm: read('waistCm'),
-    note: draft.note === undefined ? base.note : cleanNote(draft.note),
-  };
+  const changes: Partial<EntryValues> = {};
+  for (const field of BODY_FIELDS) {
+    const given = draft[field];
+    if (typeof given === 'number') changes[field] = given;
+    else if (given !== undefined)
+      changes[field] =
+        given.trim() === '' ? null : fromUnit(parseDecimal(given) ?? NaN, BODY_UNITS[field][system]);
+  }
+  if (draft.takenAt !== undefined) changes.takenAt = draft.takenAt;
+  if (draft.note !== undefined) changes.note = cleanNote(draft.note);
 
+  const values = { ...base, ...changes };
   const problems = checkEntry(values, now);
-  for (const field of ENTRY_FIELDS) if (draft[field] === undefined) delete problems[field];
-  return { values, problems };
+  for (const field of ENTRY_FIELDS) if (!(field in changes)) delete problems[field];
+  return { changes, values, problems };
 }

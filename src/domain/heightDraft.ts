@@ -12,17 +12,19 @@ export interface HeightDraft {
 export type HeightProblem = ValueProblem | 'missing' | 'partFeet' | 'tooManyInches';
 
 function readImperial(draft: HeightDraft): number | HeightProblem {
-  const feet = parseDecimal(draft.feet);
+  const feet = parseDecimal(draft.feet.trim() || '0');
   const inches = parseDecimal(draft.inches.trim() || '0');
   if (feet === null || inches === null) return 'notNumber';
   // People who type 5.9 ft nearly always mean 5 ft 9 in.
   if (!Number.isInteger(feet)) return 'partFeet';
-  return inches < INCHES_PER_FOOT ? fromUnit(feet * INCHES_PER_FOOT + inches, 'in') : 'tooManyInches';
+  return feet === 0 || inches < INCHES_PER_FOOT
+    ? fromUnit(feet * INCHES_PER_FOOT + inches, 'in')
+    : 'tooManyInches';
 }
 
 /** The height in centimetres, or what is wrong with it. */
 export function readHeightDraft(draft: HeightDraft, system: UnitSystem): number | HeightProblem {
-  if ((system === 'metric' ? draft.cm : draft.feet).trim() === '') return 'missing';
+  if ((system === 'metric' ? draft.cm : draft.feet + draft.inches).trim() === '') return 'missing';
   const cm = system === 'metric' ? (parseDecimal(draft.cm) ?? 'notNumber') : readImperial(draft);
   return typeof cm === 'number' && !withinLimits('heightCm', cm) ? 'outOfRange' : cm;
 }

@@ -1,41 +1,95 @@
-import { dayOf, type Day } from './days';
-import type { BodyField, Measurement } from './model';
+import { dayOf, firstOfMonth, type Day } from './days';
+import { isOlder } from './entryOrder';
+import { BODY_FIELDS, type BodyField, type EntryCursor, type EntryValues, type Measurement } from './model';
 
-type Previous = Record<BodyField, number | null>;
-
-export interface HistoryPage {
-  /** Newest first. */
-  entries: Measurement[];
-  /** The last weight and waist before this page, however far back they lie. */
-  before: Previous;
+export interface ComparedEntry {
+  entry: Measurement;
+  /** The last value of the entry's leading field before it, however far back that lies. */
+  previous: number | null;
 }
 
-export interface HistoryEntry {
+export interface HistoryEntry extends ComparedEntry {
   kind: 'entry';
   key: string;
-  entry: Measurement;
-  previous: Previous;
+  month: Day;
 }
 
-export type HistoryItem = HistoryEntry | { kind: 'month'; key: string; day: Day };
+export type HistoryItem = HistoryEntry | { kind: 'month'; key: string; month: Day };
 
-function withPrevious({ entries, before }: HistoryPage): HistoryEntry[] {
-  let previous = before;
-  return entries.reduceRight<HistoryEntry[]>((items, entry) => {
-    items.unshift({ kind: 'entry', key: entry.id, entry, previous });
-    previous = { weightKg: entry.weightKg ?? previous.weightKg, waistCm: entry.waistCm ?? previous.waistCm };
-    return items;
-  }, []);
+export type Direction = 'newer' | 'older';
+
+/** The part of the history that has been read. Each direction has the place where it stops, or null at the end. */
+export interface Stretch extends Record<Direction, EntryCursor | null> {
+  /** Newest first. */
+  rows: readonly HistoryEntry[];
 }
 
-/** The entries, each with the values that its change is measured from, under a header for each month. */
-export function historyItems(pages: readonly HistoryPage[]): HistoryItem[] {
-  let lastMonth = '';
-  return pages.flatMap(withPrevious).flatMap((item): HistoryItem[] => {
-    const date = new Date(item.entry.takenAt);
-    const month = `${date.getFullYear()}-${date.getMonth()}`;
-    if (month === lastMonth) return [item];
-    lastMonth = month;
-    return [{ kind: 'month', key: month, day: dayOf(date) }, item];
-  });
+/** A row's big number and its change are the weight's, or the waist's where there is no weight. */
+export function leadingField({ weightKg }: EntryValues): BodyField {
+  return weightKg === null ? 'waistCm' : 'weightKg';
+}
+
+function toRow({ entry, previous }: ComparedEntry): HistoryEntry {
+  return { kind: 'entry', key: entry.id, month: firstOfMonth(dayOf(entry.takenAt)), entry, previous };
+}
+
+function without(rows: Stretch['rows'], ids: readonly string[]): HistoryEntry[] {
+  const gone = new Set(ids);
+  return rows.filter(({ key }) => !gone.has(key));
+}
+
+/** Adds the page that follows one end. A page short of `pageSize` is the last that way. */
+export function extended(
+  stretch: Stretch,
+  direction: Direction,
+  page: readonly ComparedEntry[],
+  pageSize: number,
+): Stretch {
+  const added = page.map(toRow);
+  const kept = without(
+    stretch.rows,
+    added.map(({ key }) => key),
+  );
+  const edge = (index: number): EntryCursor | null =>
+    (page.length === pageSize && page.at(index)?.entry) || null;
+  return direction === 'older'
+    ? { ...stretch, rows: [...kept, ...added], older: edge(-1) }
+    : { ...stretch, rows: [...added, ...kept], newer: edge(0) };
+}
+
+/** The rows that a write at these places can alter: the entry's own, and the next one to lead with each field. */
+export function touchedBy({ rows }: Stretch, places: readonly EntryCursor[]): string[] {
+  return places.flatMap((place) => [
+    place.id,
+    ...BODY_FIELDS.flatMap(
+      (field) =>
+        rows.findLast(({ entry }) => leadingField(entry) === field && isOlder(place, entry))?.key ?? [],
+    ),
+  ]);
+}
+
+/** Puts what the database now holds for these ids in place of their rows. */
+export function refreshed(
+  stretch: Stretch,
+  ids: readonly string[],
+  fresh: readonly ComparedEntry[],
+): Stretch {
+  const { newer, older } = stretch;
+  const rows = without(stretch.rows, ids);
+  for (const row of fresh.map(toRow)) {
+    if ((older && isOlder(row.entry, older)) || (newer && isOlder(newer, row.entry))) continue;
+    rows.splice(rows.findLastIndex(({ entry }) => isOlder(row.entry, entry)) + 1, 0, row);
+  }
+  return { ...stretch, rows };
+}
+
+/** The rows under a header for each month. */
+export function historyItems(rows: Stretch['rows']): HistoryItem[] {
+  const items: HistoryItem[] = [];
+  for (const row of rows) {
+    const { month } = row;
+    if (month !== items.at(-1)?.month) items.push({ kind: 'month', key: String(month), month });
+    items.push(row);
+  }
+  return items;
 }

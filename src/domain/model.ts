@@ -32,6 +32,8 @@ export interface Measurement extends EntryValues {
   updatedAt: Instant;
 }
 
+export type EntryChanges = Partial<EntryValues> & Pick<Measurement, 'updatedAt'>;
+
 export const BODY_FIELDS = ['weightKg', 'waistCm'] as const;
 export type BodyField = (typeof BODY_FIELDS)[number];
 

@@ -11,7 +11,7 @@ export interface Readings {
   newest: DayValue | null;
 }
 
-export function readingOf(entry: Measurement | undefined, field: BodyField): DayValue | null {
+export function readingOf(entry: Measurement | null | undefined, field: BodyField): DayValue | null {
   const value = entry?.[field] ?? null;
   return entry && value !== null ? { day: dayOf(entry.takenAt), value } : null;
 }

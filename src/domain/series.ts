@@ -1,7 +1,8 @@
 import { isWithin, type Day, type DayRange, type DayValue } from './days';
 import { isActivity, METRICS, type Metric } from './metrics';
 import { grainOf, periodRange, slotsOf, type Grain, type Period, type Weekday } from './periods';
-import { mean, weeklyRate, withTrend, type TrendedDay } from './trend';
+import { rateOf, type Rate } from './rate';
+import { mean, withTrend, type TrendedDay } from './trend';
 
 /** A day, week or month with data. `from` and `to` are the part of it inside the period. */
 export interface Point extends DayRange {
@@ -21,7 +22,7 @@ export interface Series {
   /** One for each day, week or month; null where there is no data. */
   slots: (Point | null)[];
   points: Point[];
-  ratePerWeek: number | null;
+  rate: Rate;
 }
 
 export interface Calendar {
@@ -86,7 +87,7 @@ export function buildSeries(
     grain,
     slots,
     points: slots.filter((point) => point !== null),
-    ratePerWeek: weeklyRate(days),
+    rate: rateOf(days, range),
   };
 }
 

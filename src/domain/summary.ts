@@ -1,4 +1,4 @@
-import type { DayValue } from './days';
+import { isWithin, type DayValue } from './days';
 import type { Point } from './series';
 import { mean } from './trend';
 import { shown, shownChange, type Unit } from './units';
@@ -8,18 +8,26 @@ export const FIGURES = ['start', 'latest', 'change', 'min', 'max', 'average'] as
 /** In the user's unit, rounded as shown. */
 export type Summary = Record<(typeof FIGURES)[number], number>;
 
-/** Latest is the newest reading; the other five are over the chart's points. Null under two points. */
-export function summarize(points: readonly Point[], newest: DayValue | null, unit: Unit): Summary | null {
-  const first = points[0];
-  const last = points.at(-1);
-  if (!first || !last || first === last) return null;
-  const finished = points.filter((point) => !point.soFar).map((point) => point.value);
+/** All six are over the chart's points, without a sum that is still growing. Null under two points. */
+export function summarize(points: readonly Point[], unit: Unit): Summary | null {
+  const values = points.filter((point) => !point.soFar).map((point) => point.value);
+  const first = values[0];
+  const last = values.at(-1);
+  if (first === undefined || last === undefined || points.length < 2) return null;
   return {
-    start: shown(first.value, unit),
-    latest: shown((newest ?? last).value, unit),
-    change: shownChange(first.value, last.value, unit),
-    min: shown(Math.min(...finished), unit),
-    max: shown(Math.max(...finished, last.value), unit),
-    average: shown(mean(finished, Number), unit),
+    start: shown(first, unit),
+    latest: shown(last, unit),
+    change: shownChange(first, last, unit),
+    min: shown(Math.min(...values), unit),
+    max: shown(Math.max(...values), unit),
+    average: shown(mean(values, Number), unit),
   };
+}
+
+/** Whether Latest is the headline's reading, and not a mean or an earlier day. */
+export function endsOnReading(points: readonly Point[], newest: DayValue | null, unit: Unit): boolean {
+  const last = points.findLast((point) => !point.soFar);
+  return (
+    !!last && !!newest && isWithin(newest.day, last) && shown(last.value, unit) === shown(newest.value, unit)
+  );
 }

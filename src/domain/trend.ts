@@ -21,14 +21,3 @@ export function withTrend(days: readonly DayValue[]): TrendedDay[] {
     return last;
   });
 }
-
-/** The least-squares slope, per week. Null until three days with data span seven calendar days. */
-export function weeklyRate(days: readonly DayValue[]): number | null {
-  const first = days[0];
-  const last = days.at(-1);
-  if (!first || !last || days.length < 3 || last.day - first.day + 1 < 7) return null;
-  const middle = mean(days, ({ day }) => day);
-  const covariance = mean(days, ({ day, value }) => (day - middle) * (value - first.value));
-  const variance = mean(days, ({ day }) => (day - middle) ** 2);
-  return (covariance / variance) * 7;
-}

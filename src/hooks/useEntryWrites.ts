@@ -1,26 +1,34 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
 import { useConfirm } from '@/context/confirm';
 import { useServices } from '@/context/services';
-import type { Measurement } from '@/domain/model';
+import type { EntryCursor, EntryValues, Measurement } from '@/domain/model';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
+import { refreshHistory, restartHistory } from './data/history';
 import { ENTRIES } from './queryClient';
 import { useEntryText } from './useEntryText';
 
 interface EntryWrites {
-  save(entry: Measurement): Promise<void>;
+  add(values: EntryValues): Promise<void>;
+  /** False if the entry has been deleted. */
+  update(entry: Measurement, changes: Partial<EntryValues>): Promise<boolean>;
   /** Asks first and offers Undo after. False if the user cancels. */
   remove(entry: Measurement): Promise<boolean>;
 }
 
-export function useEntriesChanged(): () => void {
+/** Shows a write on every screen. `places` are where one entry was and is; without them, any may have changed. */
+export function useEntriesChanged(): (places?: readonly EntryCursor[]) => Promise<void> {
+  const { repository } = useServices();
   const client = useQueryClient();
-  // A first read that is still under way would otherwise land, as fresh, with what it saw before the write.
-  return () => {
+  return async (places) => {
+    if (places) await refreshHistory(client, repository, places).catch(() => restartHistory(client));
+    else restartHistory(client);
+    // A first read that is still under way would otherwise land, as fresh, with what it saw before the write.
     void client.cancelQueries({ queryKey: [ENTRIES] });
     void client.invalidateQueries({ queryKey: [ENTRIES] });
   };
@@ -32,12 +40,34 @@ export function useEntryWrites(): EntryWrites {
   const changed = useEntriesChanged();
   const textOf = useEntryText();
 
-  const save = (entry: Measurement): Promise<void> => repository.saveMeasurement(entry).then(changed);
+  const insert = (entry: Measurement): Promise<void> =>
+    repository.saveMeasurement(entry).then(() => changed([entry]));
+
+  function add(values: EntryValues): Promise<void> {
+    const now = new Date().toISOString();
+    return insert({ ...values, id: randomUUID(), createdAt: now, updatedAt: now });
+  }
+
+  async function update(entry: Measurement, changes: Partial<EntryValues>): Promise<boolean> {
+    if (Object.keys(changes).length === 0) return true;
+    const stored = await repository.updateMeasurement(entry.id, {
+      ...changes,
+      updatedAt: new Date().toISOString(),
+    });
+    await changed([entry, stored ?? entry]);
+    return stored !== null;
+  }
 
   function restore(entry: Measurement): void {
-    save(entry).then(
+    insert(entry).then(
       () => toast.done(editor.restored),
-      () => toast.failed(editor.restoreFailed, { label: common.retry, run: () => restore(entry) }),
+      () =>
+        toast.offer({
+          kind: 'error',
+          message: editor.restoreFailed,
+          label: common.retry,
+          run: () => restore(entry),
+        }),
     );
   }
 
@@ -47,12 +77,19 @@ export function useEntryWrites(): EntryWrites {
       !(await confirm({ title: editor.deleteTitle, message: `${when}\n${values}`, confirm: common.delete }))
     )
       return false;
-    await repository.deleteMeasurement(entry.id);
-    changed();
+    const deleted = await repository.deleteMeasurement(entry.id);
+    await changed([entry]);
     haptics.deleted();
-    toast.done(editor.deleted, { label: common.undo, run: () => restore(entry) });
+    if (deleted)
+      toast.offer({
+        kind: 'success',
+        message: editor.deleted,
+        detail: `${values} · ${when}`,
+        label: common.undo,
+        run: () => restore(deleted),
+      });
     return true;
   }
 
-  return { save, remove };
+  return { add, update, remove };
 }

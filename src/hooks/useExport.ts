@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
@@ -8,21 +8,27 @@ import { transfer } from '@/locales/transfer';
 import { exportCsv } from '@/services/exportCsv';
 import { toast } from '@/services/toast';
 
+import { useRemember, useRemembered } from './data/preferences';
+import { ALL_DATA } from './queryClient';
 import { useAction, type Action } from './useAction';
 
-export function useExport(): Action & { lastExport: Instant | null } {
-  const { repository, preferences, files } = useServices();
+export function useExport(): Action & { lastExport?: Instant } {
+  const { repository, files } = useServices();
   const { today } = useLocale();
-  const last = useQuery({ queryKey: ['lastExport'], queryFn: () => preferences.getLastExport() });
+  const { lastExport } = useRemembered();
+  const remember = useRemember();
 
-  const action = useAction(
-    async () => {
+  const { mutateAsync } = useMutation({
+    scope: ALL_DATA,
+    mutationFn: async () => {
       if ((await repository.countMeasurements()) === 0) return toast.failed(transfer.nothingToExport);
       await files.shareCsv(`evenkeel-${toIsoDate(today)}.csv`, await exportCsv(repository));
-      await preferences.setLastExport(new Date().toISOString());
-      await last.refetch();
+      await remember({ lastExport: new Date().toISOString() });
     },
+  });
+  const action = useAction(
+    () => mutateAsync(),
     () => toast.failed(transfer.exportFailed),
   );
-  return { ...action, lastExport: last.data ?? null };
+  return { ...action, lastExport };
 }

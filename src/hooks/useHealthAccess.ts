@@ -5,6 +5,7 @@ import { health, PROVIDERS } from '@/locales/health';
 import { settings } from '@/locales/settings';
 import { toast } from '@/services/toast';
 
+import { useRemember } from './data/preferences';
 import { HEALTH } from './queryClient';
 import { useAction } from './useAction';
 import type { PresentStore } from './useHealthStore';
@@ -21,6 +22,7 @@ interface HealthAccess {
 export function useHealthAccess({ store, needsProvider }: PresentStore): HealthAccess {
   const client = useQueryClient();
   const confirm = useConfirm();
+  const remember = useRemember();
   const update = useUpdateProfile();
   const { name, directions } = PROVIDERS[store.provider];
 
@@ -29,7 +31,7 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
 
   // Neither system can open on this app's own switches, so the way there is given first.
   async function leadToSystemPage(title: string): Promise<void> {
-    if (await confirm({ title, message: directions, confirm: health.open(name), loses: 'nothing' }))
+    if (await confirm({ title, message: directions, confirm: health.open(name), harmless: true }))
       await openSystemPage();
   }
 
@@ -45,7 +47,8 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
     async (healthConnected: boolean) => {
       if (healthConnected && !(await request())) return;
       await update({ healthConnected });
-      if (!healthConnected) client.removeQueries({ queryKey: [HEALTH] });
+      if (healthConnected) await remember({ healthHidden: '' });
+      else client.removeQueries({ queryKey: [HEALTH] });
     },
     () => toast.failed(settings.saveFailed),
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQueries, type QueryFunctionContext } from '@tanstack/react-query';
 
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
@@ -18,50 +18,72 @@ const LEAST_DAYS = 30;
 export type Absence = 'loading' | 'notConnected' | 'notShared' | 'noData' | 'unavailable';
 export type ReadingsState = Readings | Absence;
 
-function read(store: HealthStore, metric: HealthMetric, { from, to }: DayRange): Promise<ReadingsState> {
-  return store.readDaily(metric, from, to).then(
-    (samples) => (samples.length > 0 ? healthReadings(samples) : 'noData'),
-    (error: unknown) => (error instanceof NotSharedError ? 'notShared' : 'unavailable'),
-  );
+async function read(
+  store: HealthStore,
+  metric: HealthMetric,
+  { from, to }: DayRange,
+): Promise<ReadingsState> {
+  try {
+    const samples = await store.readDaily(metric, from, to);
+    return samples.length > 0 ? healthReadings(samples) : 'noData';
+  } catch (error) {
+    if (error instanceof NotSharedError) return 'notShared';
+    throw error;
+  }
 }
 
+/** A read that takes too long has failed, until its answer comes after all. */
 function withPatience(
   answer: Promise<ReadingsState>,
-  onLate: (state: ReadingsState) => void,
+  { client, queryKey }: QueryFunctionContext,
 ): Promise<ReadingsState> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => {
-      resolve('unavailable');
-      void answer.then(onLate);
-    }, PATIENCE_MS);
-    void answer.then(resolve).then(() => clearTimeout(timer));
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('The health store did not answer in time.')),
+      PATIENCE_MS,
+    );
+    answer
+      .then((state) => {
+        resolve(state);
+        if (client.getQueryState(queryKey)?.status === 'error') client.setQueryData(queryKey, state);
+      }, reject)
+      .finally(() => clearTimeout(timer));
   });
+}
+
+interface HealthReadings {
+  /** One for each metric. A refresh that is slow or fails leaves the values that there were. */
+  states: ReadingsState[];
+  /** Given while a read has failed. */
+  retry?: () => void;
 }
 
 /**
- * One metric from `firstDay` to today, read again whenever its screen gains focus or the app returns to the
+ * Metrics from `firstDay` to today, read again whenever their screen gains focus or the app returns to the
  * foreground. Each metric and range has its own place in the cache, so a late answer cannot land on another.
  */
-export function useHealthReadings(metric: HealthMetric | null, firstDay = Infinity): ReadingsState {
+export function useHealthReadings(metrics: readonly HealthMetric[], firstDay = Infinity): HealthReadings {
   const present = useHealthStore();
   const { healthConnected } = useProfile();
   const { today } = useLocale();
+  const enabled = useIsFocused();
   const store = healthConnected && present && !present.needsProvider ? present.store : null;
   const range = { from: Math.min(firstDay, today - LEAST_DAYS + 1), to: today };
 
-  const { data } = useQuery<ReadingsState>({
-    queryKey: [HEALTH, metric, range],
-    enabled: useIsFocused(),
-    staleTime: 0,
-    queryFn:
-      store && metric
-        ? ({ client, queryKey }) =>
-            withPatience(read(store, metric, range), (late) =>
-              client.setQueryData<ReadingsState>(queryKey, (held) =>
-                held === 'unavailable' ? late : undefined,
-              ),
-            )
+  const queries = useQueries({
+    queries: metrics.map((metric) => ({
+      queryKey: [HEALTH, metric, range],
+      enabled,
+      staleTime: 0,
+      queryFn: store
+        ? (context: QueryFunctionContext) => withPatience(read(store, metric, range), context)
         : skipToken,
+    })),
   });
-  return store ? (data ?? 'loading') : 'notConnected';
+  if (!store) return { states: metrics.map(() => 'notConnected') };
+  const failed = queries.filter(({ isError, isFetching }) => isError && !isFetching);
+  return {
+    states: queries.map(({ data, isError }) => data ?? (isError ? 'unavailable' : 'loading')),
+    retry: failed.length > 0 ? () => failed.forEach(({ refetch }) => void refetch()) : undefined,
+  };
 }

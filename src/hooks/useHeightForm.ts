@@ -12,10 +12,13 @@ const BLANK: HeightDraft = { cm: '', feet: '', inches: '' };
 export interface HeightForm {
   system: UnitSystem;
   texts: HeightDraft;
-  placeholders: HeightDraft;
-  /** Where the ruler stands. */
-  rulerCm: number;
+  /** The height that would be stored, while it is valid. */
+  cm: number | null;
+  /** Where the ruler rests without one. */
+  restingCm: number;
   error?: string;
+  /** New each time that submitting stops at an error. */
+  cue?: object;
   unsaved: boolean;
   setSystem(system: UnitSystem): void;
   type(part: keyof HeightDraft, text: string): void;
@@ -31,6 +34,7 @@ export function useHeightForm(storedCm: number | null, firstSystem: UnitSystem):
   const [system, setSystem] = useState(firstSystem);
   const [height, setHeight] = useState<number | HeightDraft>(storedCm ?? BLANK);
   const [checked, setChecked] = useState(false);
+  const [cue, setCue] = useState<object>();
 
   function toTexts(cm: number): HeightDraft {
     const { feet, inches } = toFeetAndInches(cm);
@@ -44,14 +48,13 @@ export function useHeightForm(storedCm: number | null, firstSystem: UnitSystem):
   const texts = typeof height === 'number' ? toTexts(height) : height;
   const result = typeof height === 'number' ? height : readHeightDraft(height, system);
   const cm = typeof result === 'number' ? result : null;
-  const resting = storedCm ?? RESTING_CM;
 
   return {
     system,
     texts,
-    // Once feet are typed, blank inches count as none.
-    placeholders: { ...toTexts(resting), ...(texts.feet ? { inches: '0' } : {}) },
-    rulerCm: cm ?? resting,
+    cm,
+    restingCm: storedCm ?? RESTING_CM,
+    cue,
     error: checked && typeof result === 'string' ? heightMessage(result, system, format) : undefined,
     unsaved: cm !== storedCm,
     setSystem: (next) => {
@@ -63,6 +66,7 @@ export function useHeightForm(storedCm: number | null, firstSystem: UnitSystem):
     onLeave: () => setChecked(result !== 'missing'),
     submit: () => {
       setChecked(true);
+      if (cm === null) setCue({});
       return cm;
     },
   };

@@ -6,7 +6,6 @@ import { useServices } from '@/context/services';
 import { checkFileSize } from '@/domain/transfer/fileProblem';
 import { isAnswered, previewImport, type ImportPreview } from '@/domain/transfer/preview';
 import { scanFile, type Answers, type Question, type ScannedFile } from '@/domain/transfer/scan';
-import { mapPages } from '@/services/database/pages';
 import { runJob } from '@/services/runJob';
 
 /** A file's contents leave memory with its screen, and are too large to compare. */
@@ -35,7 +34,7 @@ export function useImportPreview(file: HeldFile): ImportState {
   const stored = useQuery({
     ...SHORT_LIVED,
     queryKey: ['importStored', file.id],
-    queryFn: async () => (await mapPages(repository, (page) => page)).flat(),
+    queryFn: async () => (await repository.mapMeasurements((page) => page)).flat(),
     enabled: scanned.isSuccess,
   });
   const entries = stored.data;

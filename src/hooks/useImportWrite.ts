@@ -29,7 +29,7 @@ export function useImportWrite(): Action<[readonly EntryValues[]]> & { done: num
       await repository.addMeasurements(inBatches(entries, randomUUID, new Date()), (written) =>
         setDone(round(written / entries.length, 2)),
       );
-      changed();
+      await changed();
       haptics.saved();
       toast.done(transfer.imported(format.number(entries.length)));
       exit.leave();

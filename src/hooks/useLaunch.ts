@@ -4,11 +4,13 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { Services } from '@/context/services';
+import { dayOf } from '@/domain/days';
 import type { Profile } from '@/domain/model';
 import { StorageError } from '@/services/database/repository';
 import type { Environment } from '@/services/environment';
 import { FONT_FILES } from '@/theme/fonts';
 
+import { preferencesQuery } from './data/preferences';
 import { createQueryClient } from './queryClient';
 import { overviewQuery } from './useOverview';
 
@@ -21,7 +23,8 @@ async function open({ openRepository, ...others }: Environment): Promise<Opened>
     const queryClient = createQueryClient();
     const [profile] = await Promise.all([
       repository.getProfile(),
-      queryClient.prefetchQuery(overviewQuery(repository)),
+      queryClient.prefetchQuery(overviewQuery(repository, dayOf(new Date()))),
+      queryClient.prefetchQuery(preferencesQuery(others.preferences)),
     ]);
     return { services: { ...others, repository }, queryClient, profile };
   } catch (error) {

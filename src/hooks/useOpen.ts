@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Metric } from '@/domain/metrics';
-import type { Instant, Measurement } from '@/domain/model';
+import type { Instant } from '@/domain/model';
 
 interface Open {
   newEntry(takenAt?: Instant): void;
-  entry(entry: Measurement): void;
+  entry(id: string): void;
   progress(metric: Metric): void;
 }
 
@@ -13,7 +13,7 @@ export function useOpen(): Open {
   const navigation = useNavigation();
   return {
     newEntry: (takenAt) => navigation.navigate('Editor', { takenAt }),
-    entry: (entry) => navigation.navigate('Editor', { entry }),
+    entry: (id) => navigation.navigate('Editor', { id }),
     progress: (metric) => navigation.navigate('Tabs', { screen: 'Progress', params: { metric } }),
   };
 }

@@ -16,7 +16,7 @@ export function useOpenDay(): (day: Day) => void {
     async (day: Day) => {
       if (day === today) return open.newEntry();
       const [entry] = await repository.listMeasurements({ days: { from: day, to: day }, limit: 1 });
-      return entry ? open.entry(entry) : open.newEntry(noonOf(day).toISOString());
+      return entry ? open.entry(entry.id) : open.newEntry(noonOf(day).toISOString());
     },
     () => toast.failed(faults.read.title),
   ).run;

@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { lastDays, type DayValue } from '@/domain/days';
+import { lastDays, type Day, type DayValue } from '@/domain/days';
 import type { BodyField } from '@/domain/model';
 import { readingOf, type Readings } from '@/domain/readings';
 import type { Repository } from '@/services/database/repository';
@@ -17,21 +18,28 @@ export interface Recent extends Readings {
 
 type Overview = Record<BodyField, Recent>;
 
-async function readRecent(repository: Repository, field: BodyField): Promise<Recent> {
-  const [last, beforeLast] = await repository.listMeasurements({ having: field, limit: 2 });
+async function readRecent(repository: Repository, field: BodyField, today: Day): Promise<Recent> {
+  const [last, beforeLast] = await repository.listMeasurements({
+    having: field,
+    days: { to: today },
+    limit: 2,
+  });
   const newest = readingOf(last, field);
   const days = newest ? await repository.dailyMeans(field, lastDays(SPARKLINE_DAYS, newest.day)) : [];
   return { newest, previous: readingOf(beforeLast, field), days };
 }
 
 /** All that Today needs, at a cost that does not grow with the history. */
-export function overviewQuery(repository: Repository): { queryKey: string[]; queryFn(): Promise<Overview> } {
+export function overviewQuery(
+  repository: Repository,
+  today: Day,
+): { queryKey: unknown[]; queryFn(): Promise<Overview> } {
   return {
-    queryKey: [ENTRIES, 'overview'],
+    queryKey: [ENTRIES, 'overview', today],
     queryFn: async () => {
       const [weightKg, waistCm] = await Promise.all([
-        readRecent(repository, 'weightKg'),
-        readRecent(repository, 'waistCm'),
+        readRecent(repository, 'weightKg', today),
+        readRecent(repository, 'waistCm', today),
       ]);
       return { weightKg, waistCm };
     },
@@ -39,5 +47,8 @@ export function overviewQuery(repository: Repository): { queryKey: string[]; que
 }
 
 export function useOverview(): UseQueryResult<Overview> {
-  return useQuery(overviewQuery(useServices().repository));
+  return useQuery({
+    ...overviewQuery(useServices().repository, useLocale().today),
+    placeholderData: keepPreviousData,
+  });
 }

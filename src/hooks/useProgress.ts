@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
-import type { DayValue } from '@/domain/days';
+import { isWithin, type DayValue } from '@/domain/days';
 import { isHealthMetric, unitOf, type Metric } from '@/domain/metrics';
 import { periodRange, type Period } from '@/domain/periods';
 import { bmiReadings, type Readings } from '@/domain/readings';
@@ -26,18 +26,21 @@ export interface Progress {
 }
 
 /** `retry` is given while the database cannot be read. */
-export function useProgress(metric: Metric, period: Period): { progress: Progress; retry?: () => void } {
+export function useProgress(
+  metric: Metric,
+  period: Period,
+): { progress: Progress; retry?: () => void; retryHealth?: () => void } {
   const { heightCm, unitSystem } = useProfile();
   const calendar = useLocale();
   const weight = useBodyReadings('weightKg');
   const waist = useBodyReadings('waistCm');
   const health = useHealthReadings(
-    isHealthMetric(metric) ? metric : null,
+    isHealthMetric(metric) ? [metric] : [],
     periodRange(period, calendar.today).from,
   );
 
   const body = isHealthMetric(metric) ? null : metric === 'waist' ? waist : weight;
-  const state = body ? (body.data ?? 'loading') : health;
+  const state = body ? (body.data ?? 'loading') : (health.states[0] ?? 'loading');
 
   const progress = useMemo((): Progress => {
     const stored = typeof state === 'string' ? NO_READINGS : state;
@@ -45,8 +48,19 @@ export function useProgress(metric: Metric, period: Period): { progress: Progres
     const unit = unitOf(metric, unitSystem);
     const series = buildSeries(metric, days, period, calendar);
     const absence = typeof state === 'string' ? state : null;
-    return { metric, unit, series, newest, summary: summarize(series.points, newest, unit), absence };
+    return {
+      metric,
+      unit,
+      series,
+      newest: newest && isWithin(newest.day, series.range) ? newest : null,
+      summary: summarize(series.points, unit),
+      absence,
+    };
   }, [calendar, heightCm, metric, period, state, unitSystem]);
 
-  return { progress, retry: body?.isError ? () => void body.refetch() : undefined };
+  return {
+    progress,
+    retry: body?.isError ? () => void body.refetch() : undefined,
+    retryHealth: health.retry,
+  };
 }

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useConfirm } from '@/context/confirm';
 import { useLocale } from '@/context/locale';
@@ -8,6 +8,7 @@ import { settings } from '@/locales/settings';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
+import { ALL_DATA } from './queryClient';
 import { useAction } from './useAction';
 
 /** "Delete all my data": the database, every cache, and a toast's Undo, which holds an entry. */
@@ -18,6 +19,19 @@ export function useReset(): () => void {
   const confirm = useConfirm();
   const showProfile = useShowProfile();
 
+  const { mutateAsync: erase } = useMutation({
+    scope: ALL_DATA,
+    mutationFn: async () => {
+      toast.withdrawAll();
+      await repository.clearAll();
+      const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);
+      showProfile(null);
+      client.removeQueries();
+      haptics.deleted();
+      if (outcomes.some(({ status }) => status === 'rejected')) toast.failed(settings.resetIncomplete);
+    },
+  });
+
   return useAction(
     async () => {
       const message = settings.resetMessage(format.number(await repository.countMeasurements()));
@@ -25,16 +39,8 @@ export function useReset(): () => void {
         title: settings.resetTitle,
         message,
         confirm: settings.resetConfirm,
-        loses: 'everything',
       });
-      if (!confirmed) return;
-      toast.hide();
-      await repository.clearAll();
-      const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);
-      showProfile(null);
-      client.clear();
-      haptics.deleted();
-      if (outcomes.some(({ status }) => status === 'rejected')) toast.failed(settings.resetIncomplete);
+      if (confirmed) await erase();
     },
     () => toast.failed(settings.resetFailed),
   ).run;

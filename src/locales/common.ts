@@ -8,6 +8,7 @@ export const common = {
   back: 'Back',
   delete: 'Delete',
   undo: 'Undo',
+  dismiss: 'Dismiss',
   retry: 'Retry',
   loading: 'Loading',
   noData: 'No data',

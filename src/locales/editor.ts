@@ -8,6 +8,17 @@ export const editor = {
   optionalIn: (unit: string): string => `Optional, ${unit}`,
   fieldIn: (name: string, unit: string): string => `${name}, ${unit}`,
   ruler: (name: string): string => `Ruler for ${name.toLowerCase()}`,
+  rulerIdle: (value: string): string => `Empty, resting at ${value}`,
+  sameAsLast: (weight: string): string => `Same as last · ${weight}`,
+  lastValue: (value: string, date: string): string => `Last ${value}, ${date}`,
+  jump: (size: string, below: boolean, side: string): string =>
+    `${size} ${below ? 'below' : 'above'} your ${side} weight`,
+  jumpDetail: (entered: string, other: string): string => `You entered ${entered}. That one is ${other}.`,
+  saveAnyway: 'Save anyway',
+  gone: {
+    title: 'This entry has been deleted',
+    detail: 'It is no longer in your history, so it cannot be changed.',
+  },
   clearWeight: 'Clear weight',
   noBmi: 'Type a weight or slide the ruler',
   saved: 'Measurement saved',

@@ -19,12 +19,16 @@ export const PROVIDERS: Record<HealthProvider, ProviderWords> = {
 export const health = {
   title: 'Health data',
   groups: { activity: 'Activity', heart: 'Heart' },
+  hide: { title: 'Hide', label: 'Hide activity and heart cards' },
+  hidden: 'Hidden. Connect health data in Settings to bring them back.',
+  notUpdated: 'Health data could not be updated',
   checkSharing: 'Check sharing',
   states: {
     loading: 'Loading',
     notConnected: 'Not connected',
     notShared: 'Not shared – enable in Settings',
     noData: 'No data',
+    noneToday: 'None yet today',
     unavailable: 'Unavailable right now',
   },
   noDataHint: (provider: string): string =>

@@ -5,12 +5,13 @@ import { decimalsOf, type Unit } from '@/domain/units';
 import { common } from './common';
 import type { NumberFormat } from './numberFormat';
 
-const GRAINS: Record<Grain, string> = { day: 'Daily', week: 'Weekly', month: 'Monthly' };
-
-const pointName = (grain: Grain, summed: boolean): string => {
-  if (!summed) return `${GRAINS[grain]} means`;
-  return grain === 'day' ? 'Daily totals' : `${GRAINS[grain]} means per day`;
+const POINTS: Record<Grain, { mean: string; sum: string }> = {
+  day: { mean: 'Daily averages', sum: 'Daily totals' },
+  week: { mean: 'Weekly averages', sum: 'Each week’s average day' },
+  month: { mean: 'Monthly averages', sum: 'Each month’s average day' },
 };
+
+const pointName = (grain: Grain, summed: boolean): string => POINTS[grain][summed ? 'sum' : 'mean'];
 
 export const progress = {
   metric: 'Metric',
@@ -34,9 +35,8 @@ export const progress = {
     average: 'Average',
   } satisfies Record<keyof Summary, string>,
   pointName,
-  caption: (grain: Grain, summed: boolean): string =>
-    `${pointName(grain, summed)}; Latest is the newest reading.` +
-    (summed ? ' Today is left out of Min and Average.' : ''),
+  latestOf: { day: 'Latest day', week: 'Latest week', month: 'Latest month' } satisfies Record<Grain, string>,
+  todayLeftOut: 'Today is not over, so it is left out of these figures.',
   spoken: (metric: string, dates: string, points: number, figure: (name: keyof Summary) => string): string =>
     `${metric} chart, ${dates}, ${points} points. Start ${figure('start')}, latest ${figure('latest')}, change ${figure('change')}. Lowest ${figure('min')}, highest ${figure('max')}.`,
   perDay: 'per day',
@@ -45,8 +45,11 @@ export const progress = {
   trendKey: 'Trend',
   trendOf: (value: string): string => `trend ${value}`,
   rate: 'Rate',
-  perWeek: (change: string): string => `${change} / week`,
-  rateNeeds: 'Needs 3 days across a week',
+  per: (change: string, span: string): string => `${change} / ${span}`,
+  noRate: {
+    fewDays: 'Shows once 3 days in this period have an entry',
+    shortSpan: 'Shows once this period’s entries cover a full week',
+  },
   ratio: 'Waist-to-height ratio',
   activity: 'Activity in this period',
   activityCaption: 'Daily averages over the days with data.',

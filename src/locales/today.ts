@@ -15,7 +15,10 @@ export const aboutBmi = {
   bandsAt: (height: string): string => `The four bands at ${height}`,
   below: (value: string): string => `below ${value}`,
   from: (value: string): string => `${value} and up`,
-  rounding: 'BMI is rounded to one decimal, so a weight right at an edge can fall in the next band.',
+  source:
+    'The bands are the World Health Organization’s for adults. BMI is rounded to one decimal, so a weight just outside the healthy range can still read as Healthy.',
+  ratio:
+    'Your waist divided by your height, in the same unit. At 0.50, the waist is half the height. It does not use your weight, and Evenkeel puts it in no category.',
   adultsTitle: 'The bands are for adults',
   adults:
     'They do not apply to children or teenagers, or during pregnancy. BMI does not tell muscle from fat, and it says nothing about any one person’s health.',

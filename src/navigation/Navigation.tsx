@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { TapShield } from '@/components/shell/TapShield';
+import { Toaster } from '@/components/shell/Toaster';
 import { useStoredProfile } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
@@ -16,6 +18,7 @@ import { HeightScreen } from '@/screens/HeightScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { checkClock } from '@/services/clock';
 import { SCREEN_MS } from '@/theme/layout';
 
 import type { StackRoutes } from './routes';
@@ -52,9 +55,25 @@ export function Navigation(): ReactElement {
   };
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onStateChange={checkClock}
+    >
       <Stack.Navigator
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <Toaster overTabs={state.index === 0} />
+          </>
+        )}
+        screenLayout={({ children }) => (
+          <Scene>
+            {children}
+            <TapShield />
+          </Scene>
+        )}
         screenOptions={presented('card', still)}
       >
         {onboarded ? (

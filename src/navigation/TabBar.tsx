@@ -44,7 +44,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     if (!route) return;
     haptics.tick();
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name, route.params);
+    navigation.navigate(route.name, undefined, { merge: true });
   }
 
   return (

@@ -1,19 +1,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Metric } from '@/domain/metrics';
-import type { EditorTarget } from '@/hooks/useEditor';
+import type { EditorParams } from '@/screens/EditorScreen';
 
 export type TabRoutes = {
   Today: undefined;
   Progress: { metric: Metric } | undefined;
   History: undefined;
-  Settings: undefined;
+  Settings: { show: 'health' } | undefined;
 };
 
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Editor: EditorTarget;
+  Editor: EditorParams;
   Height: undefined;
   Import: undefined;
   AboutBmi: undefined;

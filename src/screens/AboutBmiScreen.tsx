@@ -10,6 +10,7 @@ import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { disclaimer } from '@/locales/notices';
+import { progress } from '@/locales/progress';
 import { aboutBmi, today } from '@/locales/today';
 
 export function AboutBmiScreen(): ReactElement {
@@ -27,8 +28,9 @@ export function AboutBmiScreen(): ReactElement {
       </TextCard>
       <SectionLabel title={aboutBmi.bandsAt(format.height(heightCm, unitSystem))} />
       <BmiBands />
-      <Footnote text={aboutBmi.rounding} />
+      <Footnote text={aboutBmi.source} />
       <TextCard title={aboutBmi.adultsTitle} detail={aboutBmi.adults} />
+      <TextCard title={progress.ratio} detail={aboutBmi.ratio} />
       <TextCard title={disclaimer.heading} detail={disclaimer.text} />
     </Page>
   );

@@ -1,43 +1,33 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DetailsCard } from '@/components/editor/DetailsCard';
-import { WeightCard } from '@/components/editor/WeightCard';
-import { Button, RoundButton } from '@/components/ui/Button';
-import { InlineError } from '@/components/ui/InlineError';
+import { EntryEditor } from '@/components/editor/EntryEditor';
+import { Notice, ReadFailure } from '@/components/ui/Notice';
 import { Page, PageHeader } from '@/components/ui/Page';
-import { useEditor, type EditorTarget } from '@/hooks/useEditor';
-import { common } from '@/locales/common';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { Instant } from '@/domain/model';
+import { useEntry } from '@/hooks/data/entries';
 import { editor } from '@/locales/editor';
 
-export function EditorScreen({ route }: StaticScreenProps<EditorTarget>): ReactElement {
-  const { form, error, save, remove } = useEditor(route.params);
-  const isNew = !route.params.entry;
+/** The id of a stored entry, or else the time of a new one. */
+export type EditorParams = { id?: string; takenAt?: Instant };
 
+function StoredEntry({ id }: { id: string }): ReactElement {
+  const { data: entry, isError, isPending, refetch } = useEntry(id);
+  if (entry) return <EntryEditor entry={entry} />;
   return (
-    <Page
-      header={
-        <PageHeader modal title={isNew ? common.add : editor.editTitle}>
-          {!isNew && (
-            <RoundButton label={common.delete} icon="trash-outline" tone="danger" onPress={remove} />
-          )}
-        </PageHeader>
-      }
-      footer={
-        <>
-          <InlineError message={error} centered />
-          <Button label={common.save} onPress={save} />
-        </>
-      }
-    >
-      <WeightCard field={form.field('weightKg')} weightKg={form.weightKg} autoFocus={isNew} onSubmit={save} />
-      <DetailsCard
-        waist={form.field('waistCm')}
-        takenAt={form.field('takenAt')}
-        note={form.field('note')}
-
-        onSubmit={save}
-      />
+    <Page header={<PageHeader modal title={editor.editTitle} />}>
+      {isPending && <Skeleton card height={260} />}
+      {isError && <ReadFailure onRetry={refetch} />}
+      {entry === null && <Notice icon="trash" tint="violet" {...editor.gone} />}
     </Page>
+  );
+}
+
+export function EditorScreen({ route: { params } }: StaticScreenProps<EditorParams>): ReactElement {
+  return params.id ? (
+    <StoredEntry key={params.id} id={params.id} />
+  ) : (
+    <EntryEditor takenAt={params.takenAt} />
   );
 }

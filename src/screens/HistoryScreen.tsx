@@ -5,7 +5,7 @@ import { NoEntries } from '@/components/history/NoEntries';
 import { ReadFailure } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabFrame, TabPage, TabTitle } from '@/components/ui/TabPage';
-import { useHistory } from '@/hooks/useHistory';
+import { useHistory } from '@/hooks/data/history';
 import { common } from '@/locales/common';
 
 export function HistoryScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function HistoryScreen(): ReactElement {
   if (items?.length && !retry) {
     return (
       <TabFrame>
-        <HistoryList items={items} onEndReached={loadMore} />
+        <HistoryList items={items} onNearEnd={loadMore} />
       </TabFrame>
     );
   }

@@ -10,7 +10,9 @@ import { MetricPicker } from '@/components/progress/MetricPicker';
 import { NoChart } from '@/components/progress/NoChart';
 import { SummaryCard } from '@/components/progress/SummaryCard';
 import { Card } from '@/components/ui/Card';
+import { InSight } from '@/components/ui/InSight';
 import { ReadFailure } from '@/components/ui/Notice';
+import { RetryRow } from '@/components/ui/RetryRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
 import { useProfile } from '@/context/profile';
@@ -20,6 +22,7 @@ import { useHealthStore } from '@/hooks/useHealthStore';
 import { useOpen } from '@/hooks/useOpen';
 import { useProgress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
+import { health } from '@/locales/health';
 import { progress as words } from '@/locales/progress';
 
 export function ProgressScreen({ route }: { route: { params?: { metric: Metric } } }): ReactElement {
@@ -30,11 +33,13 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
   const metric = route.params?.metric ?? 'weight';
   const fromStore = isHealthMetric(metric);
   const period = fromStore && chosen === 'All' ? '1Y' : chosen;
-  const { progress, retry } = useProgress(metric, period);
+  const { progress, retry, retryHealth } = useProgress(metric, period);
 
   return (
     <TabPage>
-      <TabTitle title={common.tabs.Progress} />
+      <InSight cue={route.params}>
+        <TabTitle title={common.tabs.Progress} />
+      </InSight>
       <MetricPicker
         metrics={[...BODY_METRICS, ...(present?.store.metrics ?? [])]}
         value={metric}
@@ -57,6 +62,7 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
             {progress.summary ? <Chart progress={progress} /> : <NoChart progress={progress} />}
             <Legend progress={progress} />
           </Card>
+          {retryHealth && <RetryRow title={health.notUpdated} onRetry={retryHealth} />}
           <SummaryCard progress={progress} />
           {!fromStore && <BodyFacts progress={progress} />}
           {metric === 'weight' && present && healthConnected && (

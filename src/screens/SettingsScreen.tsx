@@ -11,14 +11,14 @@ import { useHealthStore } from '@/hooks/useHealthStore';
 import { common } from '@/locales/common';
 import { settings } from '@/locales/settings';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ route }: { route: { params?: { show: 'health' } } }): ReactElement {
   const present = useHealthStore();
   return (
     <TabPage>
       <TabTitle title={common.tabs.Settings} />
       <SectionLabel title={settings.body} />
       <BodySettings />
-      {present && <HealthSettings present={present} />}
+      {present && <HealthSettings present={present} cue={route.params} />}
       <SectionLabel title={settings.theme} />
       <ThemePicker />
       <SectionLabel title={settings.yourData} />

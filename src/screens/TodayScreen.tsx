@@ -5,6 +5,7 @@ import { BodyCard } from '@/components/today/BodyCard';
 import { FirstWeight } from '@/components/today/FirstWeight';
 import { HealthCards } from '@/components/today/HealthCards';
 import { TodayHeader } from '@/components/today/TodayHeader';
+import { WaistHero } from '@/components/today/WaistHero';
 import { WeekStrip } from '@/components/today/WeekStrip';
 import { ReadFailure } from '@/components/ui/Notice';
 import { CardRow } from '@/components/ui/Section';
@@ -19,15 +20,22 @@ export function TodayScreen(): ReactElement {
     if (isError) return <ReadFailure onRetry={refetch} />;
     if (!data) return <Skeleton card height={340} />;
     const { weightKg: weight, waistCm: waist } = data;
-    return (
-      <>
-        {weight.newest ? <BmiHero weightKg={weight.newest.value} /> : <FirstWeight />}
-        {(weight.newest ?? waist.newest) && (
+    if (weight.newest) {
+      return (
+        <>
+          <BmiHero weight={weight.newest} />
           <CardRow>
             <BodyCard metric="weight" recent={weight} />
             <BodyCard metric="waist" recent={waist} />
           </CardRow>
-        )}
+        </>
+      );
+    }
+    if (!waist.newest) return <FirstWeight />;
+    return (
+      <>
+        <WaistHero waist={waist.newest} previous={waist.previous} />
+        <BodyCard metric="weight" recent={weight} />
       </>
     );
   }

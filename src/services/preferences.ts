@@ -1,28 +1,35 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Instant, Profile } from '@/domain/model';
+import type { Profile } from '@/domain/model';
+
+const NAMES = ['lastExport', 'healthHidden'] as const;
+
+/** An empty text is the same as none. */
+export type Remembered = Partial<Record<(typeof NAMES)[number], string>>;
 
 /** The few facts kept outside the database. None is a measurement. */
 export interface Preferences {
   /** Copies the onboarded flag and the theme from the profile; a browser reads the theme before it paints. */
   mirror(profile: Profile): Promise<void>;
-  getLastExport(): Promise<Instant | null>;
-  setLastExport(at: Instant): Promise<void>;
+  read(): Promise<Remembered>;
+  write(facts: Remembered): Promise<void>;
   clear(): Promise<void>;
 }
 
 export function createPreferences(namespace: string): Preferences {
-  const onboarded = `${namespace}.onboarded`;
-  const theme = `${namespace}.theme`;
-  const lastExport = `${namespace}.lastExport`;
+  const keyOf = (name: string): string => `${namespace}.${name}`;
+  const write = (facts: Record<string, string>): Promise<void> =>
+    AsyncStorage.multiSet(Object.entries(facts).map(([name, value]) => [keyOf(name), value]));
   return {
-    mirror: (profile) =>
-      AsyncStorage.multiSet([
-        [onboarded, 'true'],
-        [theme, profile.theme],
-      ]),
-    getLastExport: () => AsyncStorage.getItem(lastExport),
-    setLastExport: (at) => AsyncStorage.setItem(lastExport, at),
-    clear: () => AsyncStorage.multiRemove([onboarded, theme, lastExport]),
+    write,
+    mirror: ({ theme }) => write({ onboarded: 'true', theme }),
+    read: async () =>
+      Object.fromEntries(
+        (await AsyncStorage.multiGet(NAMES.map(keyOf))).map(([, value], index) => [
+          NAMES[index],
+          value ?? undefined,
+        ]),
+      ),
+    clear: () => AsyncStorage.multiRemove(['onboarded', 'theme', ...NAMES].map(keyOf)),
   };
 }

@@ -1,21 +1,47 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { createSignal } from './signal';
+
+const OFFER_MS = 8000;
+
 export type ToastKind = 'success' | 'error';
 
-export interface ToastAction {
+/** A message with something to do about it, such as Undo. Nothing that follows cuts its time short. */
+interface Offer {
+  id: number;
+  kind: ToastKind;
+  message: string;
+  detail?: string;
   label: string;
   run(): void;
 }
 
-function show(type: ToastKind, message: string, action?: ToastAction): void {
-  const visibilityTime = action ? 8000 : type === 'error' ? 5000 : 2200;
-  Toast.show({ type, text1: message, visibilityTime, props: { action } });
+/** Newest first. */
+export const offers = createSignal<readonly Offer[]>([]);
+let made = 0;
+
+function show(type: ToastKind, message: string): void {
+  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2200 });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+function withdraw(id: number): void {
+  offers.set(offers.get().filter((open) => open.id !== id));
+}
+
+function offer(words: Omit<Offer, 'id'>): void {
+  const id = (made += 1);
+  offers.set([{ ...words, id }, ...offers.get()]);
+  setTimeout(() => withdraw(id), OFFER_MS);
+  AccessibilityInfo.announceForAccessibility(words.message);
+}
+
 export const toast = {
-  done: (message: string, action?: ToastAction): void => show('success', message, action),
-  failed: (message: string, action?: ToastAction): void => show('error', message, action),
+  done: (message: string): void => show('success', message),
+  failed: (message: string): void => show('error', message),
   hide: (): void => Toast.hide(),
+  offer,
+  withdraw,
+  withdrawAll: (): void => offers.set([]),
 };

@@ -10,7 +10,7 @@ export interface Palette {
   ink: string;
   onInk: string;
   muted: string;
-  /** For the big placeholder, which must not pass for a value. */
+  /** For the dashes of an empty field. Too pale for text. */
   faint: string;
   hairline: string;
   /** Outlines what floats over content, where a shadow alone would not show. */
@@ -30,7 +30,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     ink: '#2D2A26',
     onInk: '#FFFFFF',
     muted: '#6F6960',
-    faint: '#7B756C',
+    faint: '#D3CEC4',
     hairline: '#E8E4DC',
     edge: '#E8E4DC',
     danger: '#C62828',
@@ -46,7 +46,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     ink: '#FFFFF0',
     onInk: '#000000',
     muted: '#A1A1A8',
-    faint: '#85858B',
+    faint: '#48484A',
     hairline: '#38383A',
     edge: '#48484A',
     danger: '#FF6B6B',

@@ -20,6 +20,8 @@ exports.drive = (page) => {
     press: (name) => app.button(name).click(),
     choose: (name) => app.radio(name).click(),
     answer: (name) => named('button', page.getByRole('dialog'))(name).click(),
+    /** Until another tap would no longer be half of a double tap. */
+    pause: () => page.getByTestId('tap-shield').first().waitFor({ state: 'detached' }),
 
     async openDemo(query = '') {
       await page.goto(`${process.env.DEMO_URL}?${query}`);
@@ -59,8 +61,23 @@ exports.drive = (page) => {
       return pathToFileURL(await download.path());
     },
 
+    /** Two taps on one spot, the second a little off, with no care for what is there by then. */
+    async doubleTap(locator, { from = 0.5, gap = 180 } = {}) {
+      await locator.click({ trial: true });
+      await app.pause();
+      const { x, y, width, height } = await locator.boundingBox();
+      for (const [slip, wait] of [
+        [0, gap],
+        [4, 600],
+      ]) {
+        await page.mouse.click(x + width * from + slip, y + height / 2 - slip);
+        await page.waitForTimeout(wait);
+      }
+    },
+
     /** A drag from a share of an element's width, by mouse or by a real touch. */
     async drag(locator, { from = 0.5, dx = 0, dy = 0, touch = false }) {
+      await app.pause();
       const box = await locator.boundingBox();
       const at = (share) => ({
         x: box.x + box.width * from + dx * share,

@@ -18,8 +18,12 @@ async function axisOf(page) {
 /** At 200 cm a BMI is a quarter of the weight. */
 async function showBmi(app, weightsByAge) {
   await app.onboard('200');
-  for (const [age, weight] of weightsByAge)
-    await app.log({ Weight: String(weight), at: `${daysAgo(age)}T07:00` });
+  await app.tab('History');
+  await app.pickFile(
+    ['Date,Weight (kg)', ...weightsByAge.map(([age, kg]) => `${daysAgo(age)},${kg}`)].join('\n'),
+  );
+  await app.press(`Import ${weightsByAge.length} entries`);
+  await app.tab('Today');
   await app.press('BMI');
   await app.page.getByTestId('healthy-band').waitFor();
   const [band] = await boxes(app.page.getByTestId('healthy-band'));
@@ -61,6 +65,7 @@ test('a bar rises from zero to its value, over its date', async ({ app, page }) 
   const valueAt = await axisOf(page);
   const today = (await boxes(page.getByTestId('chart-marks').locator('rect[fill="#FCA549"]'))).at(-1);
   expect([today.bottom, today.top].map(valueAt)).toEqual([0, 8000].map((steps) => expect.closeTo(steps, -1)));
+  await expect(page.getByTestId('chart-marks').locator('rect[opacity="0.45"]')).toHaveCount(1);
   expect(centre(today)).toBeCloseTo(centre((await boxes(page.getByTestId('date-label'))).at(-1)), -0.4);
 });
 
@@ -77,4 +82,23 @@ test('date labels never collide at 320 wide', async ({ app, page }) => {
       3,
     );
   }
+});
+
+test('four-digit figures keep apart at 320 wide', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await app.openDemo('health=athlete');
+  await app.press('Active energy, 1,');
+  const texts = page.getByRole('group').getByText(/^[+−]?[\d,]+ kcal$/);
+  await expect(texts).toHaveCount(6);
+  const figures = await texts.evaluateAll((all) =>
+    all.map((text) => {
+      const range = new Range();
+      range.selectNodeContents(text);
+      return range.getBoundingClientRect().toJSON();
+    }),
+  );
+  const gaps = figures
+    .slice(1)
+    .flatMap(({ left, top }, index) => (top === figures[index].top ? left - figures[index].right : []));
+  expect(Math.min(...gaps)).toBeGreaterThan(8);
 });

@@ -33,6 +33,13 @@ for (const touch of [true, false]) {
       await app.tab('Progress');
       await app.drag(page.getByRole('img', { name: 'Weight chart' }), { dx: 150, touch });
       await expect(page.getByTestId('readout')).toHaveText(/^\d+ \w{3} · 74\.4 kg$/);
+      await page.getByRole('heading', { name: 'Progress' })[touch ? 'tap' : 'click']();
+      await expect(page.getByTestId('readout')).toBeHidden();
+      for (const visible of [true, false]) {
+        await page.getByRole('img', { name: 'Weight chart' })[touch ? 'tap' : 'click']();
+        await app.pause();
+        await expect(page.getByTestId('readout')).toBeVisible({ visible });
+      }
     });
   });
 }
@@ -81,12 +88,28 @@ test.describe('scrolling', () => {
   test('at the top of History, a new entry and an undone delete come into view', async ({ app }) => {
     await app.openDemo();
     await app.tab('History');
-    await app.log({ Weight: '99' });
-    await expect(app.button(/^Today, .*99\.0 kg/)).toBeInViewport({ ratio: 1 });
-    await app.button(/^Today, .*99\.0 kg/).press('Delete');
+    await app.log({ Weight: '79' });
+    await expect(app.button(/^Today, .*79\.0 kg/)).toBeInViewport({ ratio: 1 });
+    await app.button(/^Today, .*79\.0 kg/).press('Delete');
     await app.answer('Delete');
     await app.press('Undo');
-    await expect(app.button(/^Today, .*99\.0 kg/)).toBeInViewport({ ratio: 1 });
+    await expect(app.button(/^Today, .*79\.0 kg/)).toBeInViewport({ ratio: 1 });
     await expect(app.page.getByRole('heading', { name: 'History' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('History is read in the order that it is drawn, after a new entry and after scrolling', async ({
+    app,
+    page,
+  }) => {
+    await app.openDemo();
+    await app.tab('History');
+    await app.log({ Weight: '75' });
+    for (const distance of [0, 3000, -1200]) {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, distance);
+      await page.waitForTimeout(500);
+      const tops = await app.rows().evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+      expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+    }
   });
 });

@@ -22,6 +22,10 @@ async function firstRun(app, stop) {
   await stop('progress-not-connected', 'Not connected');
   await app.tab('History');
   await stop('history-empty', 'No entries yet.');
+  await app.log({ Waist: '34' });
+  await app.tab('Today');
+  await stop('today-waist', 'Waist-to-height ratio');
+  await app.tab('Settings');
   await app.pickFile('Date,Steps\n2026-03-02,8000');
   await stop('import-refused', 'This file cannot be imported');
   await app.pickFile(UNCLEAR_FILE, 'Choose another file');
@@ -60,6 +64,10 @@ async function everyday(app, stop) {
   await stop('editor-new', 'Save');
   await app.field('Weight').fill('74.1');
   await stop('editor');
+  await app.field('Weight').fill('47.1');
+  await app.press('Save');
+  await stop('jump-dialog', 'Save anyway');
+  await app.answer('Cancel');
   await app.field('Weight').fill('10');
   await app.field('Waist').fill('8o');
   await app.press('Save');
@@ -101,6 +109,10 @@ async function everyday(app, stop) {
   await stop('delete-dialog', 'Delete this entry?');
   await app.answer('Delete');
   await stop('undo-toast', 'Undo');
+  await app.rows().first().press('Delete');
+  await app.answer('Delete');
+  await app.press('Add measurement');
+  await stop('undo-in-editor', 'Undo');
 }
 
 /** Makes the page's SQLite worker refuse every statement, or never answer. */

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { dateAxis } from '@/domain/dateAxis';
 import { lastDays } from '@/domain/days';
-import { weeklyRate, withTrend } from '@/domain/trend';
+import { rateOf } from '@/domain/rate';
+import { withTrend } from '@/domain/trend';
 import { valueAxis } from '@/domain/valueAxis';
 import { createDateFormat } from '@/locales/dateFormat';
 
@@ -24,10 +25,20 @@ test('80 kg, then 78 kg a week later, gives a trend of 78.7', () => {
 });
 
 test('the rate is the least-squares slope, from three points spanning seven days', () => {
-  expect(weeklyRate(days({ 0: 80, 7: 80, 14: 79, 21: 77 }))).toBeCloseTo(-1);
-  expect(weeklyRate(days({ 1: 80, 4: 80.3, 7: 80.6 }))).toBeCloseTo(0.7);
-  expect(weeklyRate(days({ 1: 80, 4: 79, 6: 78 }))).toBeNull();
-  expect(weeklyRate(days({ 0: 80, 20: 76 }))).toBeNull();
+  const rate = (values) => rateOf(days(values), { from: 0, to: 29 });
+  expect(rate({ 0: 80, 7: 80, 14: 79, 21: 77 }).change).toBeCloseTo(-1);
+  expect(rate({ 1: 80, 4: 80.3, 7: 80.6 }).change).toBeCloseTo(0.7);
+  expect(rate({ 1: 80, 4: 79, 6: 78 })).toBe('shortSpan');
+  expect(rate({ 0: 80, 20: 76 })).toBe('fewDays');
+});
+
+test.each([
+  [92, 'week', 7],
+  [93, 'month', 30.4375],
+  [731, 'month', 30.4375],
+  [732, 'year', 365.25],
+])('over %s days the rate is per %s', (count, per, change) => {
+  expect(rateOf(days({ 0: 60, 5: 65, 10: 70 }), { from: 0, to: count - 1 })).toEqual({ per, change });
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { dayOf, daysIn, fromIsoDate, startOf, toIsoDate } from '@/domain/days';
+import { pickedMoment } from '@/domain/moments';
 import { periodRange, PERIODS } from '@/domain/periods';
 import { buildSeries } from '@/domain/series';
 import { summarize } from '@/domain/summary';
@@ -58,12 +59,15 @@ inEveryZone(() => {
     ).toEqual([[80, 78], [79]]);
   });
 
-  test('today’s sum stays out of Min and of averages, a week’s included', () => {
+  test('today’s sum stays out of all six figures, and of a week’s mean', () => {
     const steps = { '2027-01-04': 8000, '2027-01-06': 10000, '2027-01-07': 300 };
-    expect(summarize(seriesOf('steps', steps, '7D').points, null, 'steps')).toMatchObject({
+    expect(summarize(seriesOf('steps', steps, '7D').points, 'steps')).toEqual({
+      start: 8000,
+      latest: 10000,
+      change: 2000,
       min: 8000,
+      max: 10000,
       average: 9000,
-      latest: 300,
     });
     expect(seriesOf('steps', steps, '1Y').points).toMatchObject([{ value: 9000, soFar: false }]);
   });
@@ -76,7 +80,7 @@ inEveryZone(() => {
   test('a missing day is missing, not zero', () => {
     const { slots, points } = seriesOf('steps', { '2027-01-02': 6000, '2027-01-05': 8000 }, '7D');
     expect(slots.map((point) => point?.value ?? null)).toEqual([null, 6000, null, null, 8000, null, null]);
-    expect(summarize(points, null, 'steps').average).toBe(7000);
+    expect(summarize(points, 'steps').average).toBe(7000);
   });
 
   test('a day’s trend is the same in every period, and a week plots its last', () => {
@@ -98,4 +102,16 @@ inEveryZone(() => {
     expect(series.grain).toBe(grain);
     expect(series.points.length).toBeLessThanOrEqual(121);
   });
+});
+
+test.each([
+  ['01:05', '08:10', '08:05'],
+  ['01:05', '07:50', '07:05'],
+  ['01:50', '08:10', '07:50'],
+  ['00:30', '08:10', '06:30'],
+])('in Denver’s repeated hour, %s picked for an entry at %s UTC is %s UTC', (clock, was, stored) => {
+  setTimeZone('America/Denver');
+  const utc = (time) => `2026-11-01T${time}:00.000Z`;
+  expect(pickedMoment(new Date(`2026-11-01T${clock}`), utc(was), new Date(utc('08:15')))).toBe(utc(stored));
+  setTimeZone();
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { BMI_BANDS, bmiOf, healthyRangeKg, scalePosition } from '@/domain/bmi';
+import { BMI_BANDS, bmiOf, healthyRangeKg, scalePosition, weightBands } from '@/domain/bmi';
 import { parseDecimal } from '@/domain/decimal';
 import { readHeightDraft } from '@/domain/heightDraft';
 import { round } from '@/domain/rounding';
@@ -49,6 +49,18 @@ test('number, category and marker always agree', () => {
     { numRuns: 2000 },
   );
   expect([10, 25, 45].map(scalePosition)).toEqual([0, 0.5, 1]);
+});
+
+test('each band of About BMI ends where the category on Today does', () => {
+  fc.assert(
+    fc.property(tenths(120, 220), fc.constantFrom('kg', 'lb'), (heightCm, unit) => {
+      const [under, , over, obese] = weightBands(heightCm, unit).map(({ weight }) => weight);
+      const edges = [under.below - 0.1, under.below, over.min - 0.1, over.min, over.max, obese.from];
+      expect(edges.map((weight) => bmiOf(fromUnit(weight, unit), heightCm).category).join()).toBe(
+        'under,healthy,healthy,over,over,obese',
+      );
+    }),
+  );
 });
 
 test('the healthy range is converted before it is rounded', () => {
@@ -116,7 +128,9 @@ test.each([
   ['6', '', 182.88],
   ['5.9', '', 'partFeet'],
   ['5', '12', 'tooManyInches'],
-  ['', '9', 'missing'],
+  ['', '', 'missing'],
+  ['', '64', 162.56],
+  ['', '9', 'outOfRange'],
   ['5', 'x', 'notNumber'],
 ])('%j ft %j in is %s', (feet, inches, result) => {
   expect(readHeightDraft({ cm: '', feet, inches }, 'imperial')).toBe(result);

@@ -2,7 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
-import { answer, field, fill, launch, log, nudgeRuler, pickMoment, press, settle, tab } from '../support/app';
+import {
+  answer,
+  controls,
+  field,
+  names,
+  returnToForeground,
+  fill,
+  launch,
+  log,
+  nudgeRuler,
+  pickMoment,
+  press,
+  settle,
+  tab,
+} from '../support/app';
 import { daysAgo } from '../support/records';
 
 test('stores what was typed, unrounded, with a toast and a haptic', async () => {
@@ -16,11 +30,14 @@ test('stores what was typed, unrounded, with a toast and a haptic', async () => 
   expect(notificationAsync).toHaveBeenCalledWith('success');
 });
 
-test('the last weight is a placeholder until the ruler moves, and can be cleared again', async () => {
+test('an empty weight looks empty until the ruler moves, and can be cleared again', async () => {
   const { repository } = await launch({ entries: [daysAgo(1, 76.4)] });
   await press('Add measurement');
-  expect(field('Weight').props).toMatchObject({ value: '', placeholder: '76.4', autoFocus: true });
+  const marks = () => ['no-value', 'needle'].filter((id) => screen.queryByTestId(id));
+  expect(field('Weight').props).toMatchObject({ value: '', autoFocus: true });
+  expect([field('Weight').props.placeholder, marks()]).toEqual([undefined, ['no-value']]);
   nudgeRuler('increment');
+  expect(marks()).toEqual(['needle']);
   expect(field('Weight').props.value).toBe('76.5');
   expect('25.0').toBeShown();
   expect('Overweight').toBeShown();
@@ -123,4 +140,111 @@ test('151 lb reopens as 151.0', async () => {
   await tab('History');
   await press('Today, 09:41');
   expect(field('Weight').props.value).toBe('151.0');
+});
+
+test('Same as last takes the exact weight before the entry’s date, and the waist names its last', async () => {
+  const { repository } = await launch({ entries: [daysAgo(5, 86.95, { waistCm: 94.5 }), daysAgo(1, 85)] });
+  await press('Mon 4 Jan');
+  expect('Last 94.5 cm, 2 Jan').toBeShown();
+  await press('Same as last · 87.0 kg');
+  await press('Save');
+  expect((await repository.listMeasurements())[1]).toMatchObject({ weightKg: 86.95, waistCm: null });
+});
+
+test.each([
+  ['key by key', ['70.46', '68']],
+  ['with the caret at the start', ['670.4', '68']],
+  ['faster than the field follows', ['70.46', '70.468']],
+])('typing 68 after the ruler moved replaces its value, %s', async (_, texts) => {
+  const { repository } = await launch({ entries: [daysAgo(1, 70.3)] });
+  await press('Add measurement');
+  nudgeRuler('increment');
+  for (const text of texts) fill('Weight', text);
+  await press('Save');
+  expect((await repository.listMeasurements())[0].weightKg).toBe(68);
+});
+
+test('a weight far from the last asks first, and is stored only on Save anyway', async () => {
+  const { repository } = await launch({ entries: [daysAgo(14, 91.9)] });
+  await log({ Weight: '61.9' });
+  expect('30.0 kg below your last weight').toBeShown();
+  await answer('Cancel');
+  expect([field('Weight').props.value, await repository.countMeasurements()]).toEqual(['61.9', 1]);
+  await press('Save');
+  await answer('Save anyway');
+  expect(await repository.countMeasurements()).toBe(2);
+});
+
+test.each([
+  ['after a gap of over 14 days', [daysAgo(15, 91.9)], '61.9'],
+  ['at exactly 10%', [daysAgo(1, 70)], '77'],
+  ['against an entry in the future', [daysAgo(-2, 95)], '70'],
+])('nothing is asked %s', async (_, entries, Weight) => {
+  const { repository } = await launch({ entries });
+  await log({ Weight });
+  expect(await repository.countMeasurements()).toBe(2);
+});
+
+test('a corrected weight is compared with its nearest neighbour, never with itself', async () => {
+  await launch({ entries: [daysAgo(12, 70), daysAgo(2, 61.9), daysAgo(1, 91.5)] });
+  await press('Tue 5 Jan');
+  fill('Weight', '71');
+  await press('Save');
+  expect('20.5 kg below your next weight').toBeShown();
+  await answer('Cancel');
+  fill('Weight', '91.9');
+  await press('Save');
+  expect('Measurement saved').toBeShown();
+});
+
+test('left open overnight, it shows and stores the time of saving', async () => {
+  jest.setSystemTime(new Date(2027, 0, 6, 22));
+  const { repository } = await launch();
+  await press('Add measurement');
+  jest.setSystemTime(new Date(2027, 0, 7, 7));
+  fill('Weight', '70');
+  await press('Save');
+  expect(await repository.listMeasurements()).toMatchObject([{ takenAt: '2027-01-07T12:00:00.000Z' }]);
+  expect(controls('button', 'Thu 7 Jan, logged')).toHaveLength(1);
+});
+
+test('daylight saving’s repeated hour keeps its order', async () => {
+  setTimeZone('America/Denver');
+  jest.setSystemTime(new Date('2026-11-01T01:50-06:00'));
+  await launch();
+  await log({ Weight: '80' });
+  jest.setSystemTime(new Date('2026-11-01T01:10-07:00'));
+  await returnToForeground();
+  await log({ Weight: '79' });
+  expect(names('button', 'Weight')).toEqual(['Weight, 79.0 kg, change −1.0 kg']);
+});
+
+test('it opens on what is stored, whatever the list shows, and writes only what was changed', async () => {
+  const stored = daysAgo(0, 84.9);
+  const { repository } = await launch({ entries: [stored] });
+  await tab('History');
+  await repository.saveMeasurement({ ...stored, weightKg: 86 });
+  await press('Today, 07:00, 84.9');
+  expect(field('Weight').props.value).toBe('86.0');
+  await repository.saveMeasurement({ ...stored, weightKg: 87 });
+  fill('Note', 'later');
+  await press('Save');
+  expect(await repository.listMeasurements()).toMatchObject([{ weightKg: 87, note: 'later' }]);
+});
+
+test('it never brings a deleted entry back', async () => {
+  const entries = [daysAgo(0, 70), daysAgo(1, 71)];
+  const { repository } = await launch({ entries });
+  await tab('History');
+  await repository.deleteMeasurement(entries[0].id);
+  await press('Today, ');
+  expect('This entry has been deleted').toBeShown();
+  await press('Cancel');
+
+  await press('Yesterday, ');
+  await repository.deleteMeasurement(entries[1].id);
+  fill('Note', 'back?');
+  await press('Save');
+  expect('This entry has been deleted').toBeShown();
+  expect(await repository.countMeasurements()).toBe(0);
 });

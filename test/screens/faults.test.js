@@ -34,11 +34,13 @@ test.each([
 
 test.each(['Today', 'Progress', 'History'])('a failed read on %s is not shown as no data', async (name) => {
   const repository = await filledRepository();
-  const failing = jest.spyOn(repository, 'listMeasurements').mockRejectedValue(new Error('disk I/O error'));
+  const failing = ['listMeasurements', 'listCompared'].map((read) =>
+    jest.spyOn(repository, read).mockRejectedValue(new Error('disk I/O error')),
+  );
   await launch({ openRepository: async () => repository });
   await tab(name);
   expect('Your entries could not be read').toBeShown();
-  failing.mockRestore();
+  for (const read of failing) read.mockRestore();
   await press('Retry');
   expect('70.0 kg').toBeShown();
 });

@@ -40,7 +40,7 @@ test('connecting in onboarding shows each metric that the platform has', async (
   await onboard(realStore);
   await press('Connect health data');
   expect(names('button', '(Steps|Distance|Heart|Resting|Walking)')).toEqual([
-    'Steps, No data, Check sharing',
+    'Steps, None yet today',
     'Distance, 5.9 km, so far',
     'Heart rate, 64 bpm',
     'Resting HR, 57 bpm, 5 Jan',
@@ -157,11 +157,16 @@ test('reads again on focus and in the foreground, and merges reads that overlap'
   expect(stepReads()).toBe(3);
 });
 
-test('today’s sum stays out of Min and averages, on its chart and under the weight’s', async () => {
+test('today’s sum stays out of every figure, on its chart and under the weight’s', async () => {
   library.hold({ days: { steps: { '2027-01-04': 8000, '2027-01-06': 10000, '2027-01-07': 300 } } });
   await connected(realStore);
   await press('Steps');
-  expect(names('group', '(Latest|Min|Average)')).toEqual(['Latest 300', 'Min 8,000', 'Average 9,000']);
+  expect(names('group', '(Latest|Change|Min|Average)')).toEqual([
+    'Latest day 10,000',
+    'Change +2,000',
+    'Min 8,000',
+    'Average 9,000',
+  ]);
   expect('300 so far').toBeShown();
   expect(names('radio', 'All')).toEqual([]);
   await choose('Weight');
@@ -181,4 +186,35 @@ test('no health value reaches SQLite, AsyncStorage or an export', async () => {
   const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(tables).toEqual(['measurement', 'profile']);
   expect(JSON.stringify([stored, kept, files.shareCsv.mock.lastCall[1]])).not.toMatch(/7,?654,?321/);
+});
+
+test.each(['slow', 'error'])(
+  'a refresh that is %s keeps the values, and can be tried again',
+  async (scenario) => {
+    const store = createFakeHealthStore('granted');
+    await connected(store);
+    jest.spyOn(store, 'readDaily').mockImplementation(createFakeHealthStore(scenario).readDaily);
+    await returnToForeground();
+    await settle(5000);
+    expect(names('button', 'Steps')).toEqual(['Steps, 8,000, so far']);
+    store.readDaily.mockRestore();
+    await press('Retry');
+    expect(/could not be updated/).not.toBeShown();
+  },
+);
+
+test('the unconnected cards can be hidden for good, until health data is connected', async () => {
+  const { relaunch } = await launch({ health: createFakeHealthStore('granted') });
+  await press('Hide');
+  await relaunch();
+  expect('Not connected').not.toBeShown();
+  for (const [button, card] of [
+    ['Connect health data', 'Steps, 8,000, so far'],
+    ['Disconnect', 'Steps, Not connected'],
+  ]) {
+    await tab('Settings');
+    await press(button);
+    await tab('Today');
+    expect(names('button', 'Steps')).toEqual([card]);
+  }
 });

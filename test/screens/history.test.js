@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
-import { answer, controls, launch, log, press, rows, settle, tab } from '../support/app';
+import { answer, controls, fill, launch, log, press, rows, settle, swipe, tab } from '../support/app';
 import { daysAgo } from '../support/records';
 
 async function openHistory(entries) {
@@ -73,4 +73,43 @@ test('a failed delete says so and changes nothing, in the list and in the editor
   await press('Delete');
   await answer('Delete');
   expect('No entries yet.').toBeShown();
+});
+
+test('a correction shows at once, with the change of the entry after it', async () => {
+  await openHistory([daysAgo(2, 84.9), daysAgo(1, null, { waistCm: 90 }), daysAgo(0, 85)]);
+  await press('Tue 5 Jan, 07:00');
+  fill('Weight', '86');
+  await press('Save');
+  expect(rows()).toEqual([
+    expect.stringMatching(/change −1.0 kg$/),
+    expect.any(String),
+    expect.stringContaining('86.0 kg'),
+  ]);
+});
+
+test('each Undo lasts its eight seconds, through another delete, a save and other screens', async () => {
+  const entries = [daysAgo(0, 70), daysAgo(0, 71)];
+  const { repository } = await openHistory(entries);
+  for (const wait of [3000, 0]) {
+    await deleteByScreenReader();
+    await answer('Delete');
+    await settle(wait);
+  }
+  await log({ Waist: '85' });
+  await press('Add measurement');
+  await settle(4000);
+  expect(controls('button', 'Undo')).toHaveLength(2);
+  await press('Undo');
+  expect(await repository.listMeasurements()).toEqual([expect.anything(), entries[1]]);
+  await settle(3000);
+  expect(controls('button', 'Undo')).toHaveLength(1);
+  await settle(1000);
+  expect(controls('button', 'Undo')).toHaveLength(0);
+});
+
+test('swiping a row closes the one that was open', async () => {
+  const entries = [daysAgo(0, 70), daysAgo(1, 71)];
+  await openHistory(entries);
+  for (const entry of entries) await swipe(entry);
+  expect(controls('button', 'Delete')).toHaveLength(1);
 });

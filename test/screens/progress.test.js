@@ -10,17 +10,25 @@ async function openProgress(entries, profile) {
   await tab('Progress');
 }
 
-test('Latest is the newest reading, and the other figures are over daily means', async () => {
-  await openProgress([daysAgo(7, 80), daysAgo(0, 78), daysAgo(0, 79)]);
+test('the headline is the newest reading, and the six figures add up', async () => {
+  await openProgress([daysAgo(6, 80), daysAgo(0, 79.2), daysAgo(0, 80.4)]);
+  await choose('7D');
+  expect('80.4 kg').toBeShown();
   expect(names('group', '.').slice(0, 6)).toEqual([
     'Start 80.0 kg',
-    'Latest 79.0 kg',
-    'Change −1.5 kg',
-    'Min 78.5 kg',
+    'Latest day 79.8 kg',
+    'Change −0.2 kg',
+    'Min 79.8 kg',
     'Max 80.0 kg',
-    'Average 79.3 kg',
+    'Average 79.9 kg',
   ]);
-  expect(/^Daily means;/).toBeShown();
+});
+
+test('a slow change has a rate that does not round to nothing', async () => {
+  await openProgress([364, 273, 182, 91, 0].map((age) => daysAgo(age, 73 + (7 * age) / 365)));
+  await choose('BMI');
+  await choose('1Y');
+  expect(names('group', 'Rate')).toEqual(['Rate −0.19 / month']);
 });
 
 test('the trend reads the same in every period, and the rate needs three days', async () => {
@@ -29,7 +37,7 @@ test('the trend reads the same in every period, and the rate needs three days', 
     await choose(period);
     expect(names('group', '(Smoothed|Rate)')).toEqual([
       'Smoothed trend 78.7 kg',
-      'Rate Needs 3 days across a week',
+      'Rate Shows once 3 days in this period have an entry',
     ]);
   }
 });
@@ -37,7 +45,7 @@ test('the trend reads the same in every period, and the rate needs three days', 
 test('a new entry shows at once, in the user’s units', async () => {
   await openProgress([daysAgo(14, 80), daysAgo(7, 79)], { unitSystem: 'imperial' });
   await log({ Weight: '172' });
-  expect(names('group', 'Rate')).toEqual(['Rate −2.2 lb / week']);
+  expect(names('group', 'Rate')).toEqual(['Rate −2.18 lb / week']);
   expect(names('img', 'Weight')).toEqual([
     'Weight chart, 9 Dec – 7 Jan, 3 points. Start 176.4 lb, latest 172.0 lb, change −4.4 lb. Lowest 172.0 lb, highest 176.4 lb.',
   ]);
@@ -61,5 +69,5 @@ test('All reaches back to the first entry, by month', async () => {
   await openProgress([daysAgo(3000, 90), daysAgo(0, 76)]);
   await choose('All');
   expect('21 Oct 2018 – 7 Jan 2027').toBeShown();
-  expect(/^Monthly means;/).toBeShown();
+  expect('Monthly averages').toBeShown();
 });

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 
 import { PALETTES } from '@/theme/palette';
 
-import { answer, choose, controls, fill, launch, press, rows, tab } from '../support/app';
+import { answer, choose, controls, fill, launch, press, rows, tab, tapAt } from '../support/app';
 import { daysAgo } from '../support/records';
 
 async function openSettings(options) {
@@ -91,8 +91,8 @@ test('a reset empties the database, the stored keys and the file cache, and ends
 
 test('a double tap cannot confirm a reset', async () => {
   const { repository } = await openSettings({ entries: [daysAgo(0, 70)] });
-  await press('Delete all my data');
-  await answer('Delete', { after: 100 });
+  await tapAt('Delete all my data', 200, 450);
+  await tapAt('Delete everything', 210, 440);
   expect(await repository.countMeasurements()).toBe(1);
 });
 

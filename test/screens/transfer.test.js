@@ -1,4 +1,6 @@
-import { choose, controls, launch, press, rows, tab } from '../support/app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { answer, choose, controls, launch, press, rows, settle, tab } from '../support/app';
 import { daysAgo } from '../support/records';
 
 async function pick({ files }, text, size = text.length) {
@@ -26,6 +28,22 @@ test('export shares one CSV, oldest first, and Settings says when', async () => 
     '\uFEFFDate,Weight (kg),Waist (cm),Note\r\n2026-06-21T07:00:00.000-04:00,,85,\r\n2027-01-07T07:00:00.000-05:00,70.123456,,"\'=1+1"\r\n',
   );
   expect('Last export: Today, 09:41').toBeShown();
+});
+
+test('a reset during an export waits for the whole file, and leaves no trace of it', async () => {
+  const { repository, connection, files } = await launch();
+  await repository.addMeasurements([Array.from({ length: 3500 }, (_, age) => daysAgo(age, 70))]);
+  await tab('Settings');
+  const { query } = connection;
+  connection.query = (...args) => new Promise((resolve) => setTimeout(() => resolve(query(...args)), 200));
+  await press('Export measurements');
+  await press('Delete all my data');
+  while (controls('button', 'Delete everything').length === 0) await settle();
+  await answer('Delete');
+  await settle(3000);
+  expect(files.shareCsv.mock.lastCall[1].match(/,70,/g)).toHaveLength(3500);
+  expect('I understand').toBeShown();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('a failed export is not recorded as one', async () => {

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { MIGRATIONS } from '@/services/database/migrations';
 import { openRepository } from '@/services/database/open';
 
-import { daysAgo, profile } from '../support/records';
+import { daysAgo, profile, TODAY } from '../support/records';
 import { connectSqlJs, openSqlite } from '../support/sqlite';
 
 const VERSION_1 = readFileSync('test/fixtures/databases/v1.db');
@@ -84,8 +84,8 @@ test('no read scans the table or sorts it whole', async () => {
   const { repository, connection } = await openSqlite(VERSION_1);
   const query = jest.spyOn(connection, 'query');
   await repository.listMeasurements({ having: 'waistCm', before: added[0], limit: 1 });
-  await repository.listMeasurements({ before: added[0], limit: 60 });
-  await repository.dailyMeans('waistCm');
+  await repository.listCompared({ before: added[0], limit: 60 });
+  await repository.dailyMeans('waistCm', { to: TODAY });
   const plans = await Promise.all(
     [...query.mock.calls].map(async ([sql, values]) =>
       String(await connection.query(`explain query plan ${sql}`, values)),

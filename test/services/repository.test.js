@@ -1,6 +1,4 @@
 import { daysIn, fromIsoDate, startOf } from '@/domain/days';
-import { historyItems } from '@/domain/history';
-import { HISTORY_PAGE, readHistoryPage } from '@/services/database/pages';
 
 import { createMemoryRepository } from '../support/memoryRepository';
 import { daysAgo, entry, profile, TODAY } from '../support/records';
@@ -54,11 +52,26 @@ describe.each([
     ]);
   });
 
-  test('a change is right across a page’s edge', async () => {
-    const weighed = Array.from({ length: HISTORY_PAGE }, (_, age) => daysAgo(age, 70));
-    await repository.addMeasurements([weighed, [daysAgo(100, null, { waistCm: 85 }), daysAgo(101, 80)]]);
-    const last = historyItems([await readHistoryPage(repository)]).at(-1);
-    expect(last).toMatchObject({ entry: weighed.at(-1), previous: { weightKg: 80, waistCm: 85 } });
+  test('pages towards the newest too, and compares each entry with the last that has its value', async () => {
+    const first = daysAgo(5, 80, { waistCm: 86 });
+    await repository.addMeasurements([
+      [first, daysAgo(3, null, { waistCm: 85 }), daysAgo(2, 79), daysAgo(2, 78), daysAgo(0, 77)],
+    ]);
+    expect(await repository.listCompared({ after: first, limit: 3 })).toMatchObject([
+      { entry: { weightKg: 78 }, previous: 79 },
+      { entry: { weightKg: 79 }, previous: 80 },
+      { entry: { waistCm: 85 }, previous: 86 },
+    ]);
+  });
+
+  test('an update writes its fields alone, and never brings a deleted entry back', async () => {
+    const stored = daysAgo(0, 70, { note: 'kept' });
+    const changes = { weightKg: 71, updatedAt: '2027-01-07T15:00:00.000Z' };
+    await repository.saveMeasurement(stored);
+    expect(await repository.updateMeasurement(stored.id, changes)).toEqual({ ...stored, ...changes });
+    expect(await repository.deleteMeasurement(stored.id)).toEqual({ ...stored, ...changes });
+    expect(await repository.updateMeasurement(stored.id, changes)).toBeNull();
+    expect(await weights()).toEqual([]);
   });
 
   test('a bulk save reports progress and, failing, takes no other write with it', async () => {
@@ -77,9 +90,11 @@ describe.each([
     await repository.saveProfile(profile());
     await repository.saveMeasurement(daysAgo(0, 70));
     await repository.clearAll();
-    expect([await repository.getProfile(), await weights(), await repository.dailyMeans('weightKg')]).toEqual(
-      [null, [], []],
-    );
+    expect([
+      await repository.getProfile(),
+      await weights(),
+      await repository.dailyMeans('weightKg', { to: TODAY }),
+    ]).toEqual([null, [], []]);
   });
 
   inEveryZone(() => {
@@ -88,7 +103,9 @@ describe.each([
       await repository.addMeasurements([
         year.flatMap((day) => [entry(startOf(day), day), entry(startOf(day + 1) - 1, day + 1)]),
       ]);
-      expect(await repository.dailyMeans('weightKg')).toEqual(year.map((day) => ({ day, value: day + 0.5 })));
+      expect(await repository.dailyMeans('weightKg', { to: TODAY })).toEqual(
+        year.map((day) => ({ day, value: day + 0.5 })),
+      );
     });
   });
 });

@@ -31,7 +31,13 @@ export async function settle(ms = 60) {
 export async function launch({ profile = {}, entries = [], locale = 'en-GB', storage = {}, ...others } = {}) {
   const american = locale === 'en-US';
   getLocales.mockReturnValue([{ languageTag: locale, ...LOCALES[locale] }]);
-  getCalendars.mockReturnValue([{ uses24hourClock: !american, firstWeekday: american ? 1 : 2 }]);
+  getCalendars.mockImplementation(() => [
+    {
+      uses24hourClock: !american,
+      firstWeekday: american ? 1 : 2,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+  ]);
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(Object.entries(storage));
 
@@ -70,8 +76,8 @@ const nameOf = (element) => element.props['aria-label'] ?? element.props.accessi
 export const names = (role, name) => controls(role, name).map(nameOf);
 export const rows = () => names('button', /^[^.]*, \d+:\d\d/);
 
-async function activate(role, name, scope = screen) {
-  fireEvent.press(scope.getAllByRole(role, { name: starting(name) }).at(-1));
+async function activate(role, name, scope = screen, event) {
+  fireEvent.press(scope.getAllByRole(role, { name: starting(name) }).at(-1), event);
   await settle();
 }
 
@@ -79,10 +85,11 @@ export const press = (name) => activate('button', name);
 export const choose = (name) => activate('radio', name);
 export const tab = (name) => activate('tab', name);
 
-export async function answer(name, { after = 600 } = {}) {
-  await settle(after);
-  await activate('button', name, within(screen.getByTestId('dialog')));
-}
+export const answer = (name) => activate('button', name, within(screen.getByTestId('dialog')));
+
+/** A press by a finger, which unlike the others has a place on the screen. */
+export const tapAt = (name, pageX, pageY) =>
+  activate('button', name, screen, { nativeEvent: { pageX, pageY } });
 
 export const field = (name) =>
   screen.getAllByLabelText(starting(name)).find(({ type }) => type === 'TextInput');
@@ -106,9 +113,15 @@ export async function pickMoment(date) {
 export const nudgeRuler = (actionName) =>
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 
+const appStateListeners = new Set();
+AppState.addEventListener.mockImplementation((_, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
 export async function returnToForeground() {
   for (const state of ['background', 'active']) {
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+    act(() => [...appStateListeners].forEach((listener) => listener(state)));
   }
   await settle();
 }

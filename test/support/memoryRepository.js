@@ -7,13 +7,15 @@ export function createMemoryRepository() {
   let profile = null;
   let entries = new Map();
 
-  const list = ({ having, days, before, limit } = {}) =>
+  const list = ({ having, days, before, after, ids, limit = Infinity } = {}) =>
     [...entries.values()]
       .filter((entry) => !having || entry[having] !== null)
-      .filter((entry) => !days || isWithin(dayOf(entry.takenAt), days))
+      .filter((entry) => isWithin(dayOf(entry.takenAt), { from: -Infinity, to: Infinity, ...days }))
+      .filter((entry) => !ids || ids.includes(entry.id))
+      .filter((entry) => !after || place(entry) > place(after))
       .filter((entry) => !before || place(entry) < place(before))
       .sort((a, b) => (place(a) < place(b) ? 1 : -1))
-      .slice(0, limit)
+      .slice(...(after ? [-limit] : [0, limit]))
       .map((entry) => ({ ...entry }));
 
   return {
@@ -22,7 +24,21 @@ export function createMemoryRepository() {
     listMeasurements: async (filter) => list(filter),
     countMeasurements: async () => entries.size,
     saveMeasurement: async (entry) => void entries.set(entry.id, { ...entry }),
-    deleteMeasurement: async (id) => void entries.delete(id),
+    mapMeasurements: async (map) => (entries.size > 0 ? [map(list())] : []),
+    listCompared: async (filter) =>
+      list(filter).map((entry) => {
+        const having = entry.weightKg === null ? 'waistCm' : 'weightKg';
+        return { entry, previous: list({ having, before: entry })[0]?.[having] ?? null };
+      }),
+    async updateMeasurement(id, changes) {
+      if (entries.has(id)) entries.set(id, { ...entries.get(id), ...changes });
+      return list({ ids: [id] })[0] ?? null;
+    },
+    async deleteMeasurement(id) {
+      const entry = entries.get(id) ?? null;
+      entries.delete(id);
+      return entry;
+    },
     async dailyMeans(field, days) {
       const byDay = new Map();
       for (const entry of list({ having: field, days }).reverse()) {

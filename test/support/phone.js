@@ -2,6 +2,9 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { lastTap } from '@/services/taps';
+import { toast } from '@/services/toast';
+
 setUpTests();
 configure({ asyncUtilTimeout: 2000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
@@ -40,6 +43,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 beforeEach(() => {
+  setTimeZone();
+  toast.withdrawAll();
+  lastTap.set(null);
   jest.clearAllMocks();
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 41), doNotFake: ['nextTick'] });
 });

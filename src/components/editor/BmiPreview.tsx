@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryPill } from '@/components/ui/Pill';
@@ -11,33 +11,39 @@ import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
 import { METRIC_NAMES } from '@/locales/metrics';
 
-export function BmiPreview({ weightKg }: { weightKg: number | null }): ReactElement {
+/** With no weight, its children or else a hint stand where the category will. */
+export function BmiPreview({
+  weightKg,
+  children,
+}: PropsWithChildren<{ weightKg: number | null }>): ReactElement {
   const { format } = useLocale();
   const { heightCm } = useProfile();
   const bmi = weightKg === null ? null : bmiOf(weightKg, heightCm);
   return (
-    <Spread accessible style={styles.preview}>
-      <View style={styles.reading}>
+    <Spread style={styles.preview}>
+      <View accessible style={styles.reading}>
         <Text size="small" tone="muted">
           {METRIC_NAMES.bmi.label}
         </Text>
-        <Text size="title" weight="bold" tabular>
+        <Text size="title" weight={bmi ? 'bold' : 'regular'} tone={bmi ? 'ink' : 'muted'} tabular>
           {bmi ? format.amount(bmi.value, 'bmi') : common.noValue}
         </Text>
       </View>
       {bmi ? (
         <CategoryPill category={bmi.category} />
       ) : (
-        <Text size="caption" tone="muted" style={styles.hint}>
-          {editor.noBmi}
-        </Text>
+        (children ?? (
+          <Text size="caption" tone="muted" style={styles.hint}>
+            {editor.noBmi}
+          </Text>
+        ))
       )}
     </Spread>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { minHeight: 48, paddingTop: 10 },
+  preview: { minHeight: 52, paddingTop: 8 },
   reading: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
   hint: { flexShrink: 1 },
 });

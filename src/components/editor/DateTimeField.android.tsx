@@ -1,5 +1,4 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/ui/Button';
@@ -19,7 +18,7 @@ export function DateTimeField({ field }: { field: FormField }): ReactElement {
       value: new Date(field.text),
       is24Hour: clock24,
       maximumDate: new Date(),
-      onValueChange: (_, date) => field.onChange(startOfMinute(date).toISOString()),
+      onValueChange: (_, date) => field.onChange(date.toISOString()),
     });
   }
 

@@ -1,5 +1,4 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 
 import { usePalette } from '@/context/theme';
@@ -18,7 +17,7 @@ export function DateTimeField({ field }: { field: FormField }): ReactElement {
       themeVariant={palette.scheme}
       accentColor={TINTS.indigo}
       value={new Date(field.text)}
-      onValueChange={(_, date) => field.onChange(startOfMinute(date).toISOString())}
+      onValueChange={(_, date) => field.onChange(date.toISOString())}
     />
   );
 }

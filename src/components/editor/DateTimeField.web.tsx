@@ -1,7 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
+import { toIsoDate } from '@/domain/days';
 import type { FormField } from '@/hooks/useEntryForm';
 import { editor } from '@/locales/editor';
 import { TOUCH_TARGET } from '@/theme/layout';
@@ -9,20 +11,21 @@ import { FONTS } from '@/theme/type';
 
 const toLocal = (date: Date): string => lightFormat(date, "yyyy-MM-dd'T'HH:mm");
 
-/** Uncontrolled, so that a half-typed date is left alone. */
+/** Once touched it shows its own text, so that a half-typed date is left alone. */
 export function DateTimeField({ field }: { field: FormField }): ReactElement {
   const palette = usePalette();
-  const [opened] = useState(() => ({
-    value: toLocal(new Date(field.text)),
-    max: lightFormat(new Date(), "yyyy-MM-dd'T23:59'"),
-  }));
+  const { today } = useLocale();
+  const [typed, setTyped] = useState<string>();
   return (
     <input
       type="datetime-local"
       aria-label={editor.dateTime}
-      defaultValue={opened.value}
-      max={opened.max}
-      onChange={({ target }) => field.onChange(new Date(target.value).toJSON() ?? '')}
+      value={typed ?? toLocal(new Date(field.text))}
+      max={`${toIsoDate(today)}T23:59`}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        field.onChange(new Date(target.value).toJSON() ?? '');
+      }}
       onBlur={field.onLeave}
       style={{ ...INPUT, color: palette.ink, backgroundColor: palette.fill }}
     />

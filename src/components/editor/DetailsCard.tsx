@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { IconDisc, MetricDisc } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Input } from '@/components/ui/Input';
+import { InSight } from '@/components/ui/InSight';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { unitOf } from '@/domain/metrics';
-import type { FormField } from '@/hooks/useEntryForm';
+import type { EntryCursor } from '@/domain/model';
+import { readingOf } from '@/domain/readings';
+import { useEntryBefore } from '@/hooks/data/entries';
+import type { EntryForm } from '@/hooks/useEntryForm';
 import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
 import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
@@ -17,20 +22,30 @@ import { DateTimeField } from './DateTimeField';
 import { NoteRow } from './NoteRow';
 
 interface Props {
-  waist: FormField;
-  takenAt: FormField;
-  note: FormField;
+  form: EntryForm;
+  place: EntryCursor;
   onSubmit: () => void;
 }
 
-export function DetailsCard({ waist, takenAt, note, onSubmit }: Props): ReactElement {
-  const symbol = UNIT_SYMBOLS[unitOf('waist', useProfile().unitSystem)];
+export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
+  const { format } = useLocale();
+  const unit = unitOf('waist', useProfile().unitSystem);
+  const symbol = UNIT_SYMBOLS[unit];
+  const waist = form.field('waistCm');
+  const takenAt = form.field('takenAt');
+  const last = readingOf(useEntryBefore('waistCm', place), 'waistCm');
   const scale = useFontScale();
   const { label } = METRIC_NAMES.waist;
   return (
     <RowGroup>
-      <View>
-        <Row lead={<MetricDisc metric="waist" />} title={label}>
+      <InSight cue={waist.cue}>
+        <Row
+          lead={<MetricDisc metric="waist" />}
+          title={label}
+          caption={
+            last ? editor.lastValue(format.quantity(last.value, unit), format.pastDate(last.day)) : undefined
+          }
+        >
           <View style={[styles.waist, { minWidth: 110 * scale }]}>
             <Input
               label={editor.fieldIn(label, symbol)}
@@ -39,7 +54,6 @@ export function DetailsCard({ waist, takenAt, note, onSubmit }: Props): ReactEle
               weight={waist.text ? 'semibold' : 'regular'}
               value={waist.text}
               onChangeText={waist.onChange}
-
               onBlur={waist.onLeave}
               onSubmitEditing={onSubmit}
               style={styles.input}
@@ -52,14 +66,14 @@ export function DetailsCard({ waist, takenAt, note, onSubmit }: Props): ReactEle
           </View>
         </Row>
         <InlineError message={waist.error} />
-      </View>
-      <View>
+      </InSight>
+      <InSight cue={takenAt.cue}>
         <Row lead={<IconDisc icon="calendar" tint="blue" />} title={editor.dateTime}>
           <DateTimeField field={takenAt} />
         </Row>
         <InlineError message={takenAt.error} />
-      </View>
-      <NoteRow field={note} />
+      </InSight>
+      <NoteRow field={form.field('note')} />
     </RowGroup>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { BigInput } from '@/components/ui/Input';
+import { BigInput } from '@/components/ui/BigInput';
 import { Ruler } from '@/components/ui/ruler/Ruler';
 import type { RulerScale } from '@/components/ui/ruler/scale';
 import { useLocale } from '@/context/locale';
@@ -46,13 +46,13 @@ export function HeightCard({ form, onSubmit }: { form: HeightForm; onSubmit: () 
     <RulerCard
       title={editor.height}
       error={form.error}
+      cue={form.cue}
       fields={parts.map(({ part, label, symbol }) => (
         <BigInput
           key={part}
           label={label}
           unit={symbol}
           value={form.texts[part]}
-          placeholder={form.placeholders[part]}
           onChangeText={(text) => form.type(part, text)}
           onBlur={form.onLeave}
           onSubmitEditing={part === 'feet' ? undefined : () => onSubmit()}
@@ -63,7 +63,8 @@ export function HeightCard({ form, onSubmit }: { form: HeightForm; onSubmit: () 
           key={unit}
           label={editor.ruler(editor.height)}
           scale={scale}
-          value={toUnit(form.rulerCm, unit)}
+          value={toUnit(form.cm ?? form.restingCm, unit)}
+          idle={form.cm === null}
           onChange={(value) => form.slide(fromUnit(value, unit))}
         />
       }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Input } from '@/components/ui/Input';
+import { InSight } from '@/components/ui/InSight';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { MAX_NOTE_LENGTH, noteLength } from '@/domain/validation';
@@ -19,7 +20,7 @@ export function NoteRow({ field }: { field: FormField }): ReactElement {
   const length = noteLength(field.text);
   const long = length * useFontScale() > FITS_BESIDE_TITLE || field.text.includes('\n');
   return (
-    <View>
+    <InSight cue={field.cue}>
       <Row lead={<IconDisc icon="create" tint="orange" />} title={editor.note}>
         <View style={long ? styles.below : styles.beside}>
           {/* Unseen text gives the field its height on every platform. */}
@@ -31,7 +32,6 @@ export function NoteRow({ field }: { field: FormField }): ReactElement {
             scrollEnabled={false}
             value={field.text}
             onChangeText={field.onChange}
-
             onBlur={field.onLeave}
             style={[styles.text, styles.input, !long && styles.atEnd]}
           />
@@ -48,7 +48,7 @@ export function NoteRow({ field }: { field: FormField }): ReactElement {
         </Text>
       )}
       <InlineError message={field.error} />
-    </View>
+    </InSight>
   );
 }
 

@@ -3,27 +3,38 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/InlineError';
+import { InSight } from '@/components/ui/InSight';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
   title: string;
   fields: ReactNode;
   error?: string;
+  cue?: object;
   ruler: ReactNode;
 }
 
 /** A big typed value over a ruler that runs from edge to edge. */
-export function RulerCard({ title, fields, error, ruler, children }: PropsWithChildren<Props>): ReactElement {
+export function RulerCard({
+  title,
+  fields,
+  error,
+  cue,
+  ruler,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   return (
-    <Card hero style={styles.card}>
-      <Text size="small" tone="muted" centered>
-        {title}
-      </Text>
-      <View style={styles.fields}>{fields}</View>
-      <InlineError message={error} centered />
-      <View style={styles.ruler}>{ruler}</View>
-      {children}
-    </Card>
+    <InSight cue={cue}>
+      <Card hero style={styles.card}>
+        <Text size="small" tone="muted" centered>
+          {title}
+        </Text>
+        <View style={styles.fields}>{fields}</View>
+        <InlineError message={error} centered />
+        <View style={styles.ruler}>{ruler}</View>
+        {children}
+      </Card>
+    </InSight>
   );
 }
 

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { CornerButton } from '@/components/ui/Button';
+import { CornerButton, PillButton } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
-import { BigInput } from '@/components/ui/Input';
+import { BigInput } from '@/components/ui/BigInput';
 import { Ruler } from '@/components/ui/ruler/Ruler';
 import type { RulerScale } from '@/components/ui/ruler/scale';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { unitOf } from '@/domain/metrics';
-import { toUnit } from '@/domain/units';
+import type { EntryCursor } from '@/domain/model';
+import { fromUnit, toUnit } from '@/domain/units';
 import { shownLimits } from '@/domain/validation';
-import type { FormField } from '@/hooks/useEntryForm';
+import { useEntryBefore } from '@/hooks/data/entries';
+import type { EntryForm } from '@/hooks/useEntryForm';
 import { useOverview } from '@/hooks/useOverview';
 import { editor } from '@/locales/editor';
 import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
@@ -23,16 +25,19 @@ import { RulerCard } from './RulerCard';
 const FIRST_RESTING_KG = 70;
 
 interface Props {
-  field: FormField;
-  weightKg: number | null;
+  form: EntryForm;
+  place: EntryCursor;
   autoFocus: boolean;
   onSubmit: () => void;
 }
 
-export function WeightCard({ field, weightKg, autoFocus, onSubmit }: Props): ReactElement {
+export function WeightCard({ form, place, autoFocus, onSubmit }: Props): ReactElement {
   const { format } = useLocale();
   const unit = unitOf('weight', useProfile().unitSystem);
-  const restingKg = useOverview().data?.weightKg.newest?.value ?? FIRST_RESTING_KG;
+  const field = form.field('weightKg');
+  const { weightKg } = form;
+  const lastKg = useEntryBefore('weightKg', place)?.weightKg;
+  const newestKg = useOverview().data?.weightKg.newest?.value;
   const { label } = METRIC_NAMES.weight;
   const scale: RulerScale = {
     limits: shownLimits('weightKg', unit),
@@ -47,12 +52,12 @@ export function WeightCard({ field, weightKg, autoFocus, onSubmit }: Props): Rea
     <RulerCard
       title={label}
       error={field.error}
+      cue={field.cue}
       fields={
         <BigInput
           label={editor.fieldIn(label, UNIT_SYMBOLS[unit])}
           unit={UNIT_SYMBOLS[unit]}
           value={field.text}
-          placeholder={format.amount(restingKg, unit)}
           autoFocus={autoFocus}
           onChangeText={field.onChange}
           onBlur={field.onLeave}
@@ -63,13 +68,22 @@ export function WeightCard({ field, weightKg, autoFocus, onSubmit }: Props): Rea
         <Ruler
           label={editor.ruler(label)}
           scale={scale}
-          value={toUnit(weightKg ?? restingKg, unit)}
-          onChange={(value) => field.onChange(format.number(value, 1))}
+          value={toUnit(weightKg ?? lastKg ?? newestKg ?? FIRST_RESTING_KG, unit)}
+          idle={weightKg === null}
+          onChange={(value) => form.setWeight(fromUnit(value, unit))}
         />
       }
     >
       <Divider />
-      <BmiPreview weightKg={weightKg} />
+      <BmiPreview weightKg={weightKg}>
+        {lastKg ? (
+          <PillButton
+            icon="repeat"
+            label={editor.sameAsLast(format.quantity(lastKg, unit))}
+            onPress={() => form.setWeight(lastKg)}
+          />
+        ) : null}
+      </BmiPreview>
       {field.text !== '' && (
         <CornerButton
           label={editor.clearWeight}

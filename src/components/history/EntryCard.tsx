@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { CardButton } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { onKeys } from '@/components/ui/keys';
 import { CategoryDot, ChangePill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
@@ -10,7 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
-import type { HistoryEntry } from '@/domain/history';
+import { dayOf } from '@/domain/days';
+import { leadingField, type HistoryEntry } from '@/domain/history';
 import { BODY_UNITS } from '@/domain/units';
 import { useEntryText } from '@/hooks/useEntryText';
 import { common } from '@/locales/common';
@@ -27,25 +29,24 @@ interface Props {
 }
 
 export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Props): ReactElement {
-  const { format } = useLocale();
+  const { format, today: currentDay } = useLocale();
   const { heightCm, unitSystem } = useProfile();
   const textOf = useEntryText();
   const { when, values, waist, note } = textOf(entry);
 
-  // The big number and the change are the weight's, or the waist's where there is no weight.
-  const weighed = entry.weightKg !== null;
-  const field = weighed ? 'weightKg' : 'waistCm';
+  const field = leadingField(entry);
+  const weighed = field === 'weightKg';
   const unit = BODY_UNITS[field][unitSystem];
   const value = entry[field] ?? 0;
-  const before = previous[field];
-  const change = before !== null && format.change(before, value, unit);
+  const change = previous !== null && format.change(previous, value, unit);
+  const ahead = dayOf(entry.takenAt) > currentDay && history.ahead;
   const bmi = weighed && bmiOf(value, heightCm);
   const bmiText =
     bmi && `${METRIC_NAMES.bmi.label} ${format.amount(bmi.value, 'bmi')} · ${CATEGORY_NAMES[bmi.category]}`;
 
   return (
     <CardButton
-      label={[when, values, bmiText, change && today.change(change), note].filter(Boolean).join(', ')}
+      label={[when, values, bmiText, change && today.change(change), ahead, note].filter(Boolean).join(', ')}
       onPress={onPress}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={onDelete}
@@ -57,7 +58,7 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
           {when}
         </Text>
         {bmi && (
-          <View style={styles.bmi}>
+          <View style={styles.marked}>
             <CategoryDot category={bmi.category} />
             <Text size="caption" tone="muted" style={styles.shrink}>
               {bmiText}
@@ -80,6 +81,14 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
         </View>
         {change ? <ChangePill text={change} /> : null}
       </Spread>
+      {ahead ? (
+        <View style={styles.marked}>
+          <Icon name="time-outline" size={14} />
+          <Text size="caption" weight="semibold" style={styles.shrink}>
+            {ahead}
+          </Text>
+        </View>
+      ) : null}
       {note ? (
         <Text size="small" tone="muted" numberOfLines={1}>
           {note}
@@ -92,6 +101,6 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 3, boxShadow: 'none' },
   values: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
-  bmi: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  marked: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   shrink: { flexShrink: 1 },
 });

@@ -7,11 +7,12 @@ import { SectionLabel } from '@/components/ui/Section';
 import { TabTitle } from '@/components/ui/TabPage';
 import { useLocale } from '@/context/locale';
 import type { Day } from '@/domain/days';
-import type { HistoryItem } from '@/domain/history';
+import type { Direction, HistoryItem } from '@/domain/history';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { common } from '@/locales/common';
 import { GUTTER } from '@/theme/layout';
 
+import { OrderedCell } from './OrderedCell';
 import { SwipeRow } from './SwipeRow';
 
 function MonthHeader({ day }: { day: Day }): ReactElement {
@@ -24,14 +25,14 @@ function MonthHeader({ day }: { day: Day }): ReactElement {
 }
 
 const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
-  item.kind === 'month' ? <MonthHeader day={item.day} /> : <SwipeRow item={item} />;
+  item.kind === 'month' ? <MonthHeader day={item.month} /> : <SwipeRow item={item} />;
 
 export function HistoryList({
   items,
-  onEndReached,
+  onNearEnd,
 }: {
   items: HistoryItem[];
-  onEndReached: () => void;
+  onNearEnd: (direction: Direction) => void;
 }): ReactElement {
   const { clearance } = useTabBarSpace();
   const list = useRef<FlashListRef<HistoryItem>>(null);
@@ -44,7 +45,10 @@ export function HistoryList({
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
-      onEndReached={onEndReached}
+      CellRendererComponent={OrderedCell}
+      onStartReached={() => onNearEnd('newer')}
+      onStartReachedThreshold={2}
+      onEndReached={() => onNearEnd('older')}
       onEndReachedThreshold={2}
       // Anchored to its old top row, the list would hide a new month's first entry above itself.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -26,7 +26,7 @@ export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
 
   // A swipe by mouse ends in a click, which arrives while the row is still moving.
   function press(): void {
-    if (phase === 'closed') open.entry(item.entry);
+    if (phase === 'closed') open.entry(item.key);
     if (phase === 'open') close();
   }
 

@@ -16,6 +16,14 @@ interface Swipe {
   close(): void;
 }
 
+let lastSwiped: Pick<Swipe, 'offset' | 'close'> | undefined;
+
+/** One row is open at a time. */
+function closeAllBut(row: Pick<Swipe, 'offset' | 'close'>): void {
+  if (lastSwiped?.offset !== row.offset) lastSwiped?.close();
+  lastSwiped = row;
+}
+
 /** One pan and one shared value a row, which is a fraction of what gesture-handler's Swipeable mounts. */
 export function useSwipe(rowKey: string): Swipe {
   const offset = useSharedValue(0);
@@ -34,13 +42,18 @@ export function useSwipe(rowKey: string): Swipe {
       offset.set(withTiming(next === 'open' ? -SWIPE_WIDTH : 0, SETTLE));
       setTimeout(() => setPhase(next), SETTLE.duration);
     };
+    const shut = (): void => settle('closed');
+    const start = (): void => {
+      closeAllBut({ offset, close: shut });
+      setPhase('moving');
+    };
     return {
-      close: () => settle('closed'),
+      close: shut,
       gesture: Gesture.Pan()
         .withTestId(`swipe-${rowKey}`)
         .activeOffsetX([-10, 10])
         .failOffsetY([-12, 12])
-        .onStart(() => scheduleOnRN(setPhase, 'moving'))
+        .onStart(() => scheduleOnRN(start))
         .onChange(({ changeX }) => offset.set(Math.min(0, Math.max(-SWIPE_WIDTH, offset.get() + changeX))))
         .onEnd(({ velocityX }) => {
           scheduleOnRN(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MetricDisc } from '@/components/ui/Icon';
+import { RetryRow } from '@/components/ui/RetryRow';
 import { RowGroup } from '@/components/ui/Row';
 import { Footnote, SectionTitle } from '@/components/ui/Section';
 import { useLocale } from '@/context/locale';
@@ -9,7 +10,7 @@ import type { DayRange } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
 import { unitOf } from '@/domain/metrics';
 import { dailyAverage } from '@/domain/series';
-import { useHealthReadings } from '@/hooks/useHealthReadings';
+import { useHealthReadings, type ReadingsState } from '@/hooks/useHealthReadings';
 import { health } from '@/locales/health';
 import { METRIC_NAMES } from '@/locales/metrics';
 import { progress } from '@/locales/progress';
@@ -18,10 +19,17 @@ import { Fact } from './Fact';
 
 const SHOWN = ['steps', 'activeEnergy', 'restingHR'] as const;
 
-function Average({ metric, range }: { metric: HealthMetric; range: DayRange }): ReactElement {
+function Average({
+  metric,
+  range,
+  state = 'loading',
+}: {
+  metric: HealthMetric;
+  range: DayRange;
+  state?: ReadingsState;
+}): ReactElement {
   const { format, today } = useLocale();
   const unit = unitOf(metric, useProfile().unitSystem);
-  const state = useHealthReadings(metric, range.from);
   const missing = typeof state === 'string';
   const average = missing ? null : dailyAverage(metric, state.days, range, today);
   return (
@@ -35,12 +43,14 @@ function Average({ metric, range }: { metric: HealthMetric; range: DayRange }): 
 }
 
 export function ActivityFacts({ range }: { range: DayRange }): ReactElement {
+  const { states, retry } = useHealthReadings(SHOWN, range.from);
   return (
     <>
       <SectionTitle title={progress.activity} />
+      {retry && <RetryRow title={health.notUpdated} onRetry={retry} />}
       <RowGroup>
-        {SHOWN.map((metric) => (
-          <Average key={metric} metric={metric} range={range} />
+        {SHOWN.map((metric, index) => (
+          <Average key={metric} metric={metric} range={range} state={states[index]} />
         ))}
       </RowGroup>
       <Footnote text={progress.activityCaption} />

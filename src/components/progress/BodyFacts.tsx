@@ -4,8 +4,10 @@ import { RowGroup } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { waistToHeight } from '@/domain/bmi';
+import { toUnit } from '@/domain/units';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
 import type { Progress } from '@/hooks/useProgress';
+import { withUnit } from '@/locales/numberFormat';
 import { progress as words } from '@/locales/progress';
 
 import { Fact } from './Fact';
@@ -19,7 +21,7 @@ export function BodyFacts({
   const { heightCm } = useProfile();
   const healthy = useHealthyRange();
   const last = series.points.at(-1);
-  const rate = series.ratePerWeek;
+  const { rate } = series;
   return (
     <RowGroup>
       {metric === 'weight' && <Fact title={words.trend} value={last && format.quantity(last.trend, unit)} />}
@@ -29,8 +31,12 @@ export function BodyFacts({
       )}
       <Fact
         title={words.rate}
-        value={rate === null ? null : words.perWeek(format.change(0, rate, unit))}
-        absence={words.rateNeeds}
+        value={
+          typeof rate === 'string'
+            ? null
+            : words.per(withUnit(format.signed(toUnit(rate.change, unit), 2), unit), rate.per)
+        }
+        absence={typeof rate === 'string' ? words.noRate[rate] : undefined}
       />
     </RowGroup>
   );

@@ -30,5 +30,5 @@ export function Fact({ lead, title, value, absence = common.noData }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  absence: { flexShrink: 1 },
+  absence: { flex: 1, minWidth: '50%', paddingVertical: 8, textAlign: 'right' },
 });

@@ -46,7 +46,7 @@ export function NoChart({ progress: { metric, series, absence } }: { progress: P
       {absence && absence !== 'unavailable' && (
         <PillButton
           label={words.openSettings}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings', params: { show: 'health' } })}
         />
       )}
     </View>

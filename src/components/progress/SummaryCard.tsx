@@ -1,49 +1,64 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { isActivity } from '@/domain/metrics';
-import { FIGURES } from '@/domain/summary';
-import { useStacked } from '@/hooks/useFontScale';
+import { endsOnReading, FIGURES } from '@/domain/summary';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Progress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
 import { UNIT_SYMBOLS } from '@/locales/metrics';
 import { withUnit } from '@/locales/numberFormat';
 import { figureText, progress as words } from '@/locales/progress';
+import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
+
+/** In points, at the usual text size: a figure's character, its unit's, and the least gap to the next figure. */
+const ROOM = { digit: 11.5, letter: 7, gap: 10 };
 
 export function SummaryCard({
-  progress: { metric, series, summary, unit },
+  progress: { metric, newest, series, summary, unit },
 }: {
   progress: Progress;
 }): ReactElement {
-  const { format } = useLocale();
-  const stacked = useStacked();
+  const { format, today } = useLocale();
+  const scale = useFontScale();
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
+  const digits = Math.max(...FIGURES.map((figure) => figureText(summary, figure, unit, format).length));
+  const widest =
+    Math.max(6, digits + (UNIT_SYMBOLS[unit].length * ROOM.letter) / ROOM.digit) * ROOM.digit * scale +
+    ROOM.gap;
+  const names = {
+    ...words.figures,
+    ...(summary && !endsOnReading(series.points, newest, unit) && { latest: words.latestOf[series.grain] }),
+  };
   return (
     <Card style={styles.card}>
       {FIGURES.map((figure) => {
         const value = figureText(summary, figure, unit, format);
-        const label = `${words.figures[figure]} ${summary ? withUnit(value, unit) : common.noData}`;
+        const label = `${names[figure]} ${summary ? withUnit(value, unit) : common.noData}`;
         return (
           <View
             key={figure}
             accessible
             role="group"
             aria-label={label}
-            style={stacked ? styles.half : styles.third}
+            style={widest * 3 > width ? styles.half : styles.third}
           >
             <Text size="caption" tone="muted">
-              {words.figures[figure]}
+              {names[figure]}
             </Text>
             <Amount size="title" value={value} unit={summary ? UNIT_SYMBOLS[unit] : ''} />
           </View>
         );
       })}
-      <Text size="caption" tone="muted" style={styles.caption}>
-        {words.caption(series.grain, isActivity(metric))}
-      </Text>
+      {isActivity(metric) && newest?.day === today && (
+        <Text size="caption" tone="muted" style={styles.caption}>
+          {words.todayLeftOut}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
+import { InSight } from '@/components/ui/InSight';
 import { Row, RowButton, RowGroup } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/Section';
 import { useProfile } from '@/context/profile';
@@ -22,12 +23,14 @@ export function HealthStatusRow({ present }: { present: PresentStore }): ReactEl
   );
 }
 
-export function HealthSettings({ present }: { present: PresentStore }): ReactElement {
+export function HealthSettings({ present, cue }: { present: PresentStore; cue?: object }): ReactElement {
   const { healthConnected } = useProfile();
   const { disconnect } = useHealthAccess(present);
   return (
     <>
-      <SectionLabel title={health.title} />
+      <InSight cue={cue}>
+        <SectionLabel title={health.title} />
+      </InSight>
       <RowGroup>
         <HealthStatusRow present={present} />
         {healthConnected && (

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,25 +10,20 @@ import { common } from '@/locales/common';
 import { SHADOWS } from '@/theme/palette';
 
 import { Overlay } from './Overlay';
-
-const DOUBLE_TAP_MS = 500;
+import { TapShield } from './TapShield';
 
 interface Props {
   confirmation: Confirmation;
   onAnswer: (confirmed: boolean) => void;
 }
 
-export function Dialog({ confirmation: { title, message, confirm, loses }, onAnswer }: Props): ReactElement {
+export function Dialog({
+  confirmation: { title, message, confirm, harmless },
+  onAnswer,
+}: Props): ReactElement {
   const palette = usePalette();
   const cancel = (): void => onAnswer(false);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
-  // The button can appear right under the finger that opened the dialog, where a double tap would press it.
-  const [armed, setArmed] = useState(loses !== 'everything');
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Overlay label={title} onDismiss={cancel}>
@@ -55,14 +50,14 @@ export function Dialog({ confirmation: { title, message, confirm, loses }, onAns
           <View style={styles.buttons}>
             <Button kind="secondary" label={common.cancel} onPress={cancel} />
             <Button
-              disabled={!armed}
-              kind={loses === 'nothing' ? 'primary' : 'destructive'}
+              kind={harmless ? 'primary' : 'destructive'}
               label={confirm}
               onPress={() => onAnswer(true)}
             />
           </View>
         </Card>
       </ScrollView>
+      <TapShield />
     </Overlay>
   );
 }

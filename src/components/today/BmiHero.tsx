@@ -1,70 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { CornerButton } from '@/components/ui/Button';
-import { CardButton, Divider } from '@/components/ui/Card';
 import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
+import type { DayValue } from '@/domain/days';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
-import { useOpen } from '@/hooks/useOpen';
 import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
-import { aboutBmi, today } from '@/locales/today';
+import { today } from '@/locales/today';
 
 import { BmiBar } from './BmiBar';
+import { Hero } from './Hero';
 
-export function BmiHero({ weightKg }: { weightKg: number }): ReactElement {
-  const navigation = useNavigation();
-  const open = useOpen();
+export function BmiHero({ weight }: { weight: DayValue }): ReactElement {
   const { format } = useLocale();
-  const { value, category } = bmiOf(weightKg, useProfile().heightCm);
+  const { value, category } = bmiOf(weight.value, useProfile().heightCm);
   const healthy = useHealthyRange();
   const bmi = format.amount(value, 'bmi');
-
   return (
-    <View>
-      <CardButton
-        hero
-        label={`${METRIC_NAMES.bmi.label} ${bmi}, ${CATEGORY_NAMES[category]}. ${healthy.title}: ${healthy.value}`}
-        onPress={() => open.progress('bmi')}
-        style={styles.card}
-      >
-        <Text size="small" tone="muted" style={styles.title}>
-          {today.bmi}
+    <Hero
+      metric="bmi"
+      title={today.bmi}
+      reading={weight}
+      spoken={`${METRIC_NAMES.bmi.label} ${bmi}, ${CATEGORY_NAMES[category]}`}
+      foot={healthy}
+    >
+      <Spread>
+        <Text size="hero" weight="bold">
+          {bmi}
         </Text>
-        <Spread>
-          <Text size="hero" weight="bold">
-            {bmi}
-          </Text>
-          <CategoryPill category={category} />
-        </Spread>
-        <BmiBar bmi={value} />
-        <Divider />
-        <Spread style={styles.range}>
-          <Text size="small" tone="muted" style={styles.shrink}>
-            {healthy.title}
-          </Text>
-          <Text size="small" weight="bold">
-            {healthy.value}
-          </Text>
-        </Spread>
-      </CardButton>
-      <CornerButton
-        label={aboutBmi.title}
-        icon="information-circle-outline"
-        onPress={() => navigation.navigate('AboutBmi')}
-      />
-    </View>
+        <CategoryPill category={category} />
+      </Spread>
+      <BmiBar bmi={value} />
+    </Hero>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingBottom: 16 },
-  title: { marginRight: 28 },
-  range: { paddingTop: 12 },
-  shrink: { flexShrink: 1 },
-});

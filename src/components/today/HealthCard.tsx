@@ -12,23 +12,33 @@ import { useProfile } from '@/context/profile';
 import type { Day, DayValue } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
 import { isActivity, unitOf } from '@/domain/metrics';
-import { useHealthReadings, type Absence, type ReadingsState } from '@/hooks/useHealthReadings';
+import { type Absence, type ReadingsState } from '@/hooks/useHealthReadings';
 import { useOpen } from '@/hooks/useOpen';
 import { useReadingNote } from '@/hooks/useReadingNote';
 import { health } from '@/locales/health';
 import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
 
 /** Yesterday's heart rate is still the latest one, but yesterday's steps are not today's. */
-function currentReading(metric: HealthMetric, state: ReadingsState, today: Day): DayValue | Absence {
+function currentReading(
+  metric: HealthMetric,
+  state: ReadingsState,
+  today: Day,
+): DayValue | Absence | 'noneToday' {
   if (typeof state === 'string') return state;
-  return state.newest && (state.newest.day === today || !isActivity(metric)) ? state.newest : 'noData';
+  return state.newest && (state.newest.day === today || !isActivity(metric)) ? state.newest : 'noneToday';
 }
 
-export function HealthCard({ metric }: { metric: HealthMetric }): ReactElement {
+export function HealthCard({
+  metric,
+  state = 'loading',
+}: {
+  metric: HealthMetric;
+  state?: ReadingsState;
+}): ReactElement {
   const open = useOpen();
   const { format, today } = useLocale();
   const unit = unitOf(metric, useProfile().unitSystem);
-  const reading = currentReading(metric, useHealthReadings(metric), today);
+  const reading = currentReading(metric, state, today);
   const missing = typeof reading === 'string';
   const note = useReadingNote(metric, missing ? null : reading);
   const hint = reading === 'noData' && health.checkSharing;

@@ -1,11 +1,17 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { HealthStatusRow } from '@/components/settings/HealthSettings';
-import { RowGroup } from '@/components/ui/Row';
+import { PillButton } from '@/components/ui/Button';
+import { RetryRow } from '@/components/ui/RetryRow';
+import { RowGroup, Spread } from '@/components/ui/Row';
 import { CardRow, SectionTitle } from '@/components/ui/Section';
+import { useProfile } from '@/context/profile';
 import { METRICS } from '@/domain/metrics';
+import { useRemember, useRemembered } from '@/hooks/data/preferences';
+import { useHealthReadings } from '@/hooks/useHealthReadings';
 import { useHealthStore } from '@/hooks/useHealthStore';
 import { health } from '@/locales/health';
+import { toast } from '@/services/toast';
 
 import { HealthCard } from './HealthCard';
 
@@ -13,7 +19,18 @@ const GROUPS = ['activity', 'heart'] as const;
 
 export function HealthCards(): ReactElement | null {
   const present = useHealthStore();
-  if (!present) return null;
+  const { healthConnected } = useProfile();
+  const { healthHidden } = useRemembered();
+  const remember = useRemember();
+  const metrics = present?.store.metrics ?? [];
+  const { states, retry } = useHealthReadings(metrics);
+  if (!present || (healthHidden && !healthConnected)) return null;
+
+  function hide(): void {
+    void remember({ healthHidden: 'true' });
+    toast.done(health.hidden);
+  }
+
   return (
     <>
       {present.needsProvider && (
@@ -21,14 +38,18 @@ export function HealthCards(): ReactElement | null {
           <HealthStatusRow present={present} />
         </RowGroup>
       )}
-      {GROUPS.map((group) => (
+      {GROUPS.map((group, index) => (
         <Fragment key={group}>
-          <SectionTitle title={health.groups[group]} />
+          <Spread>
+            <SectionTitle title={health.groups[group]} />
+            {index === 0 && !healthConnected && <PillButton {...health.hide} onPress={hide} />}
+          </Spread>
+          {index === 0 && retry && <RetryRow title={health.notUpdated} onRetry={retry} />}
           <CardRow>
-            {present.store.metrics
+            {metrics
               .filter((metric) => METRICS[metric].source === group)
               .map((metric) => (
-                <HealthCard key={metric} metric={metric} />
+                <HealthCard key={metric} metric={metric} state={states[metrics.indexOf(metric)]} />
               ))}
           </CardRow>
         </Fragment>

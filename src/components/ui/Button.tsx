@@ -48,12 +48,19 @@ export function Button({
   );
 }
 
-export function PillButton({ label, title, onPress }: Props): ReactElement {
+export function PillButton({
+  label,
+  title,
+  icon,
+  maxScale,
+  onPress,
+}: Props & { icon?: IconName; maxScale?: number }): ReactElement {
   const palette = usePalette();
   return (
     <Touchable label={label} onPress={onPress} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: palette.fill }]}>
-        <Text size="small" weight="semibold" centered>
+        {icon && <Icon name={icon} size={16} />}
+        <Text size="small" weight="semibold" centered maxScale={maxScale} style={styles.shrink}>
           {title ?? label}
         </Text>
       </View>
@@ -79,12 +86,21 @@ export function RoundButton({
   );
 }
 
-/** A quiet icon in a card's top corner. */
-export function CornerButton({ label, onPress, icon }: Props & { icon: IconName }): ReactElement {
+/** A quiet icon. */
+export function IconButton({ label, onPress, icon }: Props & { icon: IconName }): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.target, styles.corner]}>
+    <Touchable label={label} onPress={onPress} style={[styles.target, styles.centered]}>
       <Icon name={icon} size={22} tone="muted" />
     </Touchable>
+  );
+}
+
+/** The same, in a card's top corner. */
+export function CornerButton(props: Props & { icon: IconName }): ReactElement {
+  return (
+    <View style={styles.corner}>
+      <IconButton {...props} />
+    </View>
   );
 }
 
@@ -98,7 +114,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
-  pill: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: RADIUS.hero },
-  corner: { position: 'absolute', top: 8, right: 8, alignItems: 'center' },
+  shrink: { flexShrink: 1 },
+  centered: { alignItems: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: RADIUS.hero,
+  },
+  corner: { position: 'absolute', top: 8, right: 8 },
   round: { alignItems: 'center', borderRadius: RADIUS.pill, boxShadow: SHADOWS.card },
 });

@@ -9,6 +9,8 @@ import { toast } from '@/services/toast';
 import { CARD_GAP, GUTTER, TOUCH_TARGET } from '@/theme/layout';
 
 import { RoundButton } from './Button';
+import { ScrollContent } from './InSight';
+import { Offers } from './Offers';
 import { Text } from './Text';
 
 interface Props {
@@ -39,15 +41,16 @@ export function Page({ header, footer, children }: PropsWithChildren<Props>): Re
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.stretch}
       >
-        <View
-          ref={contentRef}
-          collapsable={false}
-          style={[styles.stretch, styles.content, !footer && { paddingBottom: bottom + GUTTER }]}
-        >
-          {children}
+        <View ref={contentRef} collapsable={false} style={styles.stretch}>
+          <ScrollContent scroll={scrollRef} style={[styles.stretch, styles.content]}>
+            {children}
+          </ScrollContent>
         </View>
       </ScrollView>
-      {footer ? <View style={[styles.footer, { marginBottom: bottom }]}>{footer}</View> : null}
+      <View style={{ marginBottom: bottom }}>
+        <Offers />
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -22,6 +22,8 @@ interface Props {
   lead?: ReactNode;
   title: string;
   detail?: string;
+  /** A smaller line than `detail`, for beside a field. */
+  caption?: string;
   tone?: Tone;
   strong?: boolean;
 }
@@ -31,7 +33,15 @@ export function Spread({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[styles.spread, style]} {...rest} />;
 }
 
-export function Row({ lead, title, detail, tone, strong, children }: PropsWithChildren<Props>): ReactElement {
+export function Row({
+  lead,
+  title,
+  detail,
+  caption,
+  tone,
+  strong,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   const scale = useFontScale();
   return (
     <View style={styles.row}>
@@ -41,9 +51,9 @@ export function Row({ lead, title, detail, tone, strong, children }: PropsWithCh
           <Text tone={tone} weight={strong ? 'semibold' : 'regular'}>
             {title}
           </Text>
-          {detail ? (
-            <Text size="small" tone="muted">
-              {detail}
+          {(detail ?? caption) ? (
+            <Text size={detail ? 'small' : 'caption'} tone="muted">
+              {detail ?? caption}
             </Text>
           ) : null}
         </View>
@@ -60,7 +70,7 @@ export function RowButton({
 }: Props & { value?: string; onPress: () => void }): ReactElement {
   return (
     <Touchable
-      label={[row.title, value, row.detail].filter(Boolean).join(', ')}
+      label={[row.title, value, row.detail, row.caption].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.button}
     >

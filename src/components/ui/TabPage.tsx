@@ -1,12 +1,21 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import { createSignal } from '@/services/signal';
 import { CARD_GAP, GUTTER } from '@/theme/layout';
 
+import { ScrollContent } from './InSight';
 import { Text } from './Text';
+
+const groundTaps = createSignal(null);
+
+/** Hears of each tap on a tab's page that no control took. */
+export function useGroundTap(listener: () => void): void {
+  useEffect(() => groundTaps.subscribe(listener), [listener]);
+}
 
 /** A tab's ground, clear of the status bar. */
 export function TabFrame({ children }: PropsWithChildren): ReactElement {
@@ -32,12 +41,15 @@ export function TabPage({ children }: PropsWithChildren): ReactElement {
   useScrollToTop(scroll);
   return (
     <TabFrame>
-      <ScrollView
-        ref={scroll}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
-      >
-        {children}
+      <ScrollView ref={scroll} showsVerticalScrollIndicator={false}>
+        <ScrollContent
+          scroll={scroll}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => groundTaps.set(null)}
+          style={[styles.content, { paddingBottom: clearance }]}
+        >
+          {children}
+        </ScrollContent>
       </ScrollView>
     </TabFrame>
   );

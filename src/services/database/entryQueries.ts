@@ -1,8 +1,10 @@
-import { and, asc, desc, gte, isNotNull, lt, sql } from 'drizzle-orm/sql';
+import { and, asc, desc, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm/sql';
+import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { dayOf, daysIn, startOf, type Day, type DayRange, type DayValue } from '@/domain/days';
-import type { BodyField, Instant, Measurement } from '@/domain/model';
+import { dayOf, daysIn, startOf, type Day, type DayValue } from '@/domain/days';
+import type { ComparedEntry } from '@/domain/history';
+import type { BodyField, EntryCursor, Instant, Measurement } from '@/domain/model';
 
 import type { EntryFilter } from './repository';
 import { measurement } from './schema';
@@ -12,37 +14,56 @@ const NO_LIMIT = -1;
 
 const midnight = (day: Day): Instant => startOf(day).toISOString();
 
-export function selectEntries(
-  db: SqliteRemoteDatabase,
-  { having, days, before, limit = NO_LIMIT }: EntryFilter,
-): Promise<Measurement[]> {
-  return db
-    .select()
-    .from(measurement)
-    .where(
-      and(
-        having && isNotNull(measurement[having]),
-        days && gte(takenAt, midnight(days.from)),
-        days && lt(takenAt, midnight(days.to + 1)),
-        before &&
-          sql`(${takenAt}, ${createdAt}, ${id}) < (${before.takenAt}, ${before.createdAt}, ${before.id})`,
-      ),
-    )
-    .orderBy(desc(takenAt), desc(createdAt), desc(id))
-    .limit(limit);
+const placeOf = (entry: Record<keyof EntryCursor, string | SQLiteColumn>): SQL =>
+  sql`(${entry.takenAt}, ${entry.createdAt}, ${entry.id})`;
+
+function matching({ having, days = {}, before, after, ids }: EntryFilter): SQL | undefined {
+  return and(
+    having && isNotNull(measurement[having]),
+    days.from === undefined ? undefined : gte(takenAt, midnight(days.from)),
+    days.to === undefined ? undefined : lt(takenAt, midnight(days.to + 1)),
+    before && sql`${placeOf(measurement)} < ${placeOf(before)}`,
+    after && sql`${placeOf(measurement)} > ${placeOf(after)}`,
+    ids && inArray(id, ids),
+  );
 }
 
-async function selectSpan(db: SqliteRemoteDatabase, field: BodyField): Promise<DayRange | undefined> {
-  const end = (order: typeof asc): Promise<{ takenAt: Instant }[]> =>
-    db
-      .select({ takenAt })
-      .from(measurement)
-      .where(isNotNull(measurement[field]))
-      .orderBy(order(takenAt))
-      .limit(1);
-  const [first] = await end(asc);
-  const [last] = await end(desc);
-  return first && last && { from: dayOf(first.takenAt), to: dayOf(last.takenAt) };
+export async function selectEntries(db: SqliteRemoteDatabase, filter: EntryFilter): Promise<Measurement[]> {
+  const rows = await db
+    .select()
+    .from(measurement)
+    .where(matching(filter))
+    .orderBy(...[takenAt, createdAt, id].map(filter.after ? asc : desc))
+    .limit(filter.limit ?? NO_LIMIT);
+  return filter.after ? rows.reverse() : rows;
+}
+
+export async function selectCompared(
+  db: SqliteRemoteDatabase,
+  filter: EntryFilter,
+): Promise<ComparedEntry[]> {
+  const earlier = alias(measurement, 'earlier');
+  const last = (field: BodyField): SQL => sql`(
+    select ${earlier[field]} from ${measurement} as ${earlier}
+    where ${earlier[field]} is not null and ${placeOf(earlier)} < ${placeOf(measurement)}
+    order by ${earlier.takenAt} desc, ${earlier.createdAt} desc, ${earlier.id} desc limit 1)`;
+  const entries = await selectEntries(db, filter);
+  const previous = new Map(
+    await db.values<[string, number | null]>(sql`
+      select ${id}, iif(${measurement.weightKg} is null, ${last('waistCm')}, ${last('weightKg')})
+      from ${measurement} where ${matching({ ids: entries.map((entry) => entry.id) })}`),
+  );
+  return entries.map((entry) => ({ entry, previous: previous.get(entry.id) ?? null }));
+}
+
+async function selectFirstDay(db: SqliteRemoteDatabase, having: BodyField): Promise<Day | undefined> {
+  const [first] = await db
+    .select({ takenAt })
+    .from(measurement)
+    .where(matching({ having }))
+    .orderBy(takenAt)
+    .limit(1);
+  return first && dayOf(first.takenAt);
 }
 
 /**
@@ -52,11 +73,11 @@ async function selectSpan(db: SqliteRemoteDatabase, field: BodyField): Promise<D
 export async function selectDailyMeans(
   db: SqliteRemoteDatabase,
   field: BodyField,
-  days?: DayRange,
+  days: { from?: Day; to: Day },
 ): Promise<DayValue[]> {
-  const range = days ?? (await selectSpan(db, field));
-  if (!range) return [];
-  const edges = daysIn({ from: range.from, to: range.to + 1 }).map(midnight);
+  const from = days.from ?? (await selectFirstDay(db, field));
+  if (from === undefined) return [];
+  const edges = daysIn({ from, to: days.to + 1 }).map(midnight);
   const endByStart = `{${edges
     .slice(1)
     .map((end, index) => `"${edges[index]}":"${end}"`)
@@ -68,5 +89,5 @@ export async function selectDailyMeans(
       where ${column} is not null and ${takenAt} >= day.key and ${takenAt} < day.value
     )) from json_each(${endByStart}) as day`);
   const means: (number | null)[] = JSON.parse(row?.[0] ?? '[]');
-  return means.flatMap((value, index) => (value === null ? [] : { day: range.from + index, value }));
+  return means.flatMap((value, index) => (value === null ? [] : { day: from + index, value }));
 }

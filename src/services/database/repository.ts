@@ -1,13 +1,17 @@
-import type { DayRange, DayValue } from '@/domain/days';
-import type { BodyField, EntryCursor, Measurement, Profile } from '@/domain/model';
+import type { Day, DayRange, DayValue } from '@/domain/days';
+import type { ComparedEntry } from '@/domain/history';
+import type { BodyField, EntryChanges, EntryCursor, Measurement, Profile } from '@/domain/model';
 
 export interface EntryFilter {
   /** Only entries with this value. */
   having?: BodyField;
   /** Only entries on these local days. */
-  days?: DayRange;
+  days?: Partial<DayRange>;
   /** Only entries older than this one. */
   before?: EntryCursor;
+  /** Only entries newer than this one. A limit then keeps the oldest of them. */
+  after?: EntryCursor;
+  ids?: string[];
   limit?: number;
 }
 
@@ -17,14 +21,21 @@ export interface Repository {
   saveProfile(profile: Profile): Promise<void>;
   /** Newest first: by takenAt, then createdAt, then id. */
   listMeasurements(filter?: EntryFilter): Promise<Measurement[]>;
+  /** The same, each with the value before it in the whole history. */
+  listCompared(filter: EntryFilter): Promise<ComparedEntry[]>;
+  /** Goes through the whole history in pages, newest first. No write comes between two of them. */
+  mapMeasurements<Result>(map: (page: Measurement[]) => Result): Promise<Result[]>;
   countMeasurements(): Promise<number>;
-  /** The mean of each local day that has the value, oldest first. Without `days`, the whole history. */
-  dailyMeans(field: BodyField, days?: DayRange): Promise<DayValue[]>;
+  /** The mean of each local day that has the value, oldest first. Without `from`, from the first such day. */
+  dailyMeans(field: BodyField, days: { from?: Day; to: Day }): Promise<DayValue[]>;
   /** Inserts the entry, or replaces the one with its id. */
   saveMeasurement(measurement: Measurement): Promise<void>;
   /** Inserts new entries, drawing each batch only when it is needed, and reports how many are written. */
   addMeasurements(batches: Iterable<Measurement[]>, onProgress?: (written: number) => void): Promise<void>;
-  deleteMeasurement(id: string): Promise<void>;
+  /** Writes these fields alone, and gives the entry as it now is. Null if it no longer exists. */
+  updateMeasurement(id: string, changes: EntryChanges): Promise<Measurement | null>;
+  /** Gives the entry as it was. Null if it no longer exists. */
+  deleteMeasurement(id: string): Promise<Measurement | null>;
   clearAll(): Promise<void>;
 }
 

@@ -2,10 +2,15 @@ import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { count, eq } from 'drizzle-orm/sql';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
+import type { Measurement } from '@/domain/model';
+
 import { inTransaction, type Connection } from './connection';
-import { selectDailyMeans, selectEntries } from './entryQueries';
+import { selectCompared, selectDailyMeans, selectEntries } from './entryQueries';
 import type { Repository } from './repository';
 import { measurement, profile } from './schema';
+
+/** Small enough for the screen to paint between two pages. */
+const BULK_PAGE = 1000;
 
 /** Drizzle's wrapper quotes the query's values, which must never reach a screen or a log. */
 function throwCause(error: unknown): never {
@@ -23,12 +28,25 @@ export function createSqliteRepository(connection: Connection): Repository {
     return result;
   }
   const write = async (work: () => PromiseLike<unknown>): Promise<void> => void (await inTurn(work));
+  const find = async (id: string): Promise<Measurement | null> =>
+    (await selectEntries(db, { ids: [id] }))[0] ?? null;
 
   return {
     getProfile: () => inTurn(async () => (await db.select().from(profile))[0] ?? null),
     saveProfile: (row) =>
       write(() => db.insert(profile).values(row).onConflictDoUpdate({ target: profile.id, set: row })),
     listMeasurements: (filter = {}) => inTurn(() => selectEntries(db, filter)),
+    listCompared: (filter) => inTurn(() => selectCompared(db, filter)),
+    mapMeasurements: (map) =>
+      inTurn(async () => {
+        const results = [];
+        let page = await selectEntries(db, { limit: BULK_PAGE });
+        while (page.length > 0) {
+          results.push(map(page));
+          page = await selectEntries(db, { before: page.at(-1), limit: BULK_PAGE });
+        }
+        return results;
+      }),
     countMeasurements: () =>
       inTurn(async () => (await db.select({ total: count() }).from(measurement))[0]?.total ?? 0),
     dailyMeans: (field, days) => inTurn(() => selectDailyMeans(db, field, days)),
@@ -36,7 +54,18 @@ export function createSqliteRepository(connection: Connection): Repository {
       write(() =>
         db.insert(measurement).values(row).onConflictDoUpdate({ target: measurement.id, set: row }),
       ),
-    deleteMeasurement: (id) => write(() => db.delete(measurement).where(eq(measurement.id, id))),
+    updateMeasurement: (id, changes) =>
+      inTurn(async () => {
+        const entry = await find(id);
+        await db.update(measurement).set(changes).where(eq(measurement.id, id));
+        return entry && { ...entry, ...changes };
+      }),
+    deleteMeasurement: (id) =>
+      inTurn(async () => {
+        const entry = await find(id);
+        await db.delete(measurement).where(eq(measurement.id, id));
+        return entry;
+      }),
     addMeasurements: (batches, onProgress) =>
       write(() =>
         inTransaction(connection, async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/context/theme';
 import { METRICS } from '@/domain/metrics';
@@ -19,6 +20,7 @@ const PADDING = {
   bars: { top: 18, right: 14, bottom: 34, left: 10 },
 };
 const ROOM_FOR_A_DOT = 7;
+const STILL_GROWING = 0.45;
 export const TREND_DASH = [2, 4];
 
 const CLEAR = { background: 'transparent', plotBackground: 'transparent' };
@@ -73,6 +75,13 @@ export function Marks({
           xKey="slot"
           series={[{ yKey: 'value', color }]}
           barRadius={6}
+          renderBar={({ bar: { x, y, width, height, dataIndex }, fill, radius }) => (
+            <Rect
+              {...{ x, y, width, height, fill }}
+              rx={radius}
+              opacity={series.slots[dataIndex]?.soFar ? STILL_GROWING : 1}
+            />
+          )}
           barWidthRatio={0.74}
           showXAxisLabels={false}
           showYAxisLabels={false}

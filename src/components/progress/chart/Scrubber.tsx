@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { onKeys } from '@/components/ui/keys';
+import { useGroundTap } from '@/components/ui/TabPage';
 import { nearestPoint, type Point } from '@/domain/series';
 import type { Progress } from '@/hooks/useProgress';
 import { haptics } from '@/services/haptics';
+import { acceptTap } from '@/services/taps';
 
 import type { Plot } from './plot';
 import { Readout } from './Readout';
@@ -17,12 +19,16 @@ interface Props {
   label: string;
 }
 
-/** A tap or a sideways drag reads out the nearest real point. An upward drag is left to the scroll view. */
+/**
+ * A tap or a sideways drag reads out the nearest real point; a tap on that point again, or beside the chart, puts the
+ * readout away. An upward drag is left to the scroll view.
+ */
 export function Scrubber({ progress, plot, label }: Props): ReactElement {
   const { points } = progress.series;
   const [touched, setTouched] = useState<Point | null>(null);
   const point = touched && points.includes(touched) ? touched : null;
 
+  useGroundTap(() => setTouched(null));
   useEffect(() => {
     if (point) haptics.tick();
   }, [point]);
@@ -37,7 +43,16 @@ export function Scrubber({ progress, plot, label }: Props): ReactElement {
         .failOffsetY([-12, 12])
         .onStart(touch)
         .onUpdate(touch),
-      Gesture.Tap().runOnJS(true).maxDistance(10).maxDuration(5000).onEnd(touch),
+      Gesture.Tap()
+        .runOnJS(true)
+        .withTestId('chart-tap')
+        .maxDistance(10)
+        .maxDuration(5000)
+        .onEnd(({ x, absoluteX, absoluteY }) => {
+          const nearest = nearestPoint(points, plot.dayAt(x));
+          if (acceptTap({ x: absoluteX, y: absoluteY }))
+            setTouched((held) => (held === nearest ? null : nearest));
+        }),
     );
   }, [plot, points]);
 
@@ -51,6 +66,7 @@ export function Scrubber({ progress, plot, label }: Props): ReactElement {
         role="img"
         aria-label={label}
         tabIndex={0}
+        onStartShouldSetResponder={() => true}
         {...onKeys({ ArrowLeft: step(-1), ArrowRight: step(1), Escape: () => setTouched(null) })}
         style={StyleSheet.absoluteFill}
       >

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { usePalette } from '@/context/theme';
 import { clamp, round } from '@/domain/rounding';
+import { editor } from '@/locales/editor';
 import { haptics } from '@/services/haptics';
 import { COLUMN_WIDTH } from '@/theme/layout';
 import { TINTS } from '@/theme/palette';
@@ -19,6 +20,8 @@ interface Props {
   label: string;
   scale: RulerScale;
   value: number;
+  /** The ruler only rests at `value`, which has not been entered. */
+  idle: boolean;
   onChange: (value: number) => void;
 }
 
@@ -31,11 +34,12 @@ const ENDS = [
 ] as const;
 const NEEDLE_RISE = 10;
 
-export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
+export function Ruler({ label, scale, value, idle, onChange }: Props): ReactElement {
   const palette = usePalette();
   const { limits, ticksPerUnit, labelEvery, markEvery } = scale;
   const ticks = { min: round(limits.min * ticksPerUnit, 0), max: round(limits.max * ticksPerUnit, 0) };
   const tick = clamp(round(value * ticksPerUnit, 0), ticks);
+  const spoken = scale.spokenOf(tick / ticksPerUnit);
 
   function moveTo(next: number): void {
     haptics.tick();
@@ -59,7 +63,7 @@ export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
         accessible
         accessibilityRole="adjustable"
         aria-label={label}
-        aria-valuetext={scale.spokenOf(tick / ticksPerUnit)}
+        aria-valuetext={idle ? editor.rulerIdle(spoken) : spoken}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           moveTo(tick + (nativeEvent.actionName === 'increment' ? 1 : -1))
@@ -81,7 +85,7 @@ export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
         })}
         style={styles.ruler}
       >
-        <Animated.View aria-hidden style={[styles.strip, slide]}>
+        <Animated.View aria-hidden style={[styles.strip, idle && styles.dimmed, slide]}>
           {firstTicks.map((first) => (
             <RulerSegment
               key={first}
@@ -93,7 +97,7 @@ export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
           ))}
         </Animated.View>
         <Fade color={palette.card} stops={ENDS} style={StyleSheet.absoluteFill} />
-        <View style={styles.needle} />
+        {!idle && <View testID="needle" style={styles.needle} />}
       </View>
     </GestureDetector>
   );
@@ -102,6 +106,7 @@ export function Ruler({ label, scale, value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   ruler: { height: NEEDLE_RISE + TICK_HEIGHT + 28, overflow: 'hidden' },
   strip: { position: 'absolute', left: '50%', top: NEEDLE_RISE, bottom: 0, width: 1 },
+  dimmed: { opacity: 0.45 },
   needle: {
     alignSelf: 'center',
     width: 3,

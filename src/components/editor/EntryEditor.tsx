@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Button, RoundButton } from '@/components/ui/Button';
+import { InlineError } from '@/components/ui/InlineError';
+import { Page, PageHeader } from '@/components/ui/Page';
+import { useEditor, type EditorSubject } from '@/hooks/useEditor';
+import { common } from '@/locales/common';
+import { editor } from '@/locales/editor';
+
+import { DetailsCard } from './DetailsCard';
+import { WeightCard } from './WeightCard';
+
+export function EntryEditor(subject: EditorSubject): ReactElement {
+  const { form, place, error, save, remove } = useEditor(subject);
+  const isNew = !subject.entry;
+
+  return (
+    <Page
+      header={
+        <PageHeader modal title={isNew ? common.add : editor.editTitle}>
+          {!isNew && (
+            <RoundButton label={common.delete} icon="trash-outline" tone="danger" onPress={remove} />
+          )}
+        </PageHeader>
+      }
+      footer={
+        <>
+          <InlineError message={error} centered />
+          <Button label={common.save} onPress={save} />
+        </>
+      }
+    >
+      <WeightCard form={form} place={place} autoFocus={isNew} onSubmit={save} />
+      <DetailsCard form={form} place={place} onSubmit={save} />
+    </Page>
+  );
+}
