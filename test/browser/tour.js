@@ -109,7 +109,7 @@ async function everyday(app, stop) {
   await stop('delete-dialog', 'Delete this entry?');
   await app.answer('Delete');
   await stop('undo-toast', 'Undo');
-  await app.rows().first().press('Delete');
+  await app.button('Yesterday, ').press('Delete');
   await app.answer('Delete');
   await app.press('Add measurement');
   await stop('undo-in-editor', 'Undo');

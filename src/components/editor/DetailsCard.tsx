@@ -46,7 +46,7 @@ export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
             last ? editor.lastValue(format.quantity(last.value, unit), format.pastDate(last.day)) : undefined
           }
         >
-          <View style={[styles.waist, { minWidth: 110 * scale }]}>
+          <View style={[styles.waist, { width: 110 * scale }]}>
             <Input
               label={editor.fieldIn(label, symbol)}
               placeholder={editor.optionalIn(symbol)}
@@ -79,6 +79,6 @@ export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  waist: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  waist: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 4 },
   input: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

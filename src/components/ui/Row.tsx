@@ -17,6 +17,8 @@ import { Touchable } from './Touchable';
 
 /** Past this text size an icon's room goes to the words. */
 const ICONS_UP_TO_SCALE = 1.5;
+/** A caption wraps down to this width before it pushes what is beside it onto another line. */
+const CAPTION_WIDTH = 90;
 
 interface Props {
   lead?: ReactNode;
@@ -47,7 +49,7 @@ export function Row({
     <View style={styles.row}>
       {scale <= ICONS_UP_TO_SCALE && lead}
       <Spread style={styles.grow}>
-        <View style={styles.words}>
+        <View style={[styles.words, caption ? { flex: 1, minWidth: CAPTION_WIDTH * scale } : null]}>
           <Text tone={tone} weight={strong ? 'semibold' : 'regular'}>
             {title}
           </Text>

@@ -85,13 +85,14 @@ export function Ruler({ label, scale, value, idle, onChange }: Props): ReactElem
         })}
         style={styles.ruler}
       >
-        <Animated.View aria-hidden style={[styles.strip, idle && styles.dimmed, slide]}>
+        <Animated.View aria-hidden style={[styles.strip, slide]}>
           {firstTicks.map((first) => (
             <RulerSegment
               key={first}
               firstTick={first}
               count={Math.min(labelEvery, ticks.max - first + 1)}
               markEvery={markEvery}
+              dimmed={idle}
               label={scale.labelOf(first / ticksPerUnit)}
             />
           ))}
@@ -106,7 +107,6 @@ export function Ruler({ label, scale, value, idle, onChange }: Props): ReactElem
 const styles = StyleSheet.create({
   ruler: { height: NEEDLE_RISE + TICK_HEIGHT + 28, overflow: 'hidden' },
   strip: { position: 'absolute', left: '50%', top: NEEDLE_RISE, bottom: 0, width: 1 },
-  dimmed: { opacity: 0.45 },
   needle: {
     alignSelf: 'center',
     width: 3,

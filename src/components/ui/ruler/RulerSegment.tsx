@@ -11,6 +11,7 @@ interface Props {
   firstTick: number;
   count: number;
   markEvery: number;
+  dimmed: boolean;
   label: string;
 }
 
@@ -23,6 +24,7 @@ export const RulerSegment = memo(function RulerSegment({
   firstTick,
   count,
   markEvery,
+  dimmed,
   label,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -31,7 +33,7 @@ export const RulerSegment = memo(function RulerSegment({
   );
   return (
     <View style={[styles.segment, { left: firstTick * TICK_GAP - 1 }]}>
-      <Svg width={count * TICK_GAP} height={TICK_HEIGHT}>
+      <Svg width={count * TICK_GAP} height={TICK_HEIGHT} opacity={dimmed ? 0.45 : 1}>
         <Path
           d={short.join('')}
           stroke={palette.muted}
