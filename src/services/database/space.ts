@@ -1,0 +1,8 @@
+/** SQLite's own words for SQLITE_FULL. They reach us on every platform; Android garbles the number. */
+const DISK_FULL = /database or disk is full/;
+/** A browser's refusal to create the files, which comes before SQLite runs. */
+const OVER_QUOTA = /QuotaExceededError/;
+
+export function isOutOfSpace(error: unknown): boolean {
+  return [DISK_FULL, OVER_QUOTA].some((words) => words.test(String(error)));
+}
