@@ -13,7 +13,8 @@ export function start(device: Environment): void {
     openRepository: () => headStart.pop() ?? device.openRepository(),
   };
 
-  const screens = import('./App');
   const App = lazy(async () => ({ default: (await screens).App }));
   registerRootComponent(() => <App environment={environment} />);
+  // Last, because a browser can fetch a split bundle only once `expo` has run, which it does on first use.
+  const screens = import('./App');
 }

@@ -1,4 +1,4 @@
-import { connect } from './database/expoConnection';
+import { connectOnDevice } from './database/device';
 import { openRepository } from './database/open';
 import type { Repository } from './database/repository';
 import { deviceFiles } from './files/device';
@@ -18,7 +18,7 @@ export interface Environment {
 /** `name` is the database's file name and the prefix of every storage key. */
 export function deviceEnvironment(name: string): Environment {
   return {
-    openRepository: () => openRepository(() => connect(`${name}.db`)),
+    openRepository: () => openRepository(() => connectOnDevice(`${name}.db`)),
     health: deviceHealthStore,
     preferences: createPreferences(name),
     files: deviceFiles,

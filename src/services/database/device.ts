@@ -1,0 +1,1 @@
+export { connect as connectOnDevice } from './expoConnection';
