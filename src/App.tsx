@@ -13,6 +13,7 @@ import { ThemeProvider } from '@/context/theme';
 import { useLaunch } from '@/hooks/useLaunch';
 import { Navigation } from '@/navigation/Navigation';
 import { StorageError } from '@/services/database/repository';
+import { isOutOfSpace } from '@/services/database/space';
 import type { Environment } from '@/services/environment';
 
 export function App({ environment }: { environment: Environment }): ReactElement | null {
@@ -23,7 +24,11 @@ export function App({ environment }: { environment: Environment }): ReactElement
     return (
       <ThemeProvider>
         <Frame>
-          <Fault fault={opened.fault} cause={opened.message} onRetry={retry} />
+          <Fault
+            fault={isOutOfSpace(opened) ? 'space' : opened.fault}
+            cause={opened.message}
+            onRetry={retry}
+          />
         </Frame>
       </ThemeProvider>
     );

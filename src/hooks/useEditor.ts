@@ -10,6 +10,7 @@ import { unitOf } from '@/domain/metrics';
 import type { EntryCursor, EntryValues, Instant, Measurement } from '@/domain/model';
 import { fromUnit, shownChange } from '@/domain/units';
 import { editor } from '@/locales/editor';
+import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -90,8 +91,8 @@ export function useEditor({ entry, takenAt }: EditorSubject): Editor {
     error:
       form.error ??
       ((gone && editor.gone.title) ||
-        (remove.failed && editor.deleteFailed) ||
-        (save.failed && editor.saveFailed)),
+        (remove.error && explain(editor.deleteFailed, remove.error)) ||
+        (!!save.error && explain(editor.saveFailed, save.error))),
     save: save.run,
     remove: remove.run,
   };

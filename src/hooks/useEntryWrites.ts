@@ -6,6 +6,7 @@ import { useServices } from '@/context/services';
 import type { EntryCursor, EntryValues, Measurement } from '@/domain/model';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
+import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -61,10 +62,10 @@ export function useEntryWrites(): EntryWrites {
   function restore(entry: Measurement): void {
     insert(entry).then(
       () => toast.done(editor.restored),
-      () =>
+      (error) =>
         toast.offer({
           kind: 'error',
-          message: editor.restoreFailed,
+          message: explain(editor.restoreFailed, error),
           label: common.retry,
           run: () => restore(entry),
         }),

@@ -5,6 +5,7 @@ import { useServices } from '@/context/services';
 import { toIsoDate } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 import { transfer } from '@/locales/transfer';
+import { explain } from '@/services/failure';
 import { exportCsv } from '@/services/exportCsv';
 import { toast } from '@/services/toast';
 
@@ -28,7 +29,7 @@ export function useExport(): Action & { lastExport?: Instant } {
   });
   const action = useAction(
     () => mutateAsync(),
-    () => toast.failed(transfer.exportFailed),
+    (error) => toast.failed(explain(transfer.exportFailed, error)),
   );
   return { ...action, lastExport };
 }

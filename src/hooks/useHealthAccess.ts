@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '@/context/confirm';
 import { health, PROVIDERS } from '@/locales/health';
 import { settings } from '@/locales/settings';
+import { explain } from '@/services/failure';
 import { toast } from '@/services/toast';
 
 import { useRemember } from './data/preferences';
@@ -50,7 +51,7 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
       if (healthConnected) await remember({ healthHidden: '' });
       else client.removeQueries({ queryKey: [HEALTH] });
     },
-    () => toast.failed(settings.saveFailed),
+    (error) => toast.failed(explain(settings.saveFailed, error)),
   );
 
   return {

@@ -7,6 +7,7 @@ import type { EntryValues } from '@/domain/model';
 import { round } from '@/domain/rounding';
 import { inBatches } from '@/domain/transfer/batches';
 import { transfer } from '@/locales/transfer';
+import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -34,7 +35,7 @@ export function useImportWrite(): Action<[readonly EntryValues[]]> & { done: num
       toast.done(transfer.imported(format.number(entries.length)));
       exit.leave();
     },
-    () => toast.failed(transfer.importFailed),
+    (error) => toast.failed(explain(transfer.importFailed, error)),
   );
   return { ...action, done };
 }

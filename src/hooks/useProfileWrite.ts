@@ -4,6 +4,7 @@ import { useShowProfile } from '@/context/profile';
 import { useServices } from '@/context/services';
 import type { Profile } from '@/domain/model';
 import { settings } from '@/locales/settings';
+import { explain } from '@/services/failure';
 import { toast } from '@/services/toast';
 
 type Setting = Partial<Pick<Profile, 'heightCm' | 'unitSystem' | 'theme' | 'healthConnected'>>;
@@ -42,5 +43,6 @@ export function useUpdateProfile(): (setting: Setting) => Promise<void> {
 /** For a control that applies at once, and so reports a failure in a toast. */
 export function useChangeSetting(): (setting: Setting) => void {
   const update = useUpdateProfile();
-  return (setting) => void update(setting).catch(() => toast.failed(settings.saveFailed));
+  return (setting) =>
+    void update(setting).catch((error) => toast.failed(explain(settings.saveFailed, error)));
 }

@@ -5,6 +5,7 @@ import { useLocale } from '@/context/locale';
 import { useShowProfile } from '@/context/profile';
 import { useServices } from '@/context/services';
 import { settings } from '@/locales/settings';
+import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -42,6 +43,6 @@ export function useReset(): () => void {
       });
       if (confirmed) await erase();
     },
-    () => toast.failed(settings.resetFailed),
+    (error) => toast.failed(explain(settings.resetFailed, error)),
   ).run;
 }

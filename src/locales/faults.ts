@@ -15,6 +15,10 @@ export const faults = {
     title: 'Your data could not be opened',
     detail: 'Nothing has been changed or deleted. Check that the device has free space, then retry.',
   },
+  space: {
+    title: 'The device is out of storage space',
+    detail: 'Nothing has been changed or deleted. Free some space, then retry.',
+  },
   crash: {
     title: 'Something went wrong',
     detail: 'This screen could not be shown. Your saved entries are safe.',

@@ -12,6 +12,7 @@ import { useHeightForm } from '@/hooks/useHeightForm';
 import { useUpdateProfile } from '@/hooks/useProfileWrite';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
+import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -35,7 +36,7 @@ export function HeightScreen(): ReactElement {
       header={<PageHeader modal title={editor.heightTitle} />}
       footer={
         <>
-          <InlineError message={save.failed && editor.saveFailed} centered />
+          <InlineError message={!!save.error && explain(editor.saveFailed, save.error)} centered />
           <Button label={common.save} onPress={save.run} />
         </>
       }

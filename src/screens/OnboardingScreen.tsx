@@ -19,7 +19,7 @@ export function OnboardingScreen(): ReactElement {
 
   if (acceptedAt === null) return <WelcomeStep onAccept={() => setAcceptedAt(new Date().toISOString())} />;
 
-  const steps = { total: present ? 3 : 2, saveFailed: create.failed };
+  const steps = { total: present ? 3 : 2, saveError: create.error };
   const finish = (heightCm: number, healthConnected: boolean): void =>
     create.run({ heightCm, healthConnected, unitSystem: form.system, disclaimerAcceptedAt: acceptedAt });
 

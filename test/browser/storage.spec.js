@@ -45,7 +45,7 @@ async function failToSave(app) {
   await app.press('Add measurement');
   await app.field('Weight').fill('74');
   await app.press('Save');
-  await expect(app.text(/could not be saved/)).toBeVisible();
+  await expect(app.text(/out of storage space. This could not be saved/)).toBeVisible();
 }
 
 async function saveAgain(app) {
@@ -90,7 +90,7 @@ testOnDisk('a save that runs out of space at any page leaves a sound database', 
 testOnDisk('a first start that runs out of space works once there is room', async ({ app, page }) => {
   const lift = await limitSpace(page, process.env.WEB_URL, 200_000);
   await page.goto(process.env.WEB_URL);
-  await expect(app.button('Retry')).toBeVisible();
+  await expect(app.text('The device is out of storage space')).toBeVisible();
   await lift();
   await app.press('Retry');
   await expect(app.button('I understand')).toBeVisible();

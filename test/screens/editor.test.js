@@ -98,9 +98,9 @@ test('a double tap on Save stores one entry', async () => {
 
 test('a failed write shows an inline error and keeps the values', async () => {
   const { repository } = await launch();
-  jest.spyOn(repository, 'saveMeasurement').mockRejectedValueOnce(new Error('disk full'));
+  jest.spyOn(repository, 'saveMeasurement').mockRejectedValueOnce(new Error('database or disk is full'));
   await log({ Weight: '70', Note: 'kept' });
-  expect(/could not be saved/).toBeShown();
+  expect(/out of storage space. This could not be saved/).toBeShown();
   await press('Save');
   expect(await repository.listMeasurements()).toMatchObject([{ weightKg: 70, note: 'kept' }]);
 });

@@ -11,6 +11,7 @@ import { useEntryWrites } from '@/hooks/useEntryWrites';
 import { useOpen } from '@/hooks/useOpen';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
+import { explain } from '@/services/failure';
 import { toast } from '@/services/toast';
 import { RADIUS } from '@/theme/layout';
 import { DESTRUCTIVE } from '@/theme/palette';
@@ -32,7 +33,7 @@ export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
 
   function askToDelete(): void {
     close();
-    remove(item.entry).catch(() => toast.failed(editor.deleteFailed));
+    remove(item.entry).catch((error) => toast.failed(explain(editor.deleteFailed, error)));
   }
 
   return (

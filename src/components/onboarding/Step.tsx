@@ -9,11 +9,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/locales/common';
 import { onboarding } from '@/locales/onboarding';
+import { explain } from '@/services/failure';
 
 export interface StepPlace {
   number: number;
   total: number;
-  saveFailed: boolean;
+  saveError: Error | null;
   onBack: () => void;
 }
 
@@ -26,7 +27,7 @@ interface Props {
 
 /** One question under a back button and a progress bar. */
 export function Step({ place, title, detail, buttons, children }: PropsWithChildren<Props>): ReactElement {
-  const { number, total, saveFailed, onBack } = place;
+  const { number, total, saveError, onBack } = place;
 
   useFocusEffect(
     useCallback(() => {
@@ -51,7 +52,7 @@ export function Step({ place, title, detail, buttons, children }: PropsWithChild
       }
       footer={
         <>
-          <InlineError message={saveFailed && onboarding.saveFailed} centered />
+          <InlineError message={!!saveError && explain(onboarding.saveFailed, saveError)} centered />
           {buttons}
         </>
       }
