@@ -1,3 +1,6 @@
+// Lets the plugins import other TypeScript files.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
@@ -13,10 +16,13 @@ const HEALTH_READS = [
   'HEALTH_DATA_HISTORY',
 ];
 
-/** Apple's codes for why the libraries call these system APIs, as their own manifests give them. */
+/**
+ * Apple's codes for why the libraries call these system APIs, as their own manifests give them, less 0A2A.1, which
+ * only an SDK may declare. CocoaPods would merge that back in, so its aggregation is off.
+ */
 const API_REASONS = {
   UserDefaults: ['CA92.1'],
-  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
   DiskSpace: ['E174.1', '85F4.1'],
   SystemBootTime: ['35F9.1'],
 };
@@ -63,8 +69,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withSealedAndroid',
     './plugins/withNoICloudBackup',
-    './plugins/withPrivacyLink',
-    'react-native-health-connect',
+    './plugins/withPrivacyActivity',
     [
       '@kingstinct/react-native-healthkit',
       {
@@ -75,7 +80,13 @@ const config: ExpoConfig = {
         NSHealthUpdateUsageDescription: 'Evenkeel never writes to or changes your health data.',
       },
     ],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        android: { minSdkVersion: 26 },
+        ios: { enableSceneSupport: true, privacyManifestAggregationEnabled: false },
+      },
+    ],
     ['expo-localization', { supportsRTL: false }],
     ['expo-navigation-bar', { enforceContrast: false }],
     [

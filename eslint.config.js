@@ -28,6 +28,7 @@ const NETWORK_METHODS = [
   'upload',
 ];
 const NO_NETWORK = 'Nothing leaves the device.';
+const NOT_ON_HERMES = 'Hermes, which runs the phone app, does not have this.';
 const READ_ONLY = 'The health store is read-only: only its read calls may be imported.';
 
 const restrictedImports = {
@@ -109,6 +110,12 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...[...NETWORK, ...NETWORK_METHODS].map((property) => ({ property, message: NO_NETWORK })),
+        { property: 'toSorted', message: NOT_ON_HERMES },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: NOT_ON_HERMES,
+        },
       ],
     },
   },

@@ -1,7 +1,6 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
-import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import { withAndroidFiles } from './withAndroidFiles';
 
 const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `    <exclude domain="${domain}" path="." />`)
@@ -33,18 +32,7 @@ const FILES = {
 
 /** Closes Android's ways off the device: backup, transfer and the network. */
 const withSealedAndroid: ConfigPlugin = (config) => {
-  const withFiles = withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      for (const [file, text] of Object.entries(FILES)) {
-        const target = path.join(mod.modRequest.platformProjectRoot, 'app/src', file);
-        await mkdir(path.dirname(target), { recursive: true });
-        await writeFile(target, text);
-      }
-      return mod;
-    },
-  ]);
-  return withAndroidManifest(withFiles, (mod) => {
+  return withAndroidManifest(withAndroidFiles(config, FILES), (mod) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
       'android:fullBackupContent': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',

@@ -23,11 +23,18 @@ export interface Series {
   slots: (Point | null)[];
   points: Point[];
   rate: Rate;
+  /** From the first to the last day in the figures. */
+  covered: DayRange | null;
 }
 
 export interface Calendar {
   today: Day;
   firstWeekday: Weekday;
+}
+
+/** With the first and the last day that it is over. */
+interface Average extends DayRange {
+  value: number;
 }
 
 /** The mean of the days inside a range, leaving out a sum that is still growing. */
@@ -36,10 +43,11 @@ export function dailyAverage(
   days: readonly DayValue[],
   range: DayRange,
   today: Day,
-): number | null {
+): Average | null {
   const growing = isActivity(metric) ? today : null;
   const counted = days.filter(({ day }) => day !== growing && isWithin(day, range));
-  return counted.length > 0 ? mean(counted, ({ value }) => value) : null;
+  const [first, last] = [counted[0], counted.at(-1)];
+  return first && last ? { from: first.day, to: last.day, value: mean(counted, ({ value }) => value) } : null;
 }
 
 function groupBySlot(days: readonly TrendedDay[], slots: readonly DayRange[]): [DayRange, TrendedDay[]][] {
@@ -75,7 +83,7 @@ export function buildSeries(
       from: Math.max(slot.from, range.from),
       to: Math.min(slot.to, range.to),
       at: bars ? (slot.from + slot.to) / 2 : mean(members, ({ day }) => day),
-      value: average ?? last.value,
+      value: average?.value ?? last.value,
       trend: last.trend,
       soFar: average === null,
     };
@@ -88,6 +96,7 @@ export function buildSeries(
     slots,
     points: slots.filter((point) => point !== null),
     rate: rateOf(days, range),
+    covered: dailyAverage(metric, days, range, today),
   };
 }
 

@@ -5,9 +5,6 @@ import { AppState } from 'react-native';
 export const ENTRIES = 'entries';
 export const HEALTH = 'health';
 
-/** Work on the data as a whole takes turns, so that a reset never falls in the middle of an export. */
-export const ALL_DATA = { id: 'allData' };
-
 export function createQueryClient(): QueryClient {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 export interface Action<Args extends unknown[] = []> {
   run(...args: Args): void;
@@ -7,28 +8,26 @@ export interface Action<Args extends unknown[] = []> {
   error: Error | null;
 }
 
-/** Work started by a tap. A second tap while it runs does nothing. */
+/** Work started by a tap. Another tap while it runs does nothing. */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<void>,
   onFailure?: (error: Error) => void,
 ): Action<Args> {
   const running = useRef(false);
-  const [status, setStatus] = useState<'idle' | 'busy' | Error>('idle');
-
-  function finish(outcome: 'idle' | Error): void {
-    running.current = false;
-    setStatus(outcome);
-    if (outcome !== 'idle') onFailure?.(outcome);
-  }
-
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (args: Args) => work(...args),
+    onError: onFailure,
+    onSettled: () => {
+      running.current = false;
+    },
+  });
   return {
-    busy: status === 'busy',
-    error: typeof status === 'string' ? null : status,
+    error,
+    busy: isPending,
     run: (...args) => {
       if (running.current) return;
       running.current = true;
-      setStatus('busy');
-      work(...args).then(() => finish('idle'), finish);
+      mutate(args);
     },
   };
 }

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { toIsoDate } from '@/domain/days';
@@ -10,7 +8,6 @@ import { exportCsv } from '@/services/exportCsv';
 import { toast } from '@/services/toast';
 
 import { useRemember, useRemembered } from './data/preferences';
-import { ALL_DATA } from './queryClient';
 import { useAction, type Action } from './useAction';
 
 export function useExport(): Action & { lastExport?: Instant } {
@@ -19,17 +16,21 @@ export function useExport(): Action & { lastExport?: Instant } {
   const { lastExport } = useRemembered();
   const remember = useRemember();
 
-  const { mutateAsync } = useMutation({
-    scope: ALL_DATA,
-    mutationFn: async () => {
-      if ((await repository.countMeasurements()) === 0) return toast.failed(transfer.nothingToExport);
-      await files.shareCsv(`evenkeel-${toIsoDate(today)}.csv`, await exportCsv(repository));
-      await remember({ lastExport: new Date().toISOString() });
-    },
-  });
-  const action = useAction(
-    () => mutateAsync(),
-    (error) => toast.failed(explain(transfer.exportFailed, error)),
-  );
+  const failed = (error: Error): void => toast.failed(explain(transfer.exportFailed, error));
+
+  // A reset may have come since, and must leave no trace of the export.
+  async function record(saved: boolean): Promise<void> {
+    if (saved && (await repository.getProfile())) await remember({ lastExport: new Date().toISOString() });
+  }
+
+  const action = useAction(async () => {
+    const text = await exportCsv(repository);
+    if (text === null) toast.failed(transfer.nothingToExport);
+    else
+      files
+        .save({ name: `evenkeel-${toIsoDate(today)}.csv`, mimeType: 'text/csv', text })
+        .then(record)
+        .catch(failed);
+  }, failed);
   return { ...action, lastExport };
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useConfirm } from '@/context/confirm';
 import { useLocale } from '@/context/locale';
@@ -9,7 +9,6 @@ import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
-import { ALL_DATA } from './queryClient';
 import { useAction } from './useAction';
 
 /** "Delete all my data": the database, every cache, and a toast's Undo, which holds an entry. */
@@ -20,18 +19,15 @@ export function useReset(): () => void {
   const confirm = useConfirm();
   const showProfile = useShowProfile();
 
-  const { mutateAsync: erase } = useMutation({
-    scope: ALL_DATA,
-    mutationFn: async () => {
-      toast.withdrawAll();
-      await repository.clearAll();
-      const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);
-      showProfile(null);
-      client.removeQueries();
-      haptics.deleted();
-      if (outcomes.some(({ status }) => status === 'rejected')) toast.failed(settings.resetIncomplete);
-    },
-  });
+  async function erase(): Promise<void> {
+    toast.withdrawAll();
+    await repository.clearAll();
+    const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);
+    showProfile(null);
+    client.removeQueries();
+    haptics.deleted();
+    if (outcomes.some(({ status }) => status === 'rejected')) toast.failed(settings.resetIncomplete);
+  }
 
   return useAction(
     async () => {

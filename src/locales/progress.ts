@@ -36,6 +36,7 @@ export const progress = {
   } satisfies Record<keyof Summary, string>,
   pointName,
   latestOf: { day: 'Latest day', week: 'Latest week', month: 'Latest month' } satisfies Record<Grain, string>,
+  covers: (dates: string): string => `There is data for ${dates} only.`,
   todayLeftOut: 'Today is not over, so it is left out of these figures.',
   spoken: (metric: string, dates: string, points: number, figure: (name: keyof Summary) => string): string =>
     `${metric} chart, ${dates}, ${points} points. Start ${figure('start')}, latest ${figure('latest')}, change ${figure('change')}. Lowest ${figure('min')}, highest ${figure('max')}.`,

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ReloadAfterTravel } from '@/components/shell/ReloadAfterTravel';
 import { TapShield } from '@/components/shell/TapShield';
 import { Toaster } from '@/components/shell/Toaster';
 import { useStoredProfile } from '@/context/profile';
@@ -47,17 +48,11 @@ export function Navigation(): ReactElement {
     dark: palette.scheme === 'dark',
     colors: { ...DefaultTheme.colors, background: palette.page, card: palette.card, text: palette.ink },
   };
-  // Health Connect's "privacy policy" link arrives as evenkeel://privacy, even during onboarding.
-  const linking: LinkingOptions<StackRoutes> = {
-    enabled: Platform.OS !== 'web',
-    prefixes: ['evenkeel://'],
-    config: { initialRouteName: onboarded ? 'Tabs' : 'Onboarding', screens: { Privacy: 'privacy' } },
-  };
 
   return (
     <NavigationContainer
       theme={theme}
-      linking={linking}
+
       documentTitle={{ enabled: false }}
       onStateChange={checkClock}
     >
@@ -66,6 +61,7 @@ export function Navigation(): ReactElement {
           <>
             {children}
             <Toaster overTabs={state.index === 0} />
+            <ReloadAfterTravel onTabs={onboarded && state.index === 0} />
           </>
         )}
         screenLayout={({ children }) => (
@@ -84,11 +80,11 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} options={modal} />
         )}
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

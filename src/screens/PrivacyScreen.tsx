@@ -9,12 +9,12 @@ import { privacy } from '@/locales/notices';
 export function PrivacyScreen(): ReactElement {
   return (
     <Page header={<PageHeader title={privacy.title} />}>
-      <Notice icon="lock-closed" tint="green" title={privacy.heading} detail={privacy.text} />
+      <Notice icon="lock-closed" tint="green" {...privacy.note.promise} />
       <RowGroup>
-        <Row strong lead={<IconDisc icon="heart" tint="coral" />} {...privacy.health} />
-        <Row strong lead={<IconDisc icon="document-text" tint="blue" />} {...privacy.files} />
-        <Row strong lead={<IconDisc icon="phone-portrait" tint="orange" />} {...privacy.backup} />
-        <Row strong lead={<IconDisc icon="trash" tint="violet" />} {...privacy.erase} />
+        <Row strong lead={<IconDisc icon="heart" tint="coral" />} {...privacy.note.health} />
+        <Row strong lead={<IconDisc icon="document-text" tint="blue" />} {...privacy.note.files} />
+        <Row strong lead={<IconDisc icon="phone-portrait" tint="orange" />} {...privacy.note.backup} />
+        <Row strong lead={<IconDisc icon="trash" tint="violet" />} {...privacy.note.erase} />
       </RowGroup>
     </Page>
   );

@@ -8,6 +8,7 @@ const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
 /** Browsers leave out of `getCalendars` what their `Intl.Locale` knows. It counts from Monday as 1. */
 function firstWeekdayOf(tag: string): number {
   const locale: { baseName: string; getWeekInfo?: () => { firstDay: number } } | undefined =
+    // eslint-disable-next-line no-restricted-properties -- Guarded, and a phone names its first weekday.
     'Locale' in Intl ? new Intl.Locale(tag) : undefined;
   return (locale?.getWeekInfo?.().firstDay ?? 1) % 7;
 }

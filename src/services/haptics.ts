@@ -1,4 +1,10 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import { Platform } from 'react-native';
 
 /** Feedback is a courtesy: a phone that cannot give it carries on. */
@@ -7,7 +13,11 @@ function play(effect: () => Promise<void>): void {
 }
 
 export const haptics = {
-  tick: (): void => play(selectionAsync),
+  // On Android, the library's selection feedback is a 50 ms buzz.
+  tick: (): void =>
+    play(() =>
+      Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync(),
+    ),
   saved: (): void => play(() => notificationAsync(NotificationFeedbackType.Success)),
   deleted: (): void => play(() => notificationAsync(NotificationFeedbackType.Warning)),
 };

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -38,7 +38,7 @@ function mergedPermissions(manifests) {
 }
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'plugins']) {
+  for (const name of ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'plugins', 'src/locales']) {
     cpSync(name, path.join(project, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'), 'junction');
@@ -95,11 +95,17 @@ describe('Android', () => {
   test.each([
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
     'android.intent.action.VIEW_PERMISSION_USAGE',
-  ])('%s leads to the privacy note', (action) => {
-    const activity = read('android/app/src/main/java/app/evenkeel/MainActivity.kt');
-    expect(read(MAIN)).toContain(action);
-    expect(activity).toMatch(
-      new RegExp(`${action}.*evenkeel://privacy.*fun onCreate.*linkToPrivacyNote.*super.onCreate`, 's'),
+  ])('%s opens the privacy note in an activity of its own', (action) => {
+    const holders = read(MAIN)
+      .split('<activity')
+      .filter((element) => element.includes(action));
+    expect(holders).toEqual([expect.stringContaining('".PrivacyActivity"')]);
+    expect(holders[0]).not.toContain('launchMode');
+    expect(read('android/app/src/main/java/app/evenkeel/PrivacyActivity.kt')).toMatch(
+      /^package app.evenkeel.*R.string.privacy_note/s,
+    );
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+      /"privacy_note">Nothing leaves this device.*Health data is only read/,
     );
   });
 });
@@ -128,6 +134,30 @@ describe('iOS', () => {
   test('the database’s folder is excluded from backup at launch', () => {
     expect(read('ios/Evenkeel/AppDelegate.swift')).toMatch(
       /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*ReactNativeDelegate\(\)/s,
+    );
+  });
+
+  test('it launches through a scene, as the current iOS SDK requires', () => {
+    expect(squeezed('ios/Evenkeel/Info.plist')).toMatch(
+      /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate/,
+    );
+    expect(read('ios/Evenkeel/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test('the privacy manifest has every library’s reasons but the one for SDKs, which CocoaPods cannot add', () => {
+    const reasonsIn = (files) =>
+      new Set(files.flatMap((file) => read(file).match(/\b[0-9A-F]{4}\.\d\b/g) ?? []));
+    const libraries = reasonsIn(
+      Object.keys(require('../../package.json').dependencies).flatMap((name) =>
+        readdirSync(`node_modules/${name}`, { recursive: true })
+          .filter((file) => file.endsWith('.xcprivacy'))
+          .map((file) => path.resolve('node_modules', name, file)),
+      ),
+    );
+    expect(libraries.delete('0A2A.1')).toBe(true);
+    expect(reasonsIn(['ios/Evenkeel/PrivacyInfo.xcprivacy'])).toEqual(libraries);
+    expect(JSON.parse(read('ios/Podfile.properties.json'))['apple.privacyManifestAggregationEnabled']).toBe(
+      'false',
     );
   });
 

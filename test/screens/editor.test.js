@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView, TextInput } from 'react-native';
 
 import {
   answer,
@@ -247,4 +248,35 @@ test('it never brings a deleted entry back', async () => {
   await press('Save');
   expect('This entry has been deleted').toBeShown();
   expect(await repository.countMeasurements()).toBe(0);
+});
+
+test('a number is selected when its field takes the focus', async () => {
+  await launch({ entries: [daysAgo(1, 84.9)] });
+  await press('Wed 6 Jan');
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+  fireEvent(field('Weight'), 'focus');
+  expect(setSelection.mock.calls).toEqual([[0, 4]]);
+});
+
+test('Save rides on the keyboard, and the focused field is kept clear of both', async () => {
+  await launch();
+  await press('Add measurement');
+  const foot = screen.UNSAFE_getByType('KeyboardStickyView');
+  fireEvent(foot, 'layout', { nativeEvent: { layout: { height: 130 } } });
+  expect(controls('button', 'Save', within(foot))).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(ScrollView).at(-1).props.bottomOffset).toBeGreaterThan(130);
+});
+
+test('in a new time zone the app starts afresh, once nothing typed and no Undo would be lost', async () => {
+  await launch({ entries: [daysAgo(1, 70)] });
+  await returnToForeground();
+  await press('Wed 6 Jan');
+  fill('Note', 'half typed');
+  setTimeZone('Europe/Copenhagen');
+  await returnToForeground();
+  await press('Delete');
+  await answer('Delete');
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await settle(8000);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

@@ -14,6 +14,7 @@ import {
   settle,
   tab,
 } from '../support/app';
+import { savedFiles } from '../support/mocks/fileSystem';
 import { library, realStore } from '../support/phoneHealth';
 import { daysAgo } from '../support/records';
 
@@ -99,12 +100,27 @@ test('when nothing is granted it stays unconnected, reads nothing, and offers th
   expect('Not connected').toBeShown();
 });
 
-test('Disconnect takes the values off the screen', async () => {
-  await connected(createFakeHealthStore('granted'));
-  await tab('Settings');
-  await press('Disconnect');
-  await tab('Today');
-  expect(names('button', 'Steps')).toEqual(['Steps, Not connected']);
+test('Settings connects to the phone’s store, and Disconnect takes the values off the screen', async () => {
+  library.hold({ days: { steps: { '2027-01-07': 8000 } }, neverAsked: realStore.metrics });
+  const { repository } = await launch({ health: realStore });
+  for (const [button, card, healthConnected] of [
+    ['Connect health data', 'Steps, 8,000, so far', true],
+    ['Disconnect', 'Steps, Not connected', false],
+  ]) {
+    await tab('Settings');
+    await press(button);
+    await tab('Today');
+    expect(names('button', 'Steps')).toEqual([card]);
+    expect(await repository.getProfile()).toMatchObject({ healthConnected });
+  }
+});
+
+test('a year with a month of data names the dates that its figures cover', async () => {
+  library.hold({ days: { steps: { '2026-12-09': 8000, '2027-01-06': 10000 } } });
+  await connected(realStore);
+  await press('Steps');
+  await choose('1Y');
+  expect('There is data for 9 Dec – 6 Jan only.').toBeShown();
 });
 
 test('a slow or failing metric holds up no other, and a late answer replaces its placeholder', async () => {
@@ -170,12 +186,12 @@ test('today’s sum stays out of every figure, on its chart and under the weight
   expect('300 so far').toBeShown();
   expect(names('radio', 'All')).toEqual([]);
   await choose('Weight');
-  expect(names('group', '(Steps|Resting)')).toEqual(['Steps 9,000', 'Resting HR No data']);
+  expect(names('group', '(Steps|Resting)')).toEqual(['Steps 9,000, 4 Jan – 6 Jan', 'Resting HR No data']);
 });
 
 test('no health value reaches SQLite, AsyncStorage or an export', async () => {
   library.hold({ days: { steps: { '2027-01-06': 7654321, '2027-01-07': 7654321 } } });
-  const { connection, files } = await connected(realStore);
+  const { connection } = await connected(realStore);
   await press('Steps, 7,654,321');
   await log({ Weight: '70' });
   await tab('Settings');
@@ -185,7 +201,7 @@ test('no health value reaches SQLite, AsyncStorage or an export', async () => {
   const stored = await Promise.all(tables.map((table) => connection.query(`select * from ${table}`)));
   const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(tables).toEqual(['measurement', 'profile']);
-  expect(JSON.stringify([stored, kept, files.shareCsv.mock.lastCall[1]])).not.toMatch(/7,?654,?321/);
+  expect(JSON.stringify([stored, kept, savedFiles()[0].text])).not.toMatch(/7,?654,?321/);
 });
 
 test.each(['slow', 'error'])(

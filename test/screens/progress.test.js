@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { choose, launch, log, names, tab } from '../support/app';
@@ -59,10 +60,12 @@ test('waist shows its ratio to height', async () => {
 
 test('a drag reads out the nearest real point, with a tick', async () => {
   await openProgress([daysAgo(20, 80), daysAgo(0, 76)]);
-  selectionAsync.mockClear();
+  jest.clearAllMocks();
   act(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: 0 }, { x: 10 }, { x: 20 }]));
   expect('18 Dec · 80.0 kg').toBeShown();
-  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect([selectionAsync.mock.calls, performAndroidHapticsAsync.mock.calls]).toEqual(
+    Platform.select({ ios: [[[]], []], android: [[], [['clock-tick']]] }),
+  );
 });
 
 test('All reaches back to the first entry, by month', async () => {

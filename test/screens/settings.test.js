@@ -4,7 +4,8 @@ import * as fc from 'fast-check';
 
 import { PALETTES } from '@/theme/palette';
 
-import { answer, choose, controls, fill, launch, press, rows, tab, tapAt } from '../support/app';
+import { answer, choose, controls, fill, launch, pickFile, press, rows, tab, tapAt } from '../support/app';
+import { filesInApp } from '../support/mocks/fileSystem';
 import { daysAgo } from '../support/records';
 
 async function openSettings(options) {
@@ -70,7 +71,7 @@ test('any run of unit switches and untouched saves leaves stored values identica
 });
 
 test('a reset empties the database, the stored keys and the file cache, and ends Undo', async () => {
-  const { repository, files } = await launch({
+  const { repository } = await launch({
     entries: [daysAgo(0, 70), daysAgo(1, 71)],
     storage: { 'evenkeel.lastExport': '2027-01-01T12:00:00.000Z' },
   });
@@ -78,14 +79,16 @@ test('a reset empties the database, the stored keys and the file cache, and ends
   await press('Delete');
   await answer('Delete');
   await tab('Settings');
-  files.removeCopies.mockClear();
+  await press('Export measurements');
+  await pickFile('Date,Weight (kg)\n2026-03-02,81.5');
+  await press('Back');
   await press('Delete all my data');
   expect(/erases 1 entry,/).toBeShown();
   await answer('Delete');
 
   expect([await repository.getProfile(), await repository.countMeasurements()]).toEqual([null, 0]);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(files.removeCopies).toHaveBeenCalled();
+  expect(filesInApp()).toEqual([]);
   expect('Undo').not.toBeShown();
 });
 

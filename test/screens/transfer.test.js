@@ -1,14 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { parse } from 'papaparse';
 
-import { answer, choose, controls, launch, press, rows, settle, tab } from '../support/app';
+import { answer, choose, controls, launch, pickFile, press, rows, settle, tab } from '../support/app';
+import { filesInApp, phone, savedFiles } from '../support/mocks/fileSystem';
 import { daysAgo } from '../support/records';
-
-async function pick({ files }, text, size = text.length) {
-  const read = jest.fn(async () => Uint8Array.from(Buffer.from(text)));
-  files.pick.mockResolvedValueOnce({ name: 'weights.csv', size, read });
-  await press(/^(Import measurements|Choose another)/);
-  return read;
-}
 
 async function openEmptyHistory() {
   const app = await launch();
@@ -17,48 +12,53 @@ async function openEmptyHistory() {
 }
 
 test('export shares one CSV, oldest first, and Settings says when', async () => {
-  const { files } = await launch({
+  await launch({
     entries: [daysAgo(0, 70.123456, { note: '=1+1' }), daysAgo(200, null, { waistCm: 85 })],
   });
   await tab('Settings');
   expect('Not exported yet').toBeShown();
   await press('Export measurements');
-  expect(files.shareCsv).toHaveBeenCalledWith(
-    'evenkeel-2027-01-07.csv',
-    '\uFEFFDate,Weight (kg),Waist (cm),Note\r\n2026-06-21T07:00:00.000-04:00,,85,\r\n2027-01-07T07:00:00.000-05:00,70.123456,,"\'=1+1"\r\n',
-  );
+  expect(savedFiles()).toEqual([
+    {
+      name: 'evenkeel-2027-01-07.csv',
+      text: '\uFEFFDate,Weight (kg),Waist (cm),Note\r\n2026-06-21T07:00:00.000-04:00,,85,\r\n2027-01-07T07:00:00.000-05:00,70.123456,,"\'=1+1"\r\n',
+    },
+  ]);
   expect('Last export: Today, 09:41').toBeShown();
 });
 
 test('a reset during an export waits for the whole file, and leaves no trace of it', async () => {
-  const { repository, connection, files } = await launch();
-  await repository.addMeasurements([Array.from({ length: 3500 }, (_, age) => daysAgo(age, 70))]);
+  const { repository, connection } = await launch();
+  await repository.addMeasurements(
+    Array.from({ length: 65 }, (_, age) => Array.from({ length: 100 }, () => daysAgo(age, 70))),
+  );
   await tab('Settings');
   const { query } = connection;
-  connection.query = (...args) => new Promise((resolve) => setTimeout(() => resolve(query(...args)), 200));
+  connection.query = (...args) => new Promise((resolve) => setTimeout(() => resolve(query(...args)), 1000));
   await press('Export measurements');
   await press('Delete all my data');
-  while (controls('button', 'Delete everything').length === 0) await settle();
+  while (controls('button', 'Delete everything').length === 0) await settle(500);
   await answer('Delete');
-  await settle(3000);
-  expect(files.shareCsv.mock.lastCall[1].match(/,70,/g)).toHaveLength(3500);
+  await settle(9000);
+  expect(savedFiles()[0].text.match(/,70,/g)).toHaveLength(6500);
   expect('I understand').toBeShown();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('a failed export is not recorded as one', async () => {
-  const { files } = await launch({ entries: [daysAgo(0, 70)] });
-  files.shareCsv.mockRejectedValue(new Error('disk full'));
+  await launch({ entries: [daysAgo(0, 70)] });
+  phone.full = true;
   await tab('Settings');
   await press('Export measurements');
-  expect(/could not be exported/).toBeShown();
+  expect(/out of storage space. The file could not be exported/).toBeShown();
+  expect(savedFiles()).toEqual([]);
   expect('Not exported yet').toBeShown();
 });
 
 test('import asks what the file leaves open, previews, stores, and adds nothing twice', async () => {
-  const app = await openEmptyHistory();
+  await openEmptyHistory();
   const preview = async () => {
-    await pick(app, 'Date,Weight,Note\n02/03/2026,81.5,müde\n04/03/2026,80.25\n05/03/2026,815');
+    await pickFile('Date,Weight,Note\n02/03/2026,81.5,müde\n04/03/2026,80.25\n05/03/2026,815');
     expect(controls('button', 'Answer to continue')[0]).toBeDisabled();
     await choose('kg');
     await choose('Day first');
@@ -66,13 +66,12 @@ test('import asks what the file leaves open, previews, stores, and adds nothing 
   await preview();
   for (const text of ['2 Mar – 4 Mar 2026', '81.5 kg', 'Line 4', 'Weight must be in the range 20–400 kg.'])
     expect(text).toBeShown();
-  app.files.removeCopies.mockClear();
   await press('Import 2 entries');
   expect(rows()).toEqual([
     expect.stringMatching(/^Wed 4 Mar 2026, 12:00, 80.3 kg/),
     expect.stringMatching(/müde$/),
   ]);
-  expect(app.files.removeCopies).toHaveBeenCalled();
+  expect(filesInApp()).toEqual([]);
 
   await tab('Settings');
   await preview();
@@ -83,7 +82,7 @@ test('import asks what the file leaves open, previews, stores, and adds nothing 
 test('a failed import says so and can be tried again', async () => {
   const app = await openEmptyHistory();
   jest.spyOn(app.repository, 'addMeasurements').mockRejectedValueOnce(new Error('disk full'));
-  await pick(app, 'Date,Weight (kg)\n2026-03-02,81.5');
+  await pickFile('Date,Weight (kg)\n2026-03-02,81.5');
   await press('Import 1 entry');
   expect(/nothing was added/).toBeShown();
   await press('Import 1 entry');
@@ -91,9 +90,51 @@ test('a failed import says so and can be tried again', async () => {
 });
 
 test('a file that is too large is refused unread, and another can be chosen', async () => {
-  const app = await openEmptyHistory();
-  expect(await pick(app, '', 21 * 1024 * 1024)).not.toHaveBeenCalled();
+  await openEmptyHistory();
+  await pickFile(Buffer.alloc(21 * 1024 * 1024));
+  expect(phone.read).toEqual([]);
   expect(/larger than 20 MB/).toBeShown();
-  await pick(app, [0x50, 0x4b, 3, 4, 0xff, 0xfe]);
+  await pickFile([0x50, 0x4b, 3, 4, 0xff, 0xfe]);
   expect(/not a UTF-8 text file/).toBeShown();
+});
+
+test('an export of several pages holds every field of every entry, in order', async () => {
+  const entries = Array.from({ length: 2503 }, (_, index) =>
+    daysAgo(900 - Math.floor(index / 3), index % 7 ? 60 + index / 97 : null, {
+      waistCm: index % 7 > 3 ? null : 80 + index / 89,
+      note: index % 5 ? null : `Note ${index}, "quoted"\nmüde`,
+    }),
+  );
+  const { repository } = await launch();
+  await repository.addMeasurements([entries]);
+  await tab('Settings');
+  await press('Export measurements');
+  const { data } = parse(savedFiles()[0].text, { skipEmptyLines: true });
+  expect(
+    data
+      .slice(1)
+      .map(([at, kg, cm, note]) => [new Date(at).toJSON(), +kg || null, +cm || null, note || null]),
+  ).toEqual(entries.map(({ takenAt, weightKg, waistCm, note }) => [takenAt, weightKg, waistCm, note]));
+});
+
+test.each(['cancel', 'cancelLater'])(
+  'an export that ends in %s is not recorded, and the next one works',
+  async (given) => {
+    await launch({ entries: [daysAgo(0, 70)] });
+    await tab('Settings');
+    phone.answer = given;
+    await press('Export measurements');
+    expect('Not exported yet').toBeShown();
+    phone.answer = 'yes';
+    await press('Export measurements');
+    expect(savedFiles()).toHaveLength(1);
+    expect(/^Last export/).toBeShown();
+  },
+);
+
+test('cancelling the file picker leaves the screen as it was', async () => {
+  await openEmptyHistory();
+  await press('Import measurements');
+  expect('No entries yet.').toBeShown();
+  expect(/could not/).not.toBeShown();
 });

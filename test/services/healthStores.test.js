@@ -18,6 +18,7 @@ jest.mock('react-native-health-connect', () => require('../support/mocks/healthC
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 41) });
   hold();
 });
 
@@ -66,6 +67,16 @@ describe.each([
     ]);
   });
 
+  test('finds the newest heart rate among hundreds, in a record that began before others, from one small page', async () => {
+    const everyMinute = Array.from({ length: 499 }, (_, minute) => [new Date(2027, 0, 7, 0, minute + 1), 70]);
+    hold({
+      beats: Object.fromEntries(everyMinute),
+      workout: { '2027-01-07T08:00:30': 120, '2027-01-07T09:00': 133 },
+    });
+    expect((await week(store, 'heartRate')).at(-1).value).toBe(133);
+    expect(state.handedOver).toBe(store === healthKit ? 1 : 20);
+  });
+
   test.each(HEALTH_METRICS)('gives nothing for %s from an empty store', async (metric) => {
     expect(await week(store, metric)).toEqual([]);
   });
@@ -74,7 +85,7 @@ describe.each([
     test.each(['2026-03-08', '2026-03-29', '2026-04-05', '2026-09-06', '2026-11-01'])(
       'reads from midnight to midnight around %s',
       async (date) => {
-        hold({ days: { steps: { [date]: 8000 } } });
+        hold({ days: { steps: { '2026-01-01': 1, [date]: 8000 } } });
         const day = fromIsoDate(date);
         expect(await store.readDaily('steps', day, day)).toMatchObject([{ date, value: 8000 }]);
         await store.readDaily('steps', day - 1, day + 1);
@@ -133,9 +144,23 @@ describe('Health Connect', () => {
     expect(await healthConnect.requestRead(HEALTH_METRICS)).toBe(false);
   });
 
-  test('without history access a year falls back to 30 days', async () => {
-    hold({ historyDays: 30, days: { steps: { '2026-06-01': 1, '2026-12-09': 8000 } } });
-    expect(await healthConnect.readDaily('steps', TODAY - 364, TODAY)).toMatchObject([{ value: 8000 }]);
+  test.each([
+    ['trims', false],
+    ['refuses', true],
+  ])('without history access, where the store %s a year, only whole days come', async (_, oldAndroid) => {
+    const steps = { '2026-06-01': 8000, '2026-12-08': 8000, '2026-12-09': 8000 };
+    hold({ oldAndroid, readableFrom: new Date(2026, 11, 8, 9, 41), days: { steps } });
+    expect(await healthConnect.readDaily('steps', TODAY - 364, TODAY)).toMatchObject([
+      { date: '2026-12-09', value: 8000 },
+    ]);
+    expect(await healthConnect.readDaily('steps', TODAY - 59, TODAY - 30)).toEqual([]);
+  });
+
+  test('thirty years are cut to the last ten, whose first day stays', async () => {
+    hold({ days: { steps: { '2010-01-01': 1, '2018-01-01': 8000 } } });
+    expect(await healthConnect.readDaily('steps', TODAY - 11_000, TODAY)).toMatchObject([
+      { date: '2018-01-01' },
+    ]);
   });
 
   test.each([

@@ -6,8 +6,10 @@ import { AppState, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/App';
+import { deviceFiles } from '@/services/files/device';
 import { createPreferences } from '@/services/preferences';
 
+import { phone } from './mocks/fileSystem';
 import { profile as makeProfile } from './records';
 import { openSqlite } from './sqlite';
 
@@ -45,12 +47,11 @@ export async function launch({ profile = {}, entries = [], locale = 'en-GB', sto
   if (profile) await repository.saveProfile(makeProfile(profile));
   for (const entry of entries) await repository.saveMeasurement(entry);
 
-  const files = { shareCsv: jest.fn(), pick: jest.fn(), removeCopies: jest.fn() };
   const environment = {
     openRepository: async () => repository,
     health: null,
     preferences: createPreferences('evenkeel'),
-    files,
+    files: deviceFiles,
     ...others,
   };
   const start = () => {
@@ -61,7 +62,6 @@ export async function launch({ profile = {}, entries = [], locale = 'en-GB', sto
   return {
     repository,
     connection,
-    files,
     relaunch: () => {
       screen.unmount();
       return start();
@@ -99,6 +99,11 @@ export async function log(fields) {
   await press('Add measurement');
   for (const [name, text] of Object.entries(fields)) fill(name, text);
   await press('Save');
+}
+
+export function pickFile(content, name = 'weights.csv') {
+  phone.picks = { name, content };
+  return press(/^(Import measurements|Choose another)/);
 }
 
 export async function pickMoment(date) {

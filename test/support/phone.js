@@ -1,9 +1,12 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { lastTap } from '@/services/taps';
 import { toast } from '@/services/toast';
+
+import { resetPhone, share } from './mocks/fileSystem';
 
 setUpTests();
 configure({ asyncUtilTimeout: 2000 });
@@ -22,11 +25,21 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => require('./mocks/fileSystem'));
+jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
+jest.spyOn(Share, 'share').mockImplementation(share);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+  AndroidHaptics: { Clock_Tick: 'clock-tick' },
   notificationAsync: jest.fn(),
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
 }));
@@ -44,6 +57,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 beforeEach(() => {
   setTimeZone();
+  resetPhone();
   toast.withdrawAll();
   lastTap.set(null);
   jest.clearAllMocks();

@@ -36,7 +36,8 @@ function Average({
     <Fact
       lead={<MetricDisc metric={metric} />}
       title={METRIC_NAMES[metric].label}
-      value={average === null ? null : format.quantity(average, unit)}
+      caption={average ? format.dateRange(average) : undefined}
+      value={average && format.quantity(average.value, unit)}
       absence={missing ? health.states[state] : undefined}
     />
   );

@@ -8,15 +8,20 @@ import { common } from '@/locales/common';
 interface Props {
   lead?: ReactNode;
   title: string;
+  caption?: string;
   value: string | null | undefined;
   /** Why there is no value. */
   absence?: string;
 }
 
-export function Fact({ lead, title, value, absence = common.noData }: Props): ReactElement {
+export function Fact({ lead, title, caption, value, absence = common.noData }: Props): ReactElement {
   return (
-    <View accessible role="group" aria-label={`${title} ${value ?? absence}`}>
-      <Row lead={lead} title={title} tone="muted">
+    <View
+      accessible
+      role="group"
+      aria-label={[`${title} ${value ?? absence}`, caption].filter(Boolean).join(', ')}
+    >
+      <Row lead={lead} title={title} caption={caption} tone="muted">
         {value ? (
           <Text weight="bold">{value}</Text>
         ) : (

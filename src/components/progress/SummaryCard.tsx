@@ -5,7 +5,7 @@ import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import { isActivity } from '@/domain/metrics';
+import { isActivity, isHealthMetric } from '@/domain/metrics';
 import { endsOnReading, FIGURES } from '@/domain/summary';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { Progress } from '@/hooks/useProgress';
@@ -34,6 +34,13 @@ export function SummaryCard({
     ...words.figures,
     ...(summary && !endsOnReading(series.points, newest, unit) && { latest: words.latestOf[series.grain] }),
   };
+  const notes = [
+    isHealthMetric(metric) &&
+      series.covered &&
+      series.covered.from > series.range.from &&
+      words.covers(format.dateRange(series.covered)),
+    isActivity(metric) && newest?.day === today && words.todayLeftOut,
+  ].filter(Boolean);
   return (
     <Card style={styles.card}>
       {FIGURES.map((figure) => {
@@ -54,9 +61,9 @@ export function SummaryCard({
           </View>
         );
       })}
-      {isActivity(metric) && newest?.day === today && (
+      {notes.length > 0 && (
         <Text size="caption" tone="muted" style={styles.caption}>
-          {words.todayLeftOut}
+          {notes.join(' ')}
         </Text>
       )}
     </Card>

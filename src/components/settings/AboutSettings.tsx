@@ -18,7 +18,7 @@ export function AboutSettings(): ReactElement {
         <RowButton
           lead={<IconTile name="lock-closed" />}
           title={privacy.title}
-          detail={privacy.heading}
+          detail={privacy.note.promise.title}
           onPress={() => navigation.navigate('Privacy')}
         />
         <RowButton

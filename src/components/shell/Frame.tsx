@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { usePalette } from '@/context/theme';
 import { COLUMN_WIDTH } from '@/theme/layout';
 
@@ -13,9 +14,11 @@ export function Frame({ children }: PropsWithChildren): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.ground, { backgroundColor: palette.page }]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <View onLayout={() => hide()} style={styles.column}>
-          {children}
-        </View>
+        <KeyboardProvider>
+          <View onLayout={() => hide()} style={styles.column}>
+            {children}
+          </View>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

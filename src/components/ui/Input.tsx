@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/context/theme';
@@ -22,12 +22,19 @@ export function Input({
   ...rest
 }: InputProps): ReactElement {
   const palette = usePalette();
+  const input = useRef<TextInput>(null);
+  // A number is selected on focus, so that typing replaces it. On a phone `selectTextOnFocus` is unreliable: iOS
+  // can move the caret after it, and Android selects at the next layout, which swallows a growing field's first digit.
+  const selecting =
+    Platform.OS === 'web'
+      ? { selectTextOnFocus: true }
+      : { onFocus: () => input.current?.setSelection(0, rest.value?.length ?? 0) };
   return (
     <TextInput
+      ref={input}
       aria-label={label}
       autoComplete="off"
-      // Android selects at the next layout, which in a field that grows would swallow the first digit.
-      selectTextOnFocus={rest.inputMode === 'decimal' && Platform.OS !== 'android'}
+      {...(rest.inputMode === 'decimal' && rest.value ? selecting : {})}
       keyboardAppearance={palette.scheme}
       cursorColor={TINTS.coral}
       placeholderTextColor={palette.muted}

@@ -1,17 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFieldInSight } from '@/hooks/useFieldInSight';
+import { usePalette } from '@/context/theme';
 import { common } from '@/locales/common';
 import { toast } from '@/services/toast';
 import { CARD_GAP, GUTTER, TOUCH_TARGET } from '@/theme/layout';
 
 import { RoundButton } from './Button';
 import { ScrollContent } from './InSight';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Offers } from './Offers';
 import { Text } from './Text';
+
+/** Under the focused field. */
+const ROOM_FOR_AN_ERROR = 44;
 
 interface Props {
   header?: ReactNode;
@@ -21,37 +33,35 @@ interface Props {
 
 /** A screen outside the tabs. */
 export function Page({ header, footer, children }: PropsWithChildren<Props>): ReactElement {
+  const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const { scrollRef, contentRef, onLayout, onContentSizeChange } = useFieldInSight();
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const [footHeight, setFootHeight] = useState(0);
   return (
-    // The keyboard covers the home bar, so the room kept for that is given back.
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.grow, { paddingTop: top }]}
-    >
+    <View role="main" style={[styles.grow, { paddingTop: top, paddingBottom: bottom }]}>
       {header ? <View style={styles.header}>{header}</View> : null}
-      <ScrollView
-        ref={scrollRef}
-        onLayout={onLayout}
-        onContentSizeChange={onContentSizeChange}
+      <KeyboardAwareScrollView
+        ref={scroll}
+        bottomOffset={footHeight + ROOM_FOR_AN_ERROR}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.stretch}
       >
-        <View ref={contentRef} collapsable={false} style={styles.stretch}>
-          <ScrollContent scroll={scrollRef} style={[styles.stretch, styles.content]}>
-            {children}
-          </ScrollContent>
-        </View>
-      </ScrollView>
-      <View style={{ marginBottom: bottom }}>
+        <ScrollContent scroll={scroll} style={[styles.stretch, styles.content]}>
+          {children}
+        </ScrollContent>
+      </KeyboardAwareScrollView>
+      {/* The keyboard covers the home bar, so the room kept for that is given back. */}
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+        style={{ backgroundColor: palette.page }}
+      >
         <Offers />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardStickyView>
+    </View>
   );
 }
 

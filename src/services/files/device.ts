@@ -1,34 +1,19 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
+import { cacheFile, removeCopies } from './cache';
 import type { FileExchange } from './exchange';
+import { pickFile } from './pick';
 
-const EXPORT_FOLDER = 'Export';
-/** Where expo-document-picker copies a picked file. */
-const PICKER_FOLDER = 'DocumentPicker';
-
+/** For iOS; Android and the browser have twins. */
 export const deviceFiles: FileExchange = {
-  // The copy outlives the share sheet, because on Android the receiving app may read it later.
-  async shareCsv(name, text) {
-    const file = new File(Paths.cache, EXPORT_FOLDER, name);
-    file.create({ intermediates: true, overwrite: true });
+  async save({ name, text }) {
+    const file = cacheFile('outgoing', name);
     file.write(text);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+    return (await Share.share({ url: file.uri })).action === Share.sharedAction;
   },
 
-  async pick() {
-    // Any type: providers label CSV files in too many ways for a filter, and the reader names what is wrong.
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
-    if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, read: () => file.bytes() };
-  },
+  // The system hands over a copy of its own in tmp, where a reset would miss it.
+  pick: () => pickFile((file) => file.move(cacheFile('incoming', 'picked'), { overwrite: true })),
 
-  async removeCopies() {
-    for (const name of [EXPORT_FOLDER, PICKER_FOLDER]) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
-  },
+  removeCopies,
 };

@@ -6,12 +6,13 @@ import type { FileExchange } from './exchange';
 const objectUrls: string[] = [];
 
 export const deviceFiles: FileExchange = {
-  async shareCsv(name, text) {
+  async save({ name, mimeType, text }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     link.download = name;
     link.click();
     objectUrls.push(link.href);
+    return true;
   },
 
   async pick() {

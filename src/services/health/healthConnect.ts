@@ -8,19 +8,20 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 
-import { lastDays, type DayRange } from '@/domain/days';
-import { HEALTH_METRICS, type HealthMetric, type HealthSample } from '@/domain/health';
+import { dayOf, type Day, type DayRange } from '@/domain/days';
+import { HEALTH_MEASURES, HEALTH_METRICS, type HealthMetric, type HealthSample } from '@/domain/health';
 
-import { readLatestHeartRate, SOURCES } from './healthConnectRecords';
+import { hasCode } from '../errorCode';
+import { hasRecordsBefore, readLatestHeartRate, SOURCES } from './healthConnectRecords';
 import { toSamples } from './samples';
 import { NotSharedError, type HealthAvailability, type HealthStore } from './store';
 
 const PROVIDER_IN_PLAY_STORE = 'market://details?id=com.google.android.apps.healthdata';
-const DAYS_WITHOUT_HISTORY_ACCESS = 30;
+/** Ten years. Health Connect refuses more than 5,000 buckets. */
+const MOST_DAYS = 3660;
 
-function hasCode(error: unknown, code: string): boolean {
-  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
-}
+/** Without history access, the store hides what is older than 30 days before the grant, to the minute. */
+const firstCertainDay = (): Day => dayOf(new Date()) - 29;
 
 /** The client starts on the first call that finds it missing. */
 async function withClient<Result>(call: () => Promise<Result>): Promise<Result> {
@@ -58,7 +59,7 @@ async function ask(metrics: readonly HealthMetric[]): Promise<boolean> {
 
 async function read(metric: HealthMetric, range: DayRange): Promise<HealthSample[]> {
   const source = SOURCES[metric];
-  if (!source) return [];
+  if (!source || range.from > range.to) return [];
   const granted = await getGrantedPermissions();
   if (
     !granted.some(({ accessType, recordType }) => accessType === 'read' && recordType === source.recordType)
@@ -69,7 +70,14 @@ async function read(metric: HealthMetric, range: DayRange): Promise<HealthSample
     source.readDays(range),
     metric === 'heartRate' ? readLatestHeartRate(range) : undefined,
   ]);
-  return toSamples(metric, range, days, latest);
+  // Whether history access was given is never reported, so the first total that can be read at all may be cut short.
+  const first = days.find(({ value }) => value > 0);
+  const partial =
+    first &&
+    first.day < firstCertainDay() &&
+    HEALTH_MEASURES[metric].aggregation === 'sum' &&
+    !(await hasRecordsBefore(source.recordType, first.day));
+  return toSamples(metric, range, partial ? days.filter((day) => day !== first) : days, latest);
 }
 
 let openPrompt: Promise<boolean> | undefined;
@@ -86,11 +94,11 @@ export const healthConnect: HealthStore = {
 
   async readDaily(metric, from, to) {
     try {
-      return await withClient(() => read(metric, { from, to }));
+      return await withClient(() => read(metric, { from: Math.max(from, to - MOST_DAYS + 1), to }));
     } catch (error) {
-      // The grant was just withdrawn, or history access, which is never reported, was refused.
+      // The grant was just withdrawn, or this is Android 13 or older, which may refuse a long range outright.
       if (!hasCode(error, 'PERMISSION_ERROR')) throw error;
-      return read(metric, lastDays(Math.min(to - from + 1, DAYS_WITHOUT_HISTORY_ACCESS), to));
+      return read(metric, { from: Math.max(from, firstCertainDay()), to });
     }
   },
 

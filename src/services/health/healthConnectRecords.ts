@@ -5,7 +5,7 @@ import {
   type AggregateResultRecordType,
 } from 'react-native-health-connect';
 
-import { dayOf, fromIsoDate, startOf, type DayRange, type DayValue } from '@/domain/days';
+import { dayOf, fromIsoDate, startOf, type Day, type DayRange, type DayValue } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
 
 import { midnights } from './samples';
@@ -51,6 +51,11 @@ export const SOURCES: Partial<Record<HealthMetric, RecordSource>> = {
   heartRate: source('HeartRate', (result) => result.BPM_AVG),
   restingHR: source('RestingHeartRate', (result) => result.BPM_AVG),
 };
+
+export async function hasRecordsBefore(recordType: AggregateResultRecordType, day: Day): Promise<boolean> {
+  const timeRangeFilter = { operator: 'before', endTime: startOf(day).toISOString() } as const;
+  return (await readRecords(recordType, { timeRangeFilter, pageSize: 1 })).records.length > 0;
+}
 
 /** Records overlap, so the newest sample need not be in the newest record. */
 export async function readLatestHeartRate(range: DayRange): Promise<DayValue | undefined> {

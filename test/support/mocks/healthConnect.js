@@ -1,5 +1,7 @@
 // Stands in for react-native-health-connect, with the reply shapes and error codes of its Kotlin source.
-import { recordWrite, state } from './healthState';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { daysOn, page, recordWrite, samplesOf, state, statistic } from './healthState';
 
 export { hold, state } from './healthState';
 
@@ -17,9 +19,9 @@ const TYPES = {
 export const failure = (code) => Object.assign(new Error(code), { code });
 const isGranted = (recordType) => ![...state.refused, ...state.neverAsked].includes(TYPES[recordType][0]);
 
-function check(recordType, { startTime, endTime } = {}) {
+function check(recordType, { startTime = 0 } = {}) {
   if (!state.started) throw failure('CLIENT_NOT_INITIALIZED');
-  const tooOld = Math.round((new Date(endTime) - new Date(startTime)) / 86_400_000) > state.historyDays;
+  const tooOld = state.oldAndroid && new Date(startTime) < state.readableFrom;
   if (recordType && (!isGranted(recordType) || tooOld)) throw failure('PERMISSION_ERROR');
 }
 
@@ -52,29 +54,47 @@ export const requestPermission = jest.fn(async (permissions) => {
 });
 
 /** Every day gets a bucket, with 0 where there is no data, and with a local time that has no zone. */
-export const aggregateGroupByPeriod = jest.fn(async ({ recordType, timeRangeFilter }) => {
+export const aggregateGroupByPeriod = jest.fn(async ({ recordType, timeRangeFilter, timeRangeSlicer }) => {
   check(recordType, timeRangeFilter);
   const [metric, toResult] = TYPES[recordType];
+  const days = { DAYS: 1, WEEKS: 7 }[timeRangeSlicer.period] * timeRangeSlicer.length;
+  const end = new Date(timeRangeFilter.endTime);
+  const edge = (index) => daysOn(timeRangeFilter.startTime, index * days);
   const buckets = [];
-  for (
-    const at = new Date(timeRangeFilter.startTime);
-    at < new Date(timeRangeFilter.endTime);
-    at.setDate(at.getDate() + 1)
-  ) {
-    const date = at.toLocaleDateString('en-CA');
+  for (let index = 0; edge(index) < end; index += 1) {
+    const value = statistic(
+      metric,
+      !recordType.includes('HeartRate'),
+      edge(index),
+      Math.min(end, edge(index + 1)),
+    );
     buckets.push({
-      startTime: `${date}T00:00`,
-      result: { dataOrigins: [], ...toResult(state.days[metric]?.[date] ?? 0) },
+      startTime: lightFormat(edge(index), "yyyy-MM-dd'T'HH:mm"),
+      result: { dataOrigins: [], ...toResult(value ?? 0) },
     });
   }
+  if (buckets.length === 0 || buckets.length > 5000) throw failure('ARGUMENT_VALIDATION_ERROR');
   return buckets;
 });
 
-export async function readRecords(recordType, { timeRangeFilter }) {
+/** Records are filtered and sorted by when they start, so a long one can hold samples newer than those after it. */
+export async function readRecords(recordType, { timeRangeFilter, ascendingOrder = true, pageSize = 1000 }) {
   check(recordType, timeRangeFilter);
+  if (pageSize < 1 || pageSize > 5000) throw failure('ARGUMENT_VALIDATION_ERROR');
+  const held =
+    recordType === 'HeartRate'
+      ? [...samplesOf(state.beats).map((sample) => [sample]), samplesOf(state.workout)]
+      : Object.keys(state.days[TYPES[recordType][0]] ?? {}).map((date) => [
+          { time: new Date(`${date}T00:00`) },
+        ]);
+  const from = Math.max(new Date(timeRangeFilter.startTime ?? 0), state.readableFrom);
+  const inRange = held.filter(
+    ([first]) => first?.time >= from && first.time < new Date(timeRangeFilter.endTime),
+  );
   return {
-    records: Object.entries(state.beats).map(([time, beatsPerMinute]) => ({
-      samples: [{ time: new Date(time).toISOString(), beatsPerMinute }],
+    records: page(inRange, ([first]) => first.time, ascendingOrder, pageSize).map((samples) => ({
+      startTime: samples[0].time.toISOString(),
+      samples: samples.map(({ time, value }) => ({ time: time.toISOString(), beatsPerMinute: value })),
     })),
   };
 }

@@ -1,5 +1,5 @@
 // Stands in for @kingstinct/react-native-healthkit, with the reply shapes of its Swift source.
-import { recordWrite, state } from './healthState';
+import { daysOn, page, recordWrite, samplesOf, state, statistic } from './healthState';
 
 export { hold, state } from './healthState';
 
@@ -34,26 +34,40 @@ function isReadable(id, unit) {
   return !state.refused.includes(metric);
 }
 
+/** Buckets lie whole intervals from the anchor. Samples that overlap the range's edges bring buckets from beyond it. */
 export const queryStatisticsCollectionForQuantity = jest.fn(
-  async (id, statistics, _anchor, _interval, { unit }) => {
-    const [metric, , statistic] = TYPES[id];
+  async (id, statistics, anchor, { day: days }, { unit, filter }) => {
+    const [metric, , own] = TYPES[id];
+    if (!(days >= 1)) throw new Error('The buckets would not be calendar days.');
     if (!isReadable(id, unit)) return [];
-    // Every day comes back, since samples that overlap the range's edges bring buckets from beyond it.
-    return Object.entries(state.days[metric] ?? {}).map(([date, quantity]) => ({
-      sources: [],
-      startDate: new Date(`${date}T00:00`),
-      ...(statistics.includes(statistic) && {
-        [statistic === 'cumulativeSum' ? 'sumQuantity' : 'averageQuantity']: { unit, quantity },
-      }),
-    }));
+    const { startDate, endDate } = filter.date;
+    const edge = (index) => daysOn(anchor, index * days);
+    const buckets = [];
+    for (
+      let index = Math.floor((startDate - anchor) / 86_400_000 / days) - 1;
+      edge(index) <= endDate;
+      index += 1
+    ) {
+      const summed = own === 'cumulativeSum';
+      const quantity = statistic(metric, summed, edge(index), edge(index + 1));
+      if (quantity === undefined) continue;
+      buckets.push({
+        sources: [],
+        startDate: edge(index),
+        ...(statistics.includes(own) && { [summed ? 'sumQuantity' : 'averageQuantity']: { unit, quantity } }),
+      });
+    }
+    return buckets;
   },
 );
 
-export async function queryQuantitySamples(id, { limit, ascending, unit }) {
-  const samples = Object.entries(isReadable(id, unit) ? state.beats : {})
-    .map(([time, quantity]) => ({ startDate: new Date(time), quantity, unit }))
-    .sort((a, b) => (ascending ? a.startDate - b.startDate : b.startDate - a.startDate));
-  return samples.slice(0, limit);
+/** A limit under 1 means all. */
+export async function queryQuantitySamples(id, { limit, ascending, unit, filter }) {
+  const { startDate = 0, endDate = Infinity } = filter?.date ?? {};
+  const samples = samplesOf(isReadable(id, unit) ? { ...state.beats, ...state.workout } : {})
+    .filter(({ time }) => time >= startDate && time < endDate)
+    .map(({ time, value }) => ({ startDate: time, quantity: value, unit }));
+  return page(samples, (sample) => sample.startDate, ascending, limit > 0 ? limit : Infinity);
 }
 
 export function lastRange() {
