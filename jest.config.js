@@ -1,6 +1,7 @@
 const shared = {
   testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/reports.js'],
 };
 
 /** The screens run once under each phone's preset, compiled as Metro compiles them. */
@@ -14,7 +15,7 @@ function phone(platform) {
     testMatch: ['<rootDir>/test/screens/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/phone.js'],
+    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/support/phone.js'],
     transform: { '^(?!.*node_modules).*[\\\\/]src[\\\\/].*\\.tsx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
@@ -29,7 +30,6 @@ module.exports = {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/test/{domain,services,native}/*.test.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/seed.js'],
     },
     phone('ios'),
     phone('android'),

@@ -3,11 +3,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { lazy } from 'react';
 
 import type { Environment } from '@/services/environment';
+import { attempt } from '@/services/report';
 
 /** The database opens, off the JavaScript thread, while the screens' code is still loading. */
 export function start(device: Environment): void {
   const headStart = [device.openRepository()];
-  void Promise.allSettled([preventAutoHideAsync(), ...headStart]);
+  void attempt('starting', Promise.all([preventAutoHideAsync(), ...headStart]));
   const environment: Environment = {
     ...device,
     openRepository: () => headStart.pop() ?? device.openRepository(),

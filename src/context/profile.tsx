@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import type { Profile } from '@/domain/model';
+import { attempt } from '@/services/report';
 
 import { useRequired } from './required';
 import { useServices } from './services';
@@ -17,7 +18,7 @@ export function ProfileProvider({
 
   // The profile always wins over the onboarded flag, so a flag that cannot be written does no harm.
   useEffect(() => {
-    void Promise.allSettled([profile ? preferences.mirror(profile) : preferences.clear()]);
+    void attempt('mirroring the profile', profile ? preferences.mirror(profile) : preferences.clear());
   }, [preferences, profile]);
 
   return (

@@ -1,5 +1,7 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+
+import { report } from '@/services/report';
 
 /** The first part of every query that reads measurements, so that one write outdates them all. */
 export const ENTRIES = 'entries';
@@ -12,6 +14,10 @@ export function createQueryClient(): QueryClient {
   });
   // All data is local: being offline pauses nothing, and stored values change only by the app's own writes.
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => report(`reading ${String(queryKey[0])}`, error),
+    }),
+    mutationCache: new MutationCache({ onError: (error) => report('an action', error) }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },

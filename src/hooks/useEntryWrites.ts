@@ -27,7 +27,7 @@ export function useEntriesChanged(): (places?: readonly EntryCursor[]) => Promis
   const { repository } = useServices();
   const client = useQueryClient();
   return async (places) => {
-    if (places) await refreshHistory(client, repository, places).catch(() => restartHistory(client));
+    if (places) await refreshHistory(client, repository, places);
     else restartHistory(client);
     // A first read that is still under way would otherwise land, as fresh, with what it saw before the write.
     void client.cancelQueries({ queryKey: [ENTRIES] });

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '@/context/confirm';
 import { health, PROVIDERS } from '@/locales/health';
 import { settings } from '@/locales/settings';
-import { explain } from '@/services/failure';
+import { announceFailure, explain } from '@/services/failure';
 import { toast } from '@/services/toast';
 
 import { useRemember } from './data/preferences';
@@ -28,7 +28,7 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
   const { name, directions } = PROVIDERS[store.provider];
 
   const openSystemPage = (): Promise<void> =>
-    store.manage().catch(() => toast.failed(health.openFailed(name)));
+    store.manage().catch((error) => announceFailure(health.openFailed(name), error));
 
   // Neither system can open on this app's own switches, so the way there is given first.
   async function leadToSystemPage(title: string): Promise<void> {
@@ -38,7 +38,9 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
 
   async function request(): Promise<boolean> {
     if (needsProvider) return openSystemPage().then(() => false);
-    const granted = await store.requestRead(store.metrics).catch(() => toast.failed(health.connectFailed));
+    const granted = await store
+      .requestRead(store.metrics)
+      .catch((error) => announceFailure(health.connectFailed, error));
     // Android stops showing its prompt after two refusals.
     if (granted === false) await leadToSystemPage(health.refusedTitle);
     return granted === true;

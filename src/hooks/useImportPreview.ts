@@ -17,7 +17,10 @@ interface ImportState {
   answer(about: keyof Answers, option: Question['options'][number]): void;
   waitingForAnswer: boolean;
   preview?: ImportPreview;
+  /** What is wrong with the file. */
   error: Error | null;
+  /** Given while the stored entries cannot be read. */
+  retry?: () => void;
 }
 
 async function scan(file: HeldFile): Promise<ScannedFile> {
@@ -51,6 +54,7 @@ export function useImportPreview(file: HeldFile): ImportState {
     answer: (about, option) => setAnswers((given) => ({ ...given, [about]: option })),
     waitingForAnswer: scanned.isSuccess && !settled,
     preview: preview.data,
-    error: scanned.error ?? stored.error ?? preview.error,
+    error: scanned.error ?? preview.error,
+    retry: stored.isError ? () => void stored.refetch() : undefined,
   };
 }

@@ -8,6 +8,7 @@ import { dayOf } from '@/domain/days';
 import type { Profile } from '@/domain/model';
 import { StorageError } from '@/services/database/repository';
 import type { Environment } from '@/services/environment';
+import { attempt, report } from '@/services/report';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { preferencesQuery } from './data/preferences';
@@ -17,7 +18,7 @@ import { overviewQuery } from './useOverview';
 type Opened = { services: Services; queryClient: QueryClient; profile: Profile | null } | StorageError;
 
 async function open({ openRepository, ...others }: Environment): Promise<Opened> {
-  void Promise.allSettled([others.files.removeCopies()]);
+  void attempt('removing copies of files', others.files.removeCopies());
   try {
     const repository = await openRepository();
     const queryClient = createQueryClient();
@@ -28,6 +29,7 @@ async function open({ openRepository, ...others }: Environment): Promise<Opened>
     ]);
     return { services: { ...others, repository }, queryClient, profile };
   } catch (error) {
+    report('opening the database', error);
     return error instanceof StorageError ? error : new StorageError('unreadable', error);
   }
 }

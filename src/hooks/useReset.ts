@@ -7,6 +7,7 @@ import { useServices } from '@/context/services';
 import { settings } from '@/locales/settings';
 import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
+import { attempt } from '@/services/report';
 import { toast } from '@/services/toast';
 
 import { useAction } from './useAction';
@@ -22,11 +23,14 @@ export function useReset(): () => void {
   async function erase(): Promise<void> {
     toast.withdrawAll();
     await repository.clearAll();
-    const outcomes = await Promise.allSettled([preferences.clear(), files.removeCopies()]);
+    const emptied = await attempt(
+      'emptying the caches',
+      Promise.all([preferences.clear(), files.removeCopies()]),
+    );
     showProfile(null);
     client.removeQueries();
     haptics.deleted();
-    if (outcomes.some(({ status }) => status === 'rejected')) toast.failed(settings.resetIncomplete);
+    if (!emptied) toast.failed(settings.resetIncomplete);
   }
 
   return useAction(

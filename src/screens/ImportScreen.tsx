@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ImportFile } from '@/components/transfer/ImportFile';
 import { usePickedFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
+import { attempt } from '@/services/report';
 
 export function ImportScreen(): ReactElement | null {
   const { files } = useServices();
@@ -12,7 +13,7 @@ export function ImportScreen(): ReactElement | null {
   useEffect(
     () => () => {
       setFile(null);
-      void Promise.allSettled([files.removeCopies()]);
+      void attempt('removing copies of files', files.removeCopies());
     },
     [files, setFile],
   );

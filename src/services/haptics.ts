@@ -7,9 +7,11 @@ import {
 } from 'expo-haptics';
 import { Platform } from 'react-native';
 
+import { attempt } from './report';
+
 /** Feedback is a courtesy: a phone that cannot give it carries on. */
 function play(effect: () => Promise<void>): void {
-  if (Platform.OS !== 'web') void Promise.allSettled([effect()]);
+  if (Platform.OS !== 'web') void attempt('haptic feedback', effect());
 }
 
 export const haptics = {

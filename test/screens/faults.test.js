@@ -3,9 +3,10 @@ import { openRepository } from '@/services/database/open';
 import { StorageError } from '@/services/database/repository';
 import * as series from '@/domain/series';
 
-import { launch, press, tab } from '../support/app';
+import { launch, log, pickFile, press, tab } from '../support/app';
 import { createMemoryRepository } from '../support/memoryRepository';
 import { daysAgo, profile } from '../support/records';
+import { reports } from '../support/reports';
 import { connectSqlJs } from '../support/sqlite';
 
 async function filledRepository() {
@@ -53,6 +54,8 @@ test('a screen’s crash is caught, and the other tabs still work', async () => 
   await launch();
   await tab('Progress');
   expect('Something went wrong').toBeShown();
+  expect('Error: a bug').toBeShown();
+  expect(reports).toEqual(['Failed: drawing a screen. Error: a bug']);
   await tab('Settings');
   expect('Export measurements').toBeShown();
   broken.mockRestore();
@@ -72,4 +75,21 @@ test('a crashed editor can be left', async () => {
   expect('Log your first weight.').toBeShown();
   broken.mockRestore();
   logged.mockRestore();
+});
+
+test('a failed save is reported once, with its cause and none of its values', async () => {
+  const { connection } = await launch();
+  await connection.exec('pragma query_only = on');
+  await log({ Weight: '77.7', Note: 'private' });
+  expect(reports).toEqual(['Failed: an action. Error: attempt to write a readonly database']);
+});
+
+test('a database that fails during an import is not blamed on the file', async () => {
+  const { repository } = await launch();
+  jest.spyOn(repository, 'mapMeasurements').mockRejectedValueOnce(new Error('disk I/O error'));
+  await tab('Settings');
+  await pickFile('Date,Weight (kg)\n2026-03-02,81.5');
+  expect('Your entries could not be read').toBeShown();
+  await press('Retry');
+  expect('Import 1 entry').toBeShown();
 });

@@ -37,10 +37,10 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => tr
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 jest.mock('expo-haptics', () => ({
-  selectionAsync: jest.fn(),
-  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
   AndroidHaptics: { Clock_Tick: 'clock-tick' },
-  notificationAsync: jest.fn(),
+  notificationAsync: jest.fn(async () => {}),
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
 }));
 

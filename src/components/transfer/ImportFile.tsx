@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, ReadFailure } from '@/components/ui/Notice';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -21,7 +21,7 @@ import { QuestionCard } from './QuestionCard';
 
 export function ImportFile({ file }: { file: HeldFile }): ReactElement {
   const { format } = useLocale();
-  const { questions, answers, answer, waitingForAnswer, preview, error } = useImportPreview(file);
+  const { questions, answers, answer, waitingForAnswer, preview, error, retry } = useImportPreview(file);
   const write = useImportWrite();
   const pickFile = usePickFile();
 
@@ -47,7 +47,7 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
   }
 
   return (
-    <Page header={<PageHeader title={transfer.import} />} footer={footer()}>
+    <Page header={<PageHeader title={transfer.import} />} footer={!retry && footer()}>
       <RowGroup>
         <Row lead={<IconDisc icon="document-text" tint="blue" />} title={file.name} />
       </RowGroup>
@@ -59,6 +59,7 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
           detail={error instanceof FileRefusal ? refusalMessage(error, format) : transfer.pickFailed}
         />
       )}
+      {retry && <ReadFailure onRetry={retry} />}
       {questions.map((question) => (
         <QuestionCard
           key={question.about}
@@ -70,7 +71,7 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
       {preview ? (
         <PreviewCards preview={preview} />
       ) : (
-        !error && !waitingForAnswer && <Skeleton card height={124} />
+        !error && !retry && !waitingForAnswer && <Skeleton card height={124} />
       )}
     </Page>
   );

@@ -13,6 +13,7 @@ import {
 } from '@/domain/history';
 import type { EntryCursor } from '@/domain/model';
 import type { Repository } from '@/services/database/repository';
+import { attempt } from '@/services/report';
 
 const HISTORY = 'history';
 const PAGE = 60;
@@ -25,9 +26,13 @@ function readPage(
   return repository.listCompared({ [direction === 'older' ? 'before' : 'after']: edge, limit: PAGE });
 }
 
-/** Starts the list afresh, which also shows the failure if the database cannot be read. */
 export function restartHistory(client: QueryClient): void {
   void client.resetQueries({ queryKey: [HISTORY] });
+}
+
+/** A list that has missed a read starts afresh, which shows the failure if it lasts. */
+async function orRestart(client: QueryClient, read: Promise<void>): Promise<void> {
+  if (!(await attempt('reading history', read))) restartHistory(client);
 }
 
 /** Reads again only the rows that a write at these places can alter, so its cost is the same however far one scrolled. */
@@ -39,8 +44,12 @@ export async function refreshHistory(
   for (const [queryKey, stretch] of client.getQueriesData<Stretch>({ queryKey: [HISTORY] })) {
     if (!stretch) return restartHistory(client);
     const ids = touchedBy(stretch, places);
-    const fresh = await repository.listCompared({ ids });
-    client.setQueryData<Stretch>(queryKey, (held) => held && refreshed(held, ids, fresh));
+    await orRestart(
+      client,
+      repository.listCompared({ ids }).then((fresh) => {
+        client.setQueryData<Stretch>(queryKey, (held) => held && refreshed(held, ids, fresh));
+      }),
+    );
   }
 }
 
@@ -80,7 +89,7 @@ export function useHistory(start?: EntryCursor): History {
 
   return {
     items: data && historyItems(data.rows),
-    loadMore: (direction) => void loadMore(direction).catch(() => restartHistory(client)),
+    loadMore: (direction) => void orRestart(client, loadMore(direction)),
     retry: isError ? () => void refetch() : undefined,
   };
 }

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services';
 import type { Preferences, Remembered } from '@/services/preferences';
+import { attempt } from '@/services/report';
 
 const KEY = ['preferences'];
 
@@ -22,6 +23,6 @@ export function useRemember(): (facts: Remembered) => Promise<void> {
   const client = useQueryClient();
   return async (facts) => {
     client.setQueryData<Remembered>(KEY, (held) => ({ ...held, ...facts }));
-    await Promise.allSettled([preferences.write(facts)]);
+    await attempt('keeping a preference', preferences.write(facts));
   };
 }

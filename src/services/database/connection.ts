@@ -1,3 +1,5 @@
+import { attempt } from '../report';
+
 export type SqlValue = string | number | null;
 
 /** The little that the repository needs of SQLite. */
@@ -16,7 +18,7 @@ export async function orCleanUp<Result>(
   try {
     return await work();
   } catch (error) {
-    await Promise.allSettled([cleanUp()]);
+    await attempt('cleaning up', cleanUp());
     throw error;
   }
 }

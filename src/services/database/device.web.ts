@@ -1,3 +1,4 @@
+import { attempt } from '../report';
 import type { Connection } from './connection';
 import { connect } from './expoConnection';
 import { StorageError } from './repository';
@@ -26,6 +27,6 @@ let locked: Promise<void> | undefined;
 export async function connectOnDevice(fileName: string): Promise<Connection> {
   await (locked ??= lockForThisPage());
   // Unasked, a browser may evict the data when space runs low. Its answer may wait on a prompt.
-  void Promise.allSettled([navigator.storage.persist()]);
+  void attempt('asking to keep the data', navigator.storage.persist());
   return connect(fileName);
 }

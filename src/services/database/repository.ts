@@ -47,6 +47,6 @@ export class StorageError extends Error {
     readonly fault: StorageFault,
     cause?: unknown,
   ) {
-    super(cause instanceof Error ? cause.message : '');
+    super(cause instanceof Error ? cause.message : '', { cause });
   }
 }

@@ -4,6 +4,7 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import type { Measurement } from '@/domain/model';
 
+import { attempt } from '../report';
 import { inTransaction, type Connection } from './connection';
 import { selectCompared, selectDailyMeans, selectEntries } from './entryQueries';
 import type { Repository } from './repository';
@@ -24,6 +25,7 @@ export function createSqliteRepository(connection: Connection): Repository {
   let queue: Promise<unknown> = Promise.resolve();
   function inTurn<Result>(work: () => PromiseLike<Result>): Promise<Result> {
     const result = queue.then(work).catch(throwCause);
+    // The caller gets the error; the next call only waits.
     queue = Promise.allSettled([result]);
     return result;
   }
@@ -84,7 +86,7 @@ export function createSqliteRepository(connection: Connection): Repository {
           await db.delete(profile);
         });
         // The rows are already overwritten; this only shrinks the file, so its failure is not the reset's.
-        await Promise.allSettled([connection.exec('vacuum')]);
+        await attempt('shrinking the database', connection.exec('vacuum'));
       }),
   };
 }
