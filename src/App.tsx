@@ -5,16 +5,31 @@ import { ConfirmProvider } from '@/components/shell/ConfirmProvider';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { Fault } from '@/components/shell/Fault';
 import { Frame } from '@/components/shell/Frame';
-import { LocaleProvider } from '@/context/locale';
+import { useLaunch } from '@/components/shell/useLaunch';
 import { PickedFileProvider } from '@/context/pickedFile';
-import { ProfileProvider } from '@/context/profile';
+import { ProfileContext } from '@/context/profile';
 import { ServicesContext } from '@/context/services';
-import { ThemeProvider } from '@/context/theme';
-import { useLaunch } from '@/hooks/useLaunch';
+import { useStoredProfile } from '@/hooks/data/profile';
 import { Navigation } from '@/navigation/Navigation';
 import { StorageError } from '@/services/database/repository';
 import { isOutOfSpace } from '@/services/database/space';
 import type { Environment } from '@/services/environment';
+
+function Screens(): ReactElement {
+  return (
+    <ProfileContext value={useStoredProfile()}>
+      <Frame>
+        <CrashBoundary>
+          <PickedFileProvider>
+            <ConfirmProvider>
+              <Navigation />
+            </ConfirmProvider>
+          </PickedFileProvider>
+        </CrashBoundary>
+      </Frame>
+    </ProfileContext>
+  );
+}
 
 export function App({ environment }: { environment: Environment }): ReactElement | null {
   const { opened, retry } = useLaunch(environment);
@@ -22,36 +37,16 @@ export function App({ environment }: { environment: Environment }): ReactElement
   if (!opened) return null;
   if (opened instanceof StorageError) {
     return (
-      <ThemeProvider>
-        <Frame>
-          <Fault
-            fault={isOutOfSpace(opened) ? 'space' : opened.fault}
-            cause={opened.message}
-            onRetry={retry}
-          />
-        </Frame>
-      </ThemeProvider>
+      <Frame>
+        <Fault fault={isOutOfSpace(opened) ? 'space' : opened.fault} cause={opened.message} onRetry={retry} />
+      </Frame>
     );
   }
 
   return (
     <ServicesContext value={opened.services}>
       <QueryClientProvider client={opened.queryClient}>
-        <ProfileProvider initial={opened.profile}>
-          <ThemeProvider>
-            <Frame>
-              <CrashBoundary>
-                <LocaleProvider>
-                  <PickedFileProvider>
-                    <ConfirmProvider>
-                      <Navigation />
-                    </ConfirmProvider>
-                  </PickedFileProvider>
-                </LocaleProvider>
-              </CrashBoundary>
-            </Frame>
-          </ThemeProvider>
-        </ProfileProvider>
+        <Screens />
       </QueryClientProvider>
     </ServicesContext>
   );

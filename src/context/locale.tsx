@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { dayOf, type Day } from '@/domain/days';
@@ -31,19 +30,16 @@ function currentLocale(): Locale {
   };
 }
 
-/** Follows the device's date and time zone. In another zone entries fall on other days, so all are read again. */
+/** Follows the device's date and time zone. */
 export function LocaleProvider({ children }: PropsWithChildren): ReactElement {
-  const client = useQueryClient();
   const [locale, setLocale] = useState(currentLocale);
 
   useEffect(
     () =>
       watchClock(() => {
-        const travelled = deviceZone() !== locale.zone;
-        if (travelled) void client.invalidateQueries();
-        if (travelled || dayOf(new Date()) !== locale.today) setLocale(currentLocale());
+        if (deviceZone() !== locale.zone || dayOf(new Date()) !== locale.today) setLocale(currentLocale());
       }),
-    [client, locale],
+    [locale],
   );
 
   return <LocaleContext value={locale}>{children}</LocaleContext>;

@@ -6,13 +6,13 @@ import { useColorScheme } from 'react-native';
 import { applyAppearance } from '@/services/appearance';
 import { PALETTES, type Palette } from '@/theme/palette';
 
-import { useStoredProfile } from './profile';
+import { useProfileIfAny } from './profile';
 import { useRequired } from './required';
 
 const ThemeContext = createContext<Palette | null>(null);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const choice = useStoredProfile()?.theme ?? 'system';
+  const choice = useProfileIfAny()?.theme ?? 'system';
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = PALETTES[choice === 'system' ? system : choice];
 

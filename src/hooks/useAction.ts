@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { announceFailure } from '@/services/failure';
+
 export interface Action<Args extends unknown[] = []> {
   run(...args: Args): void;
   busy: boolean;
@@ -8,15 +10,15 @@ export interface Action<Args extends unknown[] = []> {
   error: Error | null;
 }
 
-/** Work started by a tap. Another tap while it runs does nothing. */
+/** Work started by a tap. Another tap while it runs does nothing. `failure` is the toast for when it fails. */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<void>,
-  onFailure?: (error: Error) => void,
+  failure?: string,
 ): Action<Args> {
   const running = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (args: Args) => work(...args),
-    onError: onFailure,
+    onError: (cause) => failure && announceFailure(failure, cause),
     onSettled: () => {
       running.current = false;
     },

@@ -1,16 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useConfirm } from '@/context/confirm';
 import { health, PROVIDERS } from '@/locales/health';
 import { settings } from '@/locales/settings';
-import { announceFailure, explain } from '@/services/failure';
-import { toast } from '@/services/toast';
+import { announceFailure } from '@/services/failure';
 
-import { useRemember } from './data/preferences';
-import { HEALTH } from './queryClient';
+import { useSetHealthConnected, type HealthLink } from './data/health';
 import { useAction } from './useAction';
-import type { PresentStore } from './useHealthStore';
-import { useUpdateProfile } from './useProfileWrite';
 
 interface HealthAccess {
   /** Shows the system's prompt, or leads to the provider's installation. True once there is access. */
@@ -20,11 +14,9 @@ interface HealthAccess {
   manage(): void;
 }
 
-export function useHealthAccess({ store, needsProvider }: PresentStore): HealthAccess {
-  const client = useQueryClient();
+export function useHealthAccess({ store, status }: HealthLink): HealthAccess {
   const confirm = useConfirm();
-  const remember = useRemember();
-  const update = useUpdateProfile();
+  const setConnected = useSetHealthConnected();
   const { name, directions } = PROVIDERS[store.provider];
 
   const openSystemPage = (): Promise<void> =>
@@ -37,7 +29,7 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
   }
 
   async function request(): Promise<boolean> {
-    if (needsProvider) return openSystemPage().then(() => false);
+    if (status === 'needsProvider') return openSystemPage().then(() => false);
     const granted = await store
       .requestRead(store.metrics)
       .catch((error) => announceFailure(health.connectFailed, error));
@@ -46,20 +38,14 @@ export function useHealthAccess({ store, needsProvider }: PresentStore): HealthA
     return granted === true;
   }
 
-  const setConnected = useAction(
-    async (healthConnected: boolean) => {
-      if (healthConnected && !(await request())) return;
-      await update({ healthConnected });
-      if (healthConnected) await remember({ healthHidden: '' });
-      else client.removeQueries({ queryKey: [HEALTH] });
-    },
-    (error) => toast.failed(explain(settings.saveFailed, error)),
-  );
+  const change = useAction(async (connected: boolean) => {
+    if (!connected || (await request())) await setConnected(connected);
+  }, settings.saveFailed);
 
   return {
     request,
-    connect: () => setConnected.run(true),
-    disconnect: () => setConnected.run(false),
+    connect: () => change.run(true),
+    disconnect: () => change.run(false),
     manage: () => void leadToSystemPage(health.manageTitle),
   };
 }

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { usePickedFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
 import { transfer } from '@/locales/transfer';
-import { toast } from '@/services/toast';
 
 import { useAction } from './useAction';
 
@@ -13,13 +12,10 @@ export function usePickFile(): () => void {
   const { files } = useServices();
   const navigation = useNavigation();
   const [, setFile] = usePickedFile();
-  return useAction(
-    async () => {
-      const file = await files.pick();
-      if (!file) return;
-      setFile({ ...file, id: randomUUID() });
-      navigation.navigate('Import');
-    },
-    () => toast.failed(transfer.pickFailed),
-  ).run;
+  return useAction(async () => {
+    const file = await files.pick();
+    if (!file) return;
+    setFile({ ...file, id: randomUUID() });
+    navigation.navigate('Import');
+  }, transfer.pickFailed).run;
 }

@@ -8,5 +8,6 @@ export interface Conventions {
   monthFirst: boolean;
   clock24: boolean;
   firstWeekday: Weekday;
-  unitSystem: UnitSystem;
+  /** What the region uses, and onboarding starts in. */
+  regionalUnits: UnitSystem;
 }

@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ReloadAfterTravel } from '@/components/shell/ReloadAfterTravel';
 import { TapShield } from '@/components/shell/TapShield';
 import { Toaster } from '@/components/shell/Toaster';
-import { useStoredProfile } from '@/context/profile';
+import { Travel } from '@/components/shell/Travel';
+import { useProfileIfAny } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
 import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
@@ -41,7 +41,7 @@ function presented(as: 'card' | 'fullScreenModal', still: boolean): NativeStackN
 export function Navigation(): ReactElement {
   const palette = usePalette();
   const still = useReducedMotion();
-  const onboarded = useStoredProfile() !== null;
+  const onboarded = useProfileIfAny() !== null;
   const modal = presented('fullScreenModal', still);
   const theme = {
     ...DefaultTheme,
@@ -61,7 +61,7 @@ export function Navigation(): ReactElement {
           <>
             {children}
             <Toaster overTabs={state.index === 0} />
-            <ReloadAfterTravel onTabs={onboarded && state.index === 0} />
+            <Travel onTabs={onboarded && state.index === 0} />
           </>
         )}
         screenLayout={({ children }) => (

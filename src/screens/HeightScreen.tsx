@@ -6,30 +6,27 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { Footnote } from '@/components/ui/Section';
 import { useProfile } from '@/context/profile';
-import { useAction } from '@/hooks/useAction';
-import { useFormExit } from '@/hooks/useFormExit';
+import { useUpdateProfile } from '@/hooks/data/profile';
 import { useHeightForm } from '@/hooks/useHeightForm';
-import { useUpdateProfile } from '@/hooks/useProfileWrite';
+import { useSave } from '@/hooks/useSave';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
 import { explain } from '@/services/failure';
-import { haptics } from '@/services/haptics';
-import { toast } from '@/services/toast';
 
 export function HeightScreen(): ReactElement {
   const profile = useProfile();
   const form = useHeightForm(profile.heightCm, profile.unitSystem);
-  const exit = useFormExit(form.unsaved);
   const update = useUpdateProfile();
 
-  const save = useAction(async () => {
-    const heightCm = form.submit();
-    if (heightCm === null) return;
-    await update({ heightCm });
-    haptics.saved();
-    toast.done(editor.heightSaved);
-    exit.leave();
-  });
+  const save = useSave(
+    async () => {
+      const heightCm = form.submit();
+      if (heightCm === null) return null;
+      await update({ heightCm });
+      return editor.heightSaved;
+    },
+    { unsaved: form.unsaved },
+  );
 
   return (
     <Page

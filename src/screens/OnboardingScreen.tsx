@@ -5,29 +5,29 @@ import { HeightStep } from '@/components/onboarding/HeightStep';
 import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
 import { useLocale } from '@/context/locale';
 import type { Instant } from '@/domain/model';
+import { useHealthLink } from '@/hooks/data/health';
+import { useCreateProfile } from '@/hooks/data/profile';
 import { useAction } from '@/hooks/useAction';
-import { useHealthStore } from '@/hooks/useHealthStore';
 import { useHeightForm } from '@/hooks/useHeightForm';
-import { useCreateProfile } from '@/hooks/useProfileWrite';
 
 export function OnboardingScreen(): ReactElement {
-  const present = useHealthStore();
-  const form = useHeightForm(null, useLocale().unitSystem);
+  const link = useHealthLink();
+  const form = useHeightForm(null, useLocale().regionalUnits);
   const create = useAction(useCreateProfile());
   const [acceptedAt, setAcceptedAt] = useState<Instant | null>(null);
   const [givenCm, setGivenCm] = useState<number | null>(null);
 
   if (acceptedAt === null) return <WelcomeStep onAccept={() => setAcceptedAt(new Date().toISOString())} />;
 
-  const steps = { total: present ? 3 : 2, saveError: create.error };
+  const steps = { total: link ? 3 : 2, saveError: create.error };
   const finish = (heightCm: number, healthConnected: boolean): void =>
     create.run({ heightCm, healthConnected, unitSystem: form.system, disclaimerAcceptedAt: acceptedAt });
 
-  if (present && givenCm !== null) {
+  if (link && givenCm !== null) {
     return (
       <HealthStep
         place={{ ...steps, number: 3, onBack: () => setGivenCm(null) }}
-        present={present}
+        link={link}
         onDone={(connected) => finish(givenCm, connected)}
       />
     );
@@ -35,7 +35,7 @@ export function OnboardingScreen(): ReactElement {
 
   const next = (): void => {
     const heightCm = form.submit();
-    if (present) setGivenCm(heightCm);
+    if (link) setGivenCm(heightCm);
     else if (heightCm !== null) finish(heightCm, false);
   };
   return (

@@ -9,26 +9,24 @@ import { Headline } from '@/components/progress/Headline';
 import { MetricPicker } from '@/components/progress/MetricPicker';
 import { NoChart } from '@/components/progress/NoChart';
 import { SummaryCard } from '@/components/progress/SummaryCard';
+import { useProgress } from '@/components/progress/useProgress';
 import { Card } from '@/components/ui/Card';
 import { InSight } from '@/components/ui/InSight';
 import { ReadFailure } from '@/components/ui/Notice';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
-import { useProfile } from '@/context/profile';
 import { BODY_METRICS, isHealthMetric, type Metric } from '@/domain/metrics';
 import { FIXED_PERIODS, PERIODS, type Period } from '@/domain/periods';
-import { useHealthStore } from '@/hooks/useHealthStore';
+import { useHealthLink } from '@/hooks/data/health';
 import { useOpen } from '@/hooks/useOpen';
-import { useProgress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
 import { health } from '@/locales/health';
 import { progress as words } from '@/locales/progress';
 
 export function ProgressScreen({ route }: { route: { params?: { metric: Metric } } }): ReactElement {
   const open = useOpen();
-  const present = useHealthStore();
-  const { healthConnected } = useProfile();
+  const link = useHealthLink();
   const [chosen, setChosen] = useState<Period>('30D');
   const metric = route.params?.metric ?? 'weight';
   const fromStore = isHealthMetric(metric);
@@ -41,7 +39,7 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
         <TabTitle title={common.tabs.Progress} />
       </InSight>
       <MetricPicker
-        metrics={[...BODY_METRICS, ...(present?.store.metrics ?? [])]}
+        metrics={[...BODY_METRICS, ...(link?.store.metrics ?? [])]}
         value={metric}
         onChange={open.progress}
       />
@@ -65,7 +63,7 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
           {retryHealth && <RetryRow title={health.notUpdated} onRetry={retryHealth} />}
           <SummaryCard progress={progress} />
           {!fromStore && <BodyFacts progress={progress} />}
-          {metric === 'weight' && present && healthConnected && (
+          {metric === 'weight' && link?.status === 'connected' && (
             <ActivityFacts range={progress.series.range} />
           )}
         </>

@@ -7,18 +7,18 @@ import { HealthSettings } from '@/components/settings/HealthSettings';
 import { ThemePicker } from '@/components/settings/ThemePicker';
 import { SectionLabel } from '@/components/ui/Section';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
-import { useHealthStore } from '@/hooks/useHealthStore';
+import { useHealthLink } from '@/hooks/data/health';
 import { common } from '@/locales/common';
 import { settings } from '@/locales/settings';
 
 export function SettingsScreen({ route }: { route: { params?: { show: 'health' } } }): ReactElement {
-  const present = useHealthStore();
+  const link = useHealthLink();
   return (
     <TabPage>
       <TabTitle title={common.tabs.Settings} />
       <SectionLabel title={settings.body} />
       <BodySettings />
-      {present && <HealthSettings present={present} cue={route.params} />}
+      {link && <HealthSettings link={link} cue={route.params} />}
       <SectionLabel title={settings.theme} />
       <ThemePicker />
       <SectionLabel title={settings.yourData} />

@@ -30,6 +30,6 @@ export function deviceConventions(): Conventions {
     monthFirst: date.indexOf('11') < date.indexOf('22'),
     clock24: uses24hourClock ?? probe.toLocaleTimeString(tag, { hour: 'numeric' }).includes('13'),
     firstWeekday: WEEKDAYS[firstWeekday ? firstWeekday - 1 : firstWeekdayOf(tag)] ?? 1,
-    unitSystem: imperial ? 'imperial' : 'metric',
+    regionalUnits: imperial ? 'imperial' : 'metric',
   };
 }

@@ -9,7 +9,6 @@ export function explain(what: string, error: unknown): string {
   return isOutOfSpace(error) ? `${faults.space.title}. ${what}` : what;
 }
 
-/** For a failure outside a query or a mutation, whose caches report their own. */
 export function announceFailure(what: string, error: unknown): void {
   report('an action', error);
   toast.failed(explain(what, error));

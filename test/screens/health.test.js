@@ -84,6 +84,12 @@ test('a provider that needs installing says so and leads there', async () => {
   expect('Connect health data').toBeShown();
 });
 
+test('a connected profile whose provider is gone counts as not connected on Progress too', async () => {
+  await connected(createFakeHealthStore('outdated'), [daysAgo(3, 71), daysAgo(0, 70)]);
+  await tab('Progress');
+  expect(names('group', 'Steps')).toEqual([]);
+});
+
 test('when nothing is granted it stays unconnected, reads nothing, and offers the system page', async () => {
   const store = {
     ...createFakeHealthStore('granted'),

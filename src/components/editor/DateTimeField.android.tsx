@@ -5,8 +5,9 @@ import { PillButton } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { dayOf } from '@/domain/days';
-import type { FormField } from '@/hooks/useEntryForm';
 import { editor } from '@/locales/editor';
+
+import type { FormField } from './useEntryForm';
 
 export function DateTimeField({ field }: { field: FormField }): ReactElement {
   const { format, clock24 } = useLocale();

@@ -2,9 +2,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 
 import { usePalette } from '@/context/theme';
-import type { FormField } from '@/hooks/useEntryForm';
 import { editor } from '@/locales/editor';
 import { TINTS } from '@/theme/palette';
+
+import type { FormField } from './useEntryForm';
 
 /** The iOS field; Android and the browser have twins. */
 export function DateTimeField({ field }: { field: FormField }): ReactElement {

@@ -4,10 +4,11 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { toIsoDate } from '@/domain/days';
-import type { FormField } from '@/hooks/useEntryForm';
 import { editor } from '@/locales/editor';
 import { TOUCH_TARGET } from '@/theme/layout';
 import { FONTS } from '@/theme/type';
+
+import type { FormField } from './useEntryForm';
 
 const toLocal = (date: Date): string => lightFormat(date, "yyyy-MM-dd'T'HH:mm");
 

@@ -13,13 +13,13 @@ import { unitOf } from '@/domain/metrics';
 import type { EntryCursor } from '@/domain/model';
 import { readingOf } from '@/domain/readings';
 import { useEntryBefore } from '@/hooks/data/entries';
-import type { EntryForm } from '@/hooks/useEntryForm';
 import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
 import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
 
 import { DateTimeField } from './DateTimeField';
 import { NoteRow } from './NoteRow';
+import type { EntryForm } from './useEntryForm';
 
 interface Props {
   form: EntryForm;

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Button, RoundButton } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Page, PageHeader } from '@/components/ui/Page';
-import { useEditor, type EditorSubject } from '@/hooks/useEditor';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
 
 import { DetailsCard } from './DetailsCard';
+import { useEditor, type EditorSubject } from './useEditor';
 import { WeightCard } from './WeightCard';
 
 export function EntryEditor(subject: EditorSubject): ReactElement {

@@ -8,9 +8,10 @@ import { InSight } from '@/components/ui/InSight';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { MAX_NOTE_LENGTH, noteLength } from '@/domain/validation';
-import type { FormField } from '@/hooks/useEntryForm';
 import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
+
+import type { FormField } from './useEntryForm';
 
 const FITS_BESIDE_TITLE = 18;
 const COUNT_FROM = MAX_NOTE_LENGTH - 100;

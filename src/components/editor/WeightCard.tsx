@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { BigInput } from '@/components/ui/BigInput';
 import { CornerButton, PillButton } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
-import { BigInput } from '@/components/ui/BigInput';
 import { Ruler } from '@/components/ui/ruler/Ruler';
 import type { RulerScale } from '@/components/ui/ruler/scale';
 import { useLocale } from '@/context/locale';
@@ -11,15 +11,14 @@ import { unitOf } from '@/domain/metrics';
 import type { EntryCursor } from '@/domain/model';
 import { fromUnit, toUnit } from '@/domain/units';
 import { shownLimits } from '@/domain/validation';
-import { useEntryBefore } from '@/hooks/data/entries';
-import type { EntryForm } from '@/hooks/useEntryForm';
-import { useOverview } from '@/hooks/useOverview';
+import { useEntryBefore, useOverview } from '@/hooks/data/entries';
 import { editor } from '@/locales/editor';
 import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
 import { withUnit } from '@/locales/numberFormat';
 
 import { BmiPreview } from './BmiPreview';
 import { RulerCard } from './RulerCard';
+import type { EntryForm } from './useEntryForm';
 
 /** Where the ruler rests before there is any weight. */
 const FIRST_RESTING_KG = 70;

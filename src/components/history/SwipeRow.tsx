@@ -7,12 +7,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { HistoryEntry } from '@/domain/history';
-import { useEntryWrites } from '@/hooks/useEntryWrites';
 import { useOpen } from '@/hooks/useOpen';
+import { useRemoveEntry } from '@/hooks/useRemoveEntry';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
-import { explain } from '@/services/failure';
-import { toast } from '@/services/toast';
+import { announceFailure } from '@/services/failure';
 import { RADIUS } from '@/theme/layout';
 import { DESTRUCTIVE } from '@/theme/palette';
 
@@ -21,7 +20,7 @@ import { SWIPE_WIDTH, useSwipe } from './useSwipe';
 
 export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
   const open = useOpen();
-  const { remove } = useEntryWrites();
+  const remove = useRemoveEntry();
   const { gesture, offset, phase, close } = useSwipe(item.key);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -33,7 +32,7 @@ export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
 
   function askToDelete(): void {
     close();
-    remove(item.entry).catch((error) => toast.failed(explain(editor.deleteFailed, error)));
+    remove(item.entry).catch((error) => announceFailure(editor.deleteFailed, error));
   }
 
   return (

@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { IconDisc, MetricDisc } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Row, RowGroup } from '@/components/ui/Row';
+import type { HealthLink } from '@/hooks/data/health';
 import { useAction } from '@/hooks/useAction';
 import { useHealthAccess } from '@/hooks/useHealthAccess';
-import type { PresentStore } from '@/hooks/useHealthStore';
 import { health, PROVIDERS } from '@/locales/health';
 import { METRIC_NAMES } from '@/locales/metrics';
 import { onboarding } from '@/locales/onboarding';
@@ -15,13 +15,13 @@ import { Step, type StepPlace } from './Step';
 
 interface Props {
   place: StepPlace;
-  present: PresentStore;
+  link: HealthLink;
   onDone: (connected: boolean) => void;
 }
 
-export function HealthStep({ place, present, onDone }: Props): ReactElement {
-  const { store, needsProvider } = present;
-  const access = useHealthAccess(present);
+export function HealthStep({ place, link, onDone }: Props): ReactElement {
+  const { store, status } = link;
+  const access = useHealthAccess(link);
   const connect = useAction(async () => {
     if (await access.request()) onDone(true);
   });
@@ -33,11 +33,8 @@ export function HealthStep({ place, present, onDone }: Props): ReactElement {
       detail={onboarding.healthDetail(PROVIDERS[store.provider].name)}
       buttons={
         <>
-          <InlineError message={needsProvider && health.needsProvider} centered />
-          <Button
-            label={health.statuses[needsProvider ? 'needsProvider' : 'notConnected'].button.label}
-            onPress={connect.run}
-          />
+          <InlineError message={status === 'needsProvider' && health.needsProvider} centered />
+          <Button label={health.statuses[status].button.label} onPress={connect.run} />
           <Button kind="plain" label={onboarding.skip} onPress={() => onDone(false)} />
         </>
       }

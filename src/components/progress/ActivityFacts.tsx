@@ -10,7 +10,7 @@ import type { DayRange } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
 import { unitOf } from '@/domain/metrics';
 import { dailyAverage } from '@/domain/series';
-import { useHealthReadings, type ReadingsState } from '@/hooks/useHealthReadings';
+import { useHealthReadings, type ReadingsState } from '@/hooks/data/health';
 import { health } from '@/locales/health';
 import { METRIC_NAMES } from '@/locales/metrics';
 import { progress } from '@/locales/progress';

@@ -6,11 +6,11 @@ import { useProfile } from '@/context/profile';
 import { waistToHeight } from '@/domain/bmi';
 import { toUnit } from '@/domain/units';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
-import type { Progress } from '@/hooks/useProgress';
 import { withUnit } from '@/locales/numberFormat';
 import { progress as words } from '@/locales/progress';
 
 import { Fact } from './Fact';
+import type { Progress } from './useProgress';
 
 export function BodyFacts({
   progress: { metric, newest, series, unit },

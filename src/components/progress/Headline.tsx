@@ -8,10 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { classifyBmi } from '@/domain/bmi';
 import { useFontScale } from '@/hooks/useFontScale';
-import type { Progress } from '@/hooks/useProgress';
 import { useReadingNote } from '@/hooks/useReadingNote';
 import { common } from '@/locales/common';
 import { UNIT_SYMBOLS } from '@/locales/metrics';
+
+import type { Progress } from './useProgress';
 
 const HALF_A_CHARACTER = 3.6;
 const MAX_SCALE = 1.5;

@@ -10,13 +10,13 @@ import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
 import { isHealthMetric } from '@/domain/metrics';
 import { useOpen } from '@/hooks/useOpen';
-import type { Progress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
 import { health, PROVIDERS } from '@/locales/health';
 import { progress as words } from '@/locales/progress';
 import { RADIUS } from '@/theme/layout';
 
 import { CHART_HEIGHT } from './chart/plot';
+import type { Progress } from './useProgress';
 
 /** Stands in the chart's place, at the chart's height. */
 export function NoChart({ progress: { metric, series, absence } }: { progress: Progress }): ReactElement {

@@ -8,12 +8,13 @@ import { useLocale } from '@/context/locale';
 import { isActivity, isHealthMetric } from '@/domain/metrics';
 import { endsOnReading, FIGURES } from '@/domain/summary';
 import { useFontScale } from '@/hooks/useFontScale';
-import type { Progress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
 import { UNIT_SYMBOLS } from '@/locales/metrics';
 import { withUnit } from '@/locales/numberFormat';
 import { figureText, progress as words } from '@/locales/progress';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
+
+import type { Progress } from './useProgress';
 
 /** In points, at the usual text size: a figure's character, its unit's, and the least gap to the next figure. */
 const ROOM = { digit: 11.5, letter: 7, gap: 10 };

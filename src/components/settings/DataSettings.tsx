@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/Icon';
 import { RowButton, RowGroup } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
-import { useExport } from '@/hooks/useExport';
 import { usePickFile } from '@/hooks/usePickFile';
-import { useReset } from '@/hooks/useReset';
 import { settings } from '@/locales/settings';
 import { transfer } from '@/locales/transfer';
+
+import { useExport } from './useExport';
+import { useReset } from './useReset';
 
 export function DataSettings(): ReactElement {
   const { format } = useLocale();

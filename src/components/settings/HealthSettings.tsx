@@ -5,16 +5,14 @@ import { IconTile } from '@/components/ui/Icon';
 import { InSight } from '@/components/ui/InSight';
 import { Row, RowButton, RowGroup } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/Section';
-import { useProfile } from '@/context/profile';
+import type { HealthLink } from '@/hooks/data/health';
 import { useHealthAccess } from '@/hooks/useHealthAccess';
-import type { PresentStore } from '@/hooks/useHealthStore';
 import { health } from '@/locales/health';
 import { TINTS } from '@/theme/palette';
 
-export function HealthStatusRow({ present }: { present: PresentStore }): ReactElement {
-  const { healthConnected } = useProfile();
-  const { connect, manage } = useHealthAccess(present);
-  const status = present.needsProvider ? 'needsProvider' : healthConnected ? 'connected' : 'notConnected';
+export function HealthStatusRow({ link }: { link: HealthLink }): ReactElement {
+  const { connect, manage } = useHealthAccess(link);
+  const { status } = link;
   const { title, detail, button } = health.statuses[status];
   return (
     <Row lead={<IconTile name="heart" color={TINTS.coral} />} title={title} detail={detail}>
@@ -23,17 +21,16 @@ export function HealthStatusRow({ present }: { present: PresentStore }): ReactEl
   );
 }
 
-export function HealthSettings({ present, cue }: { present: PresentStore; cue?: object }): ReactElement {
-  const { healthConnected } = useProfile();
-  const { disconnect } = useHealthAccess(present);
+export function HealthSettings({ link, cue }: { link: HealthLink; cue?: object }): ReactElement {
+  const { disconnect } = useHealthAccess(link);
   return (
     <>
       <InSight cue={cue}>
         <SectionLabel title={health.title} />
       </InSight>
       <RowGroup>
-        <HealthStatusRow present={present} />
-        {healthConnected && (
+        <HealthStatusRow link={link} />
+        {link.status === 'connected' && (
           <RowButton lead={<IconTile name="pause" />} title={health.disconnect} onPress={disconnect} />
         )}
       </RowGroup>

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { THEME_CHOICES } from '@/domain/model';
-import { useChangeSetting } from '@/hooks/useProfileWrite';
+import { useChangeSetting } from '@/hooks/data/profile';
 import { settings } from '@/locales/settings';
 
 import { ThemeMiniature } from './ThemeMiniature';

@@ -5,11 +5,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { KeyboardProvider } from '@/components/ui/keyboard';
-import { usePalette } from '@/context/theme';
+import { LocaleProvider } from '@/context/locale';
+import { ThemeProvider, usePalette } from '@/context/theme';
 import { COLUMN_WIDTH } from '@/theme/layout';
 
 /** The themed ground, with a centred column on a wide screen. The splash lifts once it is laid out. */
-export function Frame({ children }: PropsWithChildren): ReactElement {
+function Ground({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
   return (
     <GestureHandlerRootView style={[styles.ground, { backgroundColor: palette.page }]}>
@@ -21,6 +22,17 @@ export function Frame({ children }: PropsWithChildren): ReactElement {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** What every screen needs, a fault's too. */
+export function Frame({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ThemeProvider>
+      <LocaleProvider>
+        <Ground>{children}</Ground>
+      </LocaleProvider>
+    </ThemeProvider>
   );
 }
 

@@ -12,7 +12,7 @@ import { useProfile } from '@/context/profile';
 import type { Day, DayValue } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
 import { isActivity, unitOf } from '@/domain/metrics';
-import { type Absence, type ReadingsState } from '@/hooks/useHealthReadings';
+import type { Absence, ReadingsState } from '@/hooks/data/health';
 import { useOpen } from '@/hooks/useOpen';
 import { useReadingNote } from '@/hooks/useReadingNote';
 import { health } from '@/locales/health';

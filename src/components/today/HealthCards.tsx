@@ -5,11 +5,9 @@ import { PillButton } from '@/components/ui/Button';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { RowGroup, Spread } from '@/components/ui/Row';
 import { CardRow, SectionTitle } from '@/components/ui/Section';
-import { useProfile } from '@/context/profile';
 import { METRICS } from '@/domain/metrics';
+import { useHealthLink, useHealthReadings } from '@/hooks/data/health';
 import { useRemember, useRemembered } from '@/hooks/data/preferences';
-import { useHealthReadings } from '@/hooks/useHealthReadings';
-import { useHealthStore } from '@/hooks/useHealthStore';
 import { health } from '@/locales/health';
 import { toast } from '@/services/toast';
 
@@ -18,13 +16,13 @@ import { HealthCard } from './HealthCard';
 const GROUPS = ['activity', 'heart'] as const;
 
 export function HealthCards(): ReactElement | null {
-  const present = useHealthStore();
-  const { healthConnected } = useProfile();
+  const link = useHealthLink();
+  const connected = link?.status === 'connected';
   const { healthHidden } = useRemembered();
   const remember = useRemember();
-  const metrics = present?.store.metrics ?? [];
+  const metrics = link?.store.metrics ?? [];
   const { states, retry } = useHealthReadings(metrics);
-  if (!present || (healthHidden && !healthConnected)) return null;
+  if (!link || (healthHidden && !connected)) return null;
 
   function hide(): void {
     void remember({ healthHidden: 'true' });
@@ -33,16 +31,16 @@ export function HealthCards(): ReactElement | null {
 
   return (
     <>
-      {present.needsProvider && (
+      {link.status === 'needsProvider' && (
         <RowGroup>
-          <HealthStatusRow present={present} />
+          <HealthStatusRow link={link} />
         </RowGroup>
       )}
       {GROUPS.map((group, index) => (
         <Fragment key={group}>
           <Spread>
             <SectionTitle title={health.groups[group]} />
-            {index === 0 && !healthConnected && <PillButton {...health.hide} onPress={hide} />}
+            {index === 0 && !connected && <PillButton {...health.hide} onPress={hide} />}
           </Spread>
           {index === 0 && retry && <RetryRow title={health.notUpdated} onRetry={retry} />}
           <CardRow>

@@ -7,9 +7,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { daysIn, lastDays, noonOf, type DayValue } from '@/domain/days';
-import { useOpenDay } from '@/hooks/useOpenDay';
 import { today as words } from '@/locales/today';
 import { RADIUS } from '@/theme/layout';
+
+import { useOpenDay } from './useOpenDay';
 
 const RING = 36;
 const RADIUS_OF_RING = 16.5;

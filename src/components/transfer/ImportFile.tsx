@@ -11,13 +11,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/context/locale';
 import type { HeldFile } from '@/context/pickedFile';
 import { FileRefusal } from '@/domain/transfer/fileProblem';
-import { useImportPreview } from '@/hooks/useImportPreview';
-import { useImportWrite } from '@/hooks/useImportWrite';
 import { usePickFile } from '@/hooks/usePickFile';
 import { refusalMessage, transfer } from '@/locales/transfer';
 
 import { PreviewCards } from './PreviewCards';
 import { QuestionCard } from './QuestionCard';
+import { useImportPreview } from './useImportPreview';
+import { useImportWrite } from './useImportWrite';
 
 export function ImportFile({ file }: { file: HeldFile }): ReactElement {
   const { format } = useLocale();

@@ -7,9 +7,9 @@ import { HEALTHY_BMI } from '@/domain/bmi';
 import { dateAxis } from '@/domain/dateAxis';
 import { clamp } from '@/domain/rounding';
 import type { ValueAxis } from '@/domain/valueAxis';
-import type { Progress } from '@/hooks/useProgress';
 import { FONTS } from '@/theme/type';
 
+import type { Progress } from '../useProgress';
 import { CHART_HEIGHT, type Plot } from './plot';
 
 /** Of the font size. Inter's digits are a little narrower. */

@@ -4,13 +4,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '@/context/locale';
 import { valueAxis } from '@/domain/valueAxis';
 import { useFontScale } from '@/hooks/useFontScale';
-import type { Progress } from '@/hooks/useProgress';
 import { METRIC_NAMES } from '@/locales/metrics';
 import { withUnit } from '@/locales/numberFormat';
 import { figureText, progress as words } from '@/locales/progress';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { SIZES } from '@/theme/type';
 
+import type { Progress } from '../useProgress';
 import { Axes, CHARACTER_WIDTH, LABEL_GAP, tickLabel } from './Axes';
 import { Marks } from './Marks';
 import { createPlot } from './plot';

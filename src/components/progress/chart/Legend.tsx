@@ -7,10 +7,10 @@ import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { HEALTHY_BMI } from '@/domain/bmi';
 import { isActivity, METRICS } from '@/domain/metrics';
-import type { Progress } from '@/hooks/useProgress';
 import { progress as words } from '@/locales/progress';
 import { BMI_FILLS, TINTS } from '@/theme/palette';
 
+import type { Progress } from '../useProgress';
 import { TREND_DASH } from './Marks';
 
 function Key({ name, ...line }: LineProps & { name: string }): ReactElement {

@@ -6,9 +6,9 @@ import { Rect } from 'react-native-svg';
 import { usePalette } from '@/context/theme';
 import { METRICS } from '@/domain/metrics';
 import { toUnit } from '@/domain/units';
-import type { Progress } from '@/hooks/useProgress';
 import { TINTS } from '@/theme/palette';
 
+import type { Progress } from '../useProgress';
 import type { Plot } from './plot';
 
 /**

@@ -7,12 +7,12 @@ import { usePalette } from '@/context/theme';
 import { isActivity, METRICS } from '@/domain/metrics';
 import type { Point } from '@/domain/series';
 import { toUnit } from '@/domain/units';
-import type { Progress } from '@/hooks/useProgress';
 import { common } from '@/locales/common';
 import { progress as words } from '@/locales/progress';
 import { RADIUS } from '@/theme/layout';
 import { TINTS } from '@/theme/palette';
 
+import type { Progress } from '../useProgress';
 import type { Plot } from './plot';
 
 const DOT = 14;

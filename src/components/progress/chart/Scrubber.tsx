@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { onKeys } from '@/components/ui/keys';
 import { useGroundTap } from '@/components/ui/TabPage';
 import { nearestPoint, type Point } from '@/domain/series';
-import type { Progress } from '@/hooks/useProgress';
 import { haptics } from '@/services/haptics';
 import { acceptTap } from '@/services/taps';
 
+import type { Progress } from '../useProgress';
 import type { Plot } from './plot';
 import { Readout } from './Readout';
 

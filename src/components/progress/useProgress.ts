@@ -9,9 +9,8 @@ import { bmiReadings, type Readings } from '@/domain/readings';
 import { buildSeries, type Series } from '@/domain/series';
 import { summarize, type Summary } from '@/domain/summary';
 import type { Unit } from '@/domain/units';
-
-import { useBodyReadings } from './useBodyReadings';
-import { useHealthReadings, type Absence } from './useHealthReadings';
+import { useBodyReadings } from '@/hooks/data/entries';
+import { useHealthReadings, type Absence } from '@/hooks/data/health';
 
 const NO_READINGS: Readings = { days: [], newest: null };
 

@@ -1,19 +1,59 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQueries, type QueryFunctionContext } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type QueryFunctionContext,
+} from '@tanstack/react-query';
 
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
+import { useProfileIfAny } from '@/context/profile';
+import { useServices } from '@/context/services';
 import type { DayRange } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
 import { healthReadings, type Readings } from '@/domain/readings';
 import { NotSharedError, type HealthStore } from '@/services/health/store';
 
-import { HEALTH } from './queryClient';
-import { useHealthStore } from './useHealthStore';
+import { useRemember } from './preferences';
+import { useUpdateProfile } from './profile';
 
+const HEALTH = 'health';
 const PATIENCE_MS = 5000;
 /** Every read covers at least this, so Today, 7D and 30D share one call. */
 const LEAST_DAYS = 30;
+
+export interface HealthLink {
+  store: HealthStore;
+  status: 'connected' | 'notConnected' | 'needsProvider';
+}
+
+/** Null on a device with no health store. Asked again in the foreground, as a provider may have been installed. */
+export function useHealthLink(): HealthLink | null {
+  const { health: store } = useServices();
+  const wanted = useProfileIfAny()?.healthConnected;
+  const { data, isPending } = useQuery({
+    queryKey: ['healthAvailability'],
+    queryFn: store ? () => store.isAvailable() : skipToken,
+    refetchOnWindowFocus: 'always',
+    retryOnMount: false,
+  });
+  if (!store || isPending || data === 'unavailable') return null;
+  return { store, status: data === 'needsProvider' ? data : wanted ? 'connected' : 'notConnected' };
+}
+
+/** Connecting brings hidden cards back; disconnecting forgets what was read. */
+export function useSetHealthConnected(): (connected: boolean) => Promise<void> {
+  const client = useQueryClient();
+  const update = useUpdateProfile();
+  const remember = useRemember();
+  return useMutation({
+    mutationFn: (healthConnected: boolean) => update({ healthConnected }),
+    onSuccess: (_, connected) =>
+      connected ? remember({ healthHidden: '' }) : client.removeQueries({ queryKey: [HEALTH] }),
+  }).mutateAsync;
+}
 
 export type Absence = 'loading' | 'notConnected' | 'notShared' | 'noData' | 'unavailable';
 export type ReadingsState = Readings | Absence;
@@ -63,11 +103,10 @@ interface HealthReadings {
  * foreground. Each metric and range has its own place in the cache, so a late answer cannot land on another.
  */
 export function useHealthReadings(metrics: readonly HealthMetric[], firstDay = Infinity): HealthReadings {
-  const present = useHealthStore();
-  const { healthConnected } = useProfile();
+  const link = useHealthLink();
   const { today } = useLocale();
   const enabled = useIsFocused();
-  const store = healthConnected && present && !present.needsProvider ? present.store : null;
+  const store = link?.status === 'connected' ? link.store : null;
   const range = { from: Math.min(firstDay, today - LEAST_DAYS + 1), to: today };
 
   const queries = useQueries({

@@ -5,29 +5,28 @@ import { Platform } from 'react-native';
 
 import type { Services } from '@/context/services';
 import { dayOf } from '@/domain/days';
-import type { Profile } from '@/domain/model';
+import { createQueryClient } from '@/hooks/data/client';
+import { overviewQuery } from '@/hooks/data/entries';
+import { preferencesQuery } from '@/hooks/data/preferences';
+import { profileQuery } from '@/hooks/data/profile';
 import { StorageError } from '@/services/database/repository';
 import type { Environment } from '@/services/environment';
 import { attempt, report } from '@/services/report';
 import { FONT_FILES } from '@/theme/fonts';
 
-import { preferencesQuery } from './data/preferences';
-import { createQueryClient } from './queryClient';
-import { overviewQuery } from './useOverview';
-
-type Opened = { services: Services; queryClient: QueryClient; profile: Profile | null } | StorageError;
+type Opened = { services: Services; queryClient: QueryClient } | StorageError;
 
 async function open({ openRepository, ...others }: Environment): Promise<Opened> {
   void attempt('removing copies of files', others.files.removeCopies());
   try {
     const repository = await openRepository();
     const queryClient = createQueryClient();
-    const [profile] = await Promise.all([
-      repository.getProfile(),
+    await Promise.all([
+      queryClient.fetchQuery(profileQuery(repository)),
       queryClient.prefetchQuery(overviewQuery(repository, dayOf(new Date()))),
       queryClient.prefetchQuery(preferencesQuery(others.preferences)),
     ]);
-    return { services: { ...others, repository }, queryClient, profile };
+    return { services: { ...others, repository }, queryClient };
   } catch (error) {
     report('opening the database', error);
     return error instanceof StorageError ? error : new StorageError('unreadable', error);

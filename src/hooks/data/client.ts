@@ -3,10 +3,6 @@ import { AppState } from 'react-native';
 
 import { report } from '@/services/report';
 
-/** The first part of every query that reads measurements, so that one write outdates them all. */
-export const ENTRIES = 'entries';
-export const HEALTH = 'health';
-
 export function createQueryClient(): QueryClient {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { cursorAfter } from '@/domain/entryOrder';
+import type { EntryCursor, Instant, Measurement } from '@/domain/model';
+import { useInsertEntry, useUpdateEntry } from '@/hooks/data/entries';
+import { useAction } from '@/hooks/useAction';
+import { useRemoveEntry } from '@/hooks/useRemoveEntry';
+import { useSave } from '@/hooks/useSave';
+import { editor } from '@/locales/editor';
+import { explain } from '@/services/failure';
+
+import { useEntryForm, type EntryForm } from './useEntryForm';
+import { useJumpQuestion } from './useJumpQuestion';
+
+/** A stored entry to edit, or else the time of a new one, which defaults to the moment of saving. */
+export interface EditorSubject {
+  entry?: Measurement;
+  takenAt?: Instant;
+}
+
+interface Editor {
+  form: EntryForm;
+  /** Where the entry would stand in the history. */
+  place: EntryCursor;
+  error: string | false;
+  save(): void;
+  remove(): void;
+}
+
+export function useEditor({ entry, takenAt }: EditorSubject): Editor {
+  const form = useEntryForm(entry ?? { takenAt });
+  const insert = useInsertEntry();
+  const update = useUpdateEntry();
+  const removeEntry = useRemoveEntry();
+  const isMeant = useJumpQuestion();
+  const [gone, setGone] = useState(false);
+  const placeAt = (at: Instant): EntryCursor =>
+    entry ? { id: entry.id, createdAt: entry.createdAt, takenAt: at } : cursorAfter(at);
+
+  async function store(): Promise<string | null> {
+    const valid = form.submit();
+    if (!valid) return null;
+    const { values, changes } = valid;
+    if (changes.weightKg && !(await isMeant(values, placeAt(values.takenAt)))) return null;
+    const now = new Date().toISOString();
+    if (!entry) await insert({ ...values, id: randomUUID(), createdAt: now, updatedAt: now });
+    else if (Object.keys(changes).length > 0 && !(await update({ entry, changes }))) {
+      setGone(true);
+      return null;
+    }
+    return editor.saved;
+  }
+
+  const save = useSave(store, { unsaved: form.unsaved });
+  const remove = useAction(async () => {
+    if (entry && (await removeEntry(entry))) save.leave();
+  });
+
+  return {
+    form,
+    place: placeAt(form.takenAt),
+    error:
+      form.error ??
+      ((gone && editor.gone.title) ||
+        (remove.error && explain(editor.deleteFailed, remove.error)) ||
+        (!!save.error && explain(editor.saveFailed, save.error))),
+    save: save.run,
+    remove: remove.run,
+  };
+}

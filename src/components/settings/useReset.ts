@@ -1,0 +1,25 @@
+import { useConfirm } from '@/context/confirm';
+import { useLocale } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { useEraseEverything } from '@/hooks/data/profile';
+import { useAction } from '@/hooks/useAction';
+import { settings } from '@/locales/settings';
+import { haptics } from '@/services/haptics';
+import { toast } from '@/services/toast';
+
+/** "Delete all my data". It also ends each Undo, which holds an entry. */
+export function useReset(): () => void {
+  const { repository } = useServices();
+  const { format } = useLocale();
+  const confirm = useConfirm();
+  const erase = useEraseEverything();
+
+  return useAction(async () => {
+    const message = settings.resetMessage(format.number(await repository.countMeasurements()));
+    if (!(await confirm({ title: settings.resetTitle, message, confirm: settings.resetConfirm }))) return;
+    toast.withdrawAll();
+    const emptied = await erase();
+    haptics.deleted();
+    if (!emptied) toast.failed(settings.resetIncomplete);
+  }, settings.resetFailed).run;
+}

@@ -1,0 +1,86 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/services';
+import type { Profile } from '@/domain/model';
+import { settings } from '@/locales/settings';
+import type { Repository } from '@/services/database/repository';
+import { announceFailure } from '@/services/failure';
+import { attempt } from '@/services/report';
+
+const KEY = ['profile'];
+
+type Setting = Partial<Omit<Profile, 'id' | 'disclaimerAcceptedAt' | 'createdAt' | 'updatedAt'>>;
+type FirstProfile = Pick<Profile, 'heightCm' | 'unitSystem' | 'healthConnected' | 'disclaimerAcceptedAt'>;
+
+export function profileQuery(repository: Repository): {
+  queryKey: string[];
+  queryFn(): Promise<Profile | null>;
+} {
+  return { queryKey: KEY, queryFn: () => repository.getProfile() };
+}
+
+/** For the root, which hands it down as context, so that no screen outlives the profile. */
+export function useStoredProfile(): Profile | null {
+  const { repository, preferences } = useServices();
+  const profile = useQuery(profileQuery(repository)).data ?? null;
+  // The profile always wins over the onboarded flag, so a flag that cannot be written does no harm.
+  useEffect(() => {
+    void attempt('mirroring the profile', profile ? preferences.mirror(profile) : preferences.clear());
+  }, [preferences, profile]);
+  return profile;
+}
+
+/** Changes take turns, each on top of what is stored, and show only once they are stored. */
+function useProfileChange(): (change: (stored: Profile | null) => Profile | null) => Promise<void> {
+  const { repository } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    scope: { id: 'profile' },
+    mutationFn: async (change: (stored: Profile | null) => Profile | null) => {
+      const profile = change(await repository.getProfile());
+      if (profile) await repository.saveProfile(profile);
+      client.setQueryData(KEY, profile);
+    },
+  }).mutateAsync;
+}
+
+export function useCreateProfile(): (first: FirstProfile) => Promise<void> {
+  const change = useProfileChange();
+  return (first) => {
+    const now = new Date().toISOString();
+    return change(
+      (stored) => stored ?? { ...first, id: 'me', theme: 'system', createdAt: now, updatedAt: now },
+    );
+  };
+}
+
+export function useUpdateProfile(): (setting: Setting) => Promise<void> {
+  const change = useProfileChange();
+  return (setting) =>
+    change((stored) => stored && { ...stored, ...setting, updatedAt: new Date().toISOString() });
+}
+
+/** For a control that applies at once, and so reports a failure in a toast. */
+export function useChangeSetting(): (setting: Setting) => void {
+  const update = useUpdateProfile();
+  return (setting) => void update(setting).catch((error) => announceFailure(settings.saveFailed, error));
+}
+
+/** Erases the profile and all that goes with it. Gives false if a cache could not be emptied. */
+export function useEraseEverything(): () => Promise<boolean> {
+  const { repository, preferences, files } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: async () => {
+      await repository.clearAll();
+      const emptied = await attempt(
+        'emptying the caches',
+        Promise.all([preferences.clear(), files.removeCopies()]),
+      );
+      client.setQueryData(KEY, null);
+      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== KEY[0] });
+      return emptied;
+    },
+  }).mutateAsync;
+}
