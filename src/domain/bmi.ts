@@ -1,6 +1,6 @@
 import type { Bounds } from './model';
 import { clamp, round, roundInward } from './rounding';
-import { shown, toUnit, type Unit } from './units';
+import { fromUnit, shown, toUnit, type Unit } from './units';
 
 export type BmiCategory = 'under' | 'healthy' | 'over' | 'obese';
 
@@ -58,24 +58,23 @@ interface WeightBand {
 }
 
 /**
- * The four bands as shown weights. The healthy one is the healthy range; each of the others holds exactly the
+ * The four bands in kg, on the steps that a unit shows. The healthy one is the healthy range; each of the others holds exactly the
  * weights whose rounded BMI reads as it.
  */
 export function weightBands(heightCm: number, unit: Unit): WeightBand[] {
-  const healthy = healthyRangeKg(heightCm);
   const firstToRead = (bmi: number): number =>
-    roundInward({ min: toUnit(weightAt(bmi - 0.05, heightCm), unit), max: Infinity }, 10).min;
+    fromUnit(roundInward({ min: toUnit(weightAt(bmi - 0.05, heightCm), unit), max: Infinity }, 10).min, unit);
   return [
     { category: 'under', bmi: { below: HEALTHY_BMI.min }, weight: { below: firstToRead(HEALTHY_BMI.min) } },
     {
       category: 'healthy',
       bmi: HEALTHY_BMI,
-      weight: { min: shown(healthy.min, unit), max: shown(healthy.max, unit) },
+      weight: healthyRangeKg(heightCm),
     },
     {
       category: 'over',
       bmi: OVER_BMI,
-      weight: { min: firstToRead(OVER_BMI.min), max: round(firstToRead(OBESE_FROM) - 0.1, 1) },
+      weight: { min: firstToRead(OVER_BMI.min), max: firstToRead(OBESE_FROM) - fromUnit(0.1, unit) },
     },
     { category: 'obese', bmi: { from: OBESE_FROM }, weight: { from: firstToRead(OBESE_FROM) } },
   ];

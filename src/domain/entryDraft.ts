@@ -1,10 +1,10 @@
-import { parseDecimal } from './decimal';
-import { BODY_FIELDS, type BodyField, type EntryValues, type UnitSystem } from './model';
-import { BODY_UNITS, fromUnit } from './units';
+import { readAmount, type AmountDraft } from './amountDraft';
+import { BODY_FIELDS, type BodyField, type EntryValues } from './model';
+import type { Unit } from './units';
 import { checkEntry, cleanNote, type EntryProblems } from './validation';
 
-/** Each field that was touched in the editor: its text, or a stored value that was taken whole. */
-export type EntryDraft = Partial<Record<BodyField, string | number> & Record<'takenAt' | 'note', string>>;
+/** Each field that was touched in the editor. */
+export type EntryDraft = Partial<Record<BodyField, AmountDraft> & Record<'takenAt' | 'note', string>>;
 
 /** In the editor's order. */
 export const ENTRY_FIELDS = ['weightKg', 'waistCm', 'takenAt', 'note'] as const;
@@ -20,22 +20,23 @@ export interface ReadDraft {
 export function readEntryDraft(
   draft: EntryDraft,
   base: EntryValues,
-  system: UnitSystem,
+  units: Record<BodyField, Unit>,
   now: Date,
 ): ReadDraft {
   const changes: Partial<EntryValues> = {};
+  const unread: EntryProblems = {};
   for (const field of BODY_FIELDS) {
     const given = draft[field];
-    if (typeof given === 'number') changes[field] = given;
-    else if (given !== undefined)
-      changes[field] =
-        given.trim() === '' ? null : fromUnit(parseDecimal(given) ?? NaN, BODY_UNITS[field][system]);
+    if (given === undefined) continue;
+    const amount = readAmount(given, field, units[field]);
+    changes[field] = typeof amount === 'string' ? NaN : amount;
+    if (typeof amount === 'string') unread[field] = amount;
   }
   if (draft.takenAt !== undefined) changes.takenAt = draft.takenAt;
   if (draft.note !== undefined) changes.note = cleanNote(draft.note);
 
   const values = { ...base, ...changes };
-  const problems = checkEntry(values, now);
+  const problems = { ...checkEntry(values, now), ...unread };
   for (const field of ENTRY_FIELDS) if (!(field in changes)) delete problems[field];
   return { changes, values, problems };
 }

@@ -13,10 +13,15 @@ export const HEALTH_MEASURES = {
   steps: { unit: 'count', aggregation: 'sum' },
   activeEnergy: { unit: 'kcal', aggregation: 'sum' },
   distance: { unit: 'm', aggregation: 'sum' },
-  heartRate: { unit: 'bpm', aggregation: 'avg' },
+  heartRate: { unit: 'bpm', aggregation: 'avg', sampled: true },
   restingHR: { unit: 'bpm', aggregation: 'avg' },
   walkingHRAvg: { unit: 'bpm', aggregation: 'avg' },
 } as const;
+
+/** Whether the newest single sample is read beside the daily values. */
+export function hasSamples(metric: HealthMetric): boolean {
+  return 'sampled' in HEALTH_MEASURES[metric];
+}
 
 export type HealthProvider = 'appleHealth' | 'healthConnect';
 

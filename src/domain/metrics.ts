@@ -1,46 +1,71 @@
-import { HEALTH_MEASURES, type HealthMetric } from './health';
-import type { BodyField, UnitSystem } from './model';
-import { BODY_UNITS, type Unit } from './units';
+import { classifyBmi, exactBmi, HEALTHY_BMI, type BmiCategory } from './bmi';
+import type { HealthMetric } from './health';
+import type { BodyField, Bounds } from './model';
+import type { Units } from './unitChoice';
+import type { Unit } from './units';
 
 export const BODY_METRICS = ['weight', 'bmi', 'waist'] as const;
 export type BodyMetric = (typeof BODY_METRICS)[number];
 export type Metric = BodyMetric | HealthMetric;
 
 interface MetricTraits {
-  source: BodyField | 'activity' | 'heart';
-  units: Record<UnitSystem, Unit>;
-  chart: 'line' | 'bars';
-  /** An Ionicons name. */
-  icon: string;
-  /** One of the theme's tints. */
-  tint: string;
+  /** An activity is a daily sum, and is drawn as bars. */
+  group: 'body' | 'activity' | 'heart';
+  unit(units: Units): Unit;
+  icon: 'scale' | 'speedometer' | 'body' | 'footsteps' | 'flame' | 'walk' | 'heart' | 'bed' | 'pulse';
+  tint: 'indigo' | 'violet' | 'orange' | 'coral' | 'blue';
+  /** The stored value that a body metric comes from, and how, where it is not that value itself. */
+  field?: BodyField;
+  derive?(value: number, heightCm: number): number;
+  /** Shaded on its chart. */
+  healthyBand?: Bounds;
+  categoryOf?(value: number): BmiCategory;
+  /** What Progress adds for this metric alone. */
+  extra?: 'trend' | 'healthyRange' | 'ratio';
 }
 
-const always = (unit: Unit): Record<UnitSystem, Unit> => ({ metric: unit, imperial: unit });
-const DISTANCE = { metric: 'km', imperial: 'mi' } as const;
-
-/** The nine metrics, as Today and Progress both read them. Their names are in locales/metrics.ts. */
-export const METRICS = {
-  weight: { source: 'weightKg', units: BODY_UNITS.weightKg, chart: 'line', icon: 'scale', tint: 'indigo' },
-  bmi: { source: 'weightKg', units: always('bmi'), chart: 'line', icon: 'speedometer', tint: 'indigo' },
-  waist: { source: 'waistCm', units: BODY_UNITS.waistCm, chart: 'line', icon: 'body', tint: 'violet' },
-  steps: { source: 'activity', units: always('steps'), chart: 'bars', icon: 'footsteps', tint: 'orange' },
-  activeEnergy: { source: 'activity', units: always('kcal'), chart: 'bars', icon: 'flame', tint: 'coral' },
-  distance: { source: 'activity', units: DISTANCE, chart: 'bars', icon: 'walk', tint: 'blue' },
-  heartRate: { source: 'heart', units: always('bpm'), chart: 'line', icon: 'heart', tint: 'coral' },
-  restingHR: { source: 'heart', units: always('bpm'), chart: 'line', icon: 'bed', tint: 'coral' },
-  walkingHRAvg: { source: 'heart', units: always('bpm'), chart: 'line', icon: 'pulse', tint: 'coral' },
-} as const satisfies Record<Metric, MetricTraits>;
+/** The nine metrics, as Today and Progress both read them. */
+export const METRICS: Record<Metric, MetricTraits> = {
+  weight: {
+    group: 'body',
+    unit: (units) => units.weight,
+    icon: 'scale',
+    tint: 'indigo',
+    field: 'weightKg',
+    extra: 'trend',
+  },
+  bmi: {
+    group: 'body',
+    unit: () => 'bmi',
+    icon: 'speedometer',
+    tint: 'indigo',
+    field: 'weightKg',
+    derive: exactBmi,
+    healthyBand: HEALTHY_BMI,
+    categoryOf: (bmi) => classifyBmi(bmi).category,
+    extra: 'healthyRange',
+  },
+  waist: {
+    group: 'body',
+    unit: (units) => units.waist,
+    icon: 'body',
+    tint: 'violet',
+    field: 'waistCm',
+    extra: 'ratio',
+  },
+  steps: { group: 'activity', unit: () => 'steps', icon: 'footsteps', tint: 'orange' },
+  activeEnergy: { group: 'activity', unit: () => 'kcal', icon: 'flame', tint: 'coral' },
+  distance: { group: 'activity', unit: (units) => units.distance, icon: 'walk', tint: 'blue' },
+  heartRate: { group: 'heart', unit: () => 'bpm', icon: 'heart', tint: 'coral' },
+  restingHR: { group: 'heart', unit: () => 'bpm', icon: 'bed', tint: 'coral' },
+  walkingHRAvg: { group: 'heart', unit: () => 'bpm', icon: 'pulse', tint: 'coral' },
+};
 
 export function isHealthMetric(metric: Metric): metric is HealthMetric {
-  return metric in HEALTH_MEASURES;
+  return METRICS[metric].group !== 'body';
 }
 
 /** An activity's value is a sum, which keeps growing until its day ends. */
 export function isActivity(metric: Metric): boolean {
-  return METRICS[metric].source === 'activity';
-}
-
-export function unitOf(metric: Metric, system: UnitSystem): Unit {
-  return METRICS[metric].units[system];
+  return METRICS[metric].group === 'activity';
 }

@@ -1,4 +1,3 @@
-import { exactBmi } from './bmi';
 import { dayOf, fromIsoDate, type DayValue } from './days';
 import type { HealthSample } from './health';
 import type { BodyField, Measurement } from './model';
@@ -16,9 +15,9 @@ export function readingOf(entry: Measurement | null | undefined, field: BodyFiel
   return entry && value !== null ? { day: dayOf(entry.takenAt), value } : null;
 }
 
-export function bmiReadings({ days, newest }: Readings, heightCm: number): Readings {
-  const toBmi = ({ day, value }: DayValue): DayValue => ({ day, value: exactBmi(value, heightCm) });
-  return { days: days.map(toBmi), newest: newest && toBmi(newest) };
+export function mapReadings({ days, newest }: Readings, map: (value: number) => number): Readings {
+  const mapped = ({ day, value }: DayValue): DayValue => ({ day, value: map(value) });
+  return { days: days.map(mapped), newest: newest && mapped(newest) };
 }
 
 export function healthReadings(samples: readonly HealthSample[]): Readings {

@@ -1,5 +1,5 @@
 import { isWithin, type Day, type DayRange, type DayValue } from './days';
-import { isActivity, METRICS, type Metric } from './metrics';
+import { isActivity, type Metric } from './metrics';
 import { grainOf, periodRange, slotsOf, type Grain, type Period, type Weekday } from './periods';
 import { rateOf, type Rate } from './rate';
 import { mean, withTrend, type TrendedDay } from './trend';
@@ -73,7 +73,7 @@ export function buildSeries(
   const grain = grainOf(period, range);
   const spans = slotsOf(range, grain, firstWeekday);
   const days = withTrend(allDays).filter(({ day }) => isWithin(day, range));
-  const bars = METRICS[metric].chart === 'bars';
+  const bars = isActivity(metric);
 
   const slots = groupBySlot(days, spans).map(([slot, members]): Point | null => {
     const last = members.at(-1);

@@ -1,26 +1,27 @@
 import { isWithin, type DayValue } from './days';
 import type { Point } from './series';
 import { mean } from './trend';
-import { shown, shownChange, type Unit } from './units';
+import { shown, type Unit } from './units';
 
 export const FIGURES = ['start', 'latest', 'change', 'min', 'max', 'average'] as const;
 
-/** In the user's unit, rounded as shown. */
-export type Summary = Record<(typeof FIGURES)[number], number>;
+export type Figure = (typeof FIGURES)[number];
+
+/** In stored units. The change is from `start` to `latest`, as they show. */
+export type Summary = Record<Exclude<Figure, 'change'>, number>;
 
 /** All six are over the chart's points, without a sum that is still growing. Null under two points. */
-export function summarize(points: readonly Point[], unit: Unit): Summary | null {
+export function summarize(points: readonly Point[]): Summary | null {
   const values = points.filter((point) => !point.soFar).map((point) => point.value);
   const first = values[0];
   const last = values.at(-1);
   if (first === undefined || last === undefined || points.length < 2) return null;
   return {
-    start: shown(first, unit),
-    latest: shown(last, unit),
-    change: shownChange(first, last, unit),
-    min: shown(Math.min(...values), unit),
-    max: shown(Math.max(...values), unit),
-    average: shown(mean(values, Number), unit),
+    start: first,
+    latest: last,
+    min: Math.min(...values),
+    max: Math.max(...values),
+    average: mean(values, Number),
   };
 }
 

@@ -1,29 +1,34 @@
-import type { BodyField, UnitSystem } from './model';
 import { round } from './rounding';
 
-/** `shown` of a unit equal `stored` of the unit that values are kept in (kg, cm, m). */
-const UNITS = {
-  kg: { shown: 1, stored: 1, decimals: 1 },
-  lb: { shown: 2.20462, stored: 1, decimals: 1 },
-  cm: { shown: 1, stored: 1, decimals: 1 },
-  in: { shown: 1, stored: 2.54, decimals: 1 },
-  km: { shown: 1, stored: 1000, decimals: 1 },
-  mi: { shown: 0.621371, stored: 1000, decimals: 1 },
-  bmi: { shown: 1, stored: 1, decimals: 1 },
-  steps: { shown: 1, stored: 1, decimals: 0 },
-  kcal: { shown: 1, stored: 1, decimals: 0 },
-  bpm: { shown: 1, stored: 1, decimals: 0 },
-} as const;
+interface UnitTraits {
+  /** So many of the unit equal `stored` of the one that values are kept in (kg, cm, m). */
+  shown: number;
+  stored: number;
+  /** It shows to one part in so many. */
+  steps: number;
+  /** A unit in two parts is reckoned in its smaller one, of which `per` make the larger. */
+  minor?: { unit: 'in' | 'lb'; per: number };
+}
 
-export type Unit = keyof typeof UNITS;
+const TRAITS = {
+  kg: { shown: 1, stored: 1, steps: 10 },
+  lb: { shown: 2.20462, stored: 1, steps: 10 },
+  cm: { shown: 1, stored: 1, steps: 10 },
+  in: { shown: 1, stored: 2.54, steps: 10 },
+  ft: { shown: 1, stored: 2.54, steps: 2, minor: { unit: 'in', per: 12 } },
+  km: { shown: 1, stored: 1000, steps: 10 },
+  mi: { shown: 0.621371, stored: 1000, steps: 10 },
+  bmi: { shown: 1, stored: 1, steps: 10 },
+  steps: { shown: 1, stored: 1, steps: 1 },
+  kcal: { shown: 1, stored: 1, steps: 1 },
+  bpm: { shown: 1, stored: 1, steps: 1 },
+} satisfies Record<string, UnitTraits>;
 
-export const BODY_UNITS = {
-  weightKg: { metric: 'kg', imperial: 'lb' },
-  waistCm: { metric: 'cm', imperial: 'in' },
-} as const satisfies Record<BodyField, Record<UnitSystem, Unit>>;
+export type Unit = keyof typeof TRAITS;
+export const UNITS: Record<Unit, UnitTraits> = TRAITS;
 
 export function decimalsOf(unit: Unit): number {
-  return UNITS[unit].decimals;
+  return UNITS[unit].steps > 1 ? 1 : 0;
 }
 
 export function toUnit(stored: number, unit: Unit): number {
@@ -36,7 +41,7 @@ export function fromUnit(value: number, unit: Unit): number {
 
 /** A stored value as the screen shows it: converted, then rounded. */
 export function shown(stored: number, unit: Unit): number {
-  return round(toUnit(stored, unit), decimalsOf(unit));
+  return round(toUnit(stored, unit) * UNITS[unit].steps, 0) / UNITS[unit].steps;
 }
 
 /** The difference of two stored values as shown, so that it adds up on screen. */
@@ -44,15 +49,14 @@ export function shownChange(from: number, to: number, unit: Unit): number {
   return round(shown(to, unit) - shown(from, unit), decimalsOf(unit));
 }
 
-export const INCHES_PER_FOOT = 12;
-
-interface FeetAndInches {
-  feet: number;
-  inches: number;
-}
-
-/** To the nearest half inch, carried into feet. */
-export function toFeetAndInches(cm: number): FeetAndInches {
-  const total = round(toUnit(cm, 'in') * 2, 0) / 2;
-  return { feet: Math.floor(total / INCHES_PER_FOOT), inches: total % INCHES_PER_FOOT };
+/** The one or two numbers that a stored value shows as. It is rounded first, so the smaller part carries. */
+export function shownParts(stored: number, unit: Unit): { value: number; unit: Unit; decimals: number }[] {
+  const value = shown(stored, unit);
+  const { minor } = UNITS[unit];
+  const decimals = decimalsOf(unit);
+  if (!minor) return [{ value, unit, decimals }];
+  return [
+    { value: Math.floor(value / minor.per), unit, decimals: 0 },
+    { value: round(value % minor.per, decimals), unit: minor.unit, decimals },
+  ];
 }

@@ -1,6 +1,6 @@
 import { BODY_FIELDS, type Bounds, type EntryValues } from './model';
 import { roundInward } from './rounding';
-import { toUnit, type Unit } from './units';
+import { toUnit, UNITS, type Unit } from './units';
 
 const LIMITS = {
   heightCm: { min: 50, max: 250 },
@@ -8,7 +8,7 @@ const LIMITS = {
   waistCm: { min: 30, max: 250 },
 } as const satisfies Record<string, Bounds>;
 
-type Limited = keyof typeof LIMITS;
+export type Limited = keyof typeof LIMITS;
 
 export const MAX_NOTE_LENGTH = 500;
 /** An earlier year is a slip of the finger, and would stretch the All chart over centuries. */
@@ -19,12 +19,12 @@ export function withinLimits(field: Limited, stored: number): boolean {
 }
 
 /** A field's limits in a unit, rounded inward so that typing either one is accepted. */
-export function shownLimits(field: Limited, unit: Unit, stepsPerUnit = 10): Bounds {
+export function shownLimits(field: Limited, unit: Unit): Bounds {
   const { min, max } = LIMITS[field];
-  return roundInward({ min: toUnit(min, unit), max: toUnit(max, unit) }, stepsPerUnit);
+  return roundInward({ min: toUnit(min, unit), max: toUnit(max, unit) }, UNITS[unit].steps);
 }
 
-export type ValueProblem = 'notNumber' | 'outOfRange';
+export type ValueProblem = 'notNumber' | 'outOfRange' | 'partMajor' | 'tooManyMinor';
 
 export interface EntryProblems {
   takenAt?: 'noDate' | 'future' | 'tooOld';

@@ -1,5 +1,4 @@
-import { HEALTHY_BMI } from './bmi';
-import { METRICS, type Metric } from './metrics';
+import { isActivity, METRICS, type Metric } from './metrics';
 import type { Bounds } from './model';
 import { round } from './rounding';
 import type { Point } from './series';
@@ -29,19 +28,20 @@ function withRoundTicks({ min, max }: Bounds, finestStep: number): ValueAxis {
   }
 }
 
-function nearestHealthyEdge({ min, max }: Bounds): number {
-  return min + max < HEALTHY_BMI.min + HEALTHY_BMI.max ? HEALTHY_BMI.min : HEALTHY_BMI.max;
+function nearestEdge(band: Bounds, { min, max }: Bounds): number {
+  return min + max < band.min + band.max ? band.min : band.max;
 }
 
 /** Bars start at zero. A line's axis fits what is drawn, and is never so tight that noise looks like a cliff. */
 export function valueAxis(metric: Metric, points: readonly Point[], unit: Unit): ValueAxis {
+  const { extra, healthyBand } = METRICS[metric];
   const finest = 10 ** -decimalsOf(unit);
   const values = points.map((point) => toUnit(point.value, unit));
-  if (METRICS[metric].chart === 'bars') {
+  if (isActivity(metric)) {
     return withRoundTicks({ min: 0, max: Math.max(finest * 4, ...values) }, finest);
   }
-  if (metric === 'weight') values.push(...points.map((point) => toUnit(point.trend, unit)));
-  if (metric === 'bmi') values.push(nearestHealthyEdge(boundsOf(values)));
+  if (extra === 'trend') values.push(...points.map((point) => toUnit(point.trend, unit)));
+  if (healthyBand) values.push(nearestEdge(healthyBand, boundsOf(values)));
   const { min, max } = boundsOf(values);
   const margin = Math.max((max - min) * MARGIN, (finest * 10 - (max - min)) / 2);
   return withRoundTicks({ min: Math.max(0, min - margin), max: max + margin }, finest);

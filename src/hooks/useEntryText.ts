@@ -1,8 +1,8 @@
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
-import { unitOf } from '@/domain/metrics';
 import type { EntryValues } from '@/domain/model';
 import { history } from '@/locales/history';
+
+import { useQuantity } from './useQuantity';
 
 interface EntryText {
   /** Today, 07:12 */
@@ -17,11 +17,11 @@ interface EntryText {
 
 export function useEntryText(): (entry: EntryValues) => EntryText {
   const { format } = useLocale();
-  const { unitSystem } = useProfile();
+  const inWeight = useQuantity('weight');
+  const inWaist = useQuantity('waist');
   return ({ takenAt, weightKg, waistCm, note }) => {
-    const weight = weightKg === null ? null : format.quantity(weightKg, unitOf('weight', unitSystem));
-    const waist =
-      waistCm === null ? null : `${history.waist} ${format.quantity(waistCm, unitOf('waist', unitSystem))}`;
+    const weight = weightKg === null ? null : inWeight.text(weightKg);
+    const waist = waistCm === null ? null : history.waistOf(inWaist.text(waistCm));
     return {
       when: format.moment(takenAt),
       values: [weight, waist].filter(Boolean).join(', '),

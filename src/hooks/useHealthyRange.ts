@@ -1,15 +1,16 @@
-import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { healthyRangeKg } from '@/domain/bmi';
-import { unitOf } from '@/domain/metrics';
 import { common } from '@/locales/common';
+
+import { useMeasure, useQuantity } from './useQuantity';
 
 /** "Healthy range at 175 cm" and "56.7–76.3 kg". */
 export function useHealthyRange(): { title: string; value: string } {
-  const { format } = useLocale();
-  const { heightCm, unitSystem } = useProfile();
+  const { heightCm } = useProfile();
+  const height = useMeasure('heightCm');
+  const weight = useQuantity('weight');
   return {
-    title: common.healthyRangeAt(format.height(heightCm, unitSystem)),
-    value: format.range(healthyRangeKg(heightCm), unitOf('weight', unitSystem)),
+    title: common.healthyRangeAt(height.text(heightCm)),
+    value: weight.range(healthyRangeKg(heightCm)),
   };
 }

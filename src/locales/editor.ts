@@ -6,13 +6,20 @@ export const editor = {
   note: 'Note',
   optional: 'Optional',
   optionalIn: (unit: string): string => `Optional, ${unit}`,
-  fieldIn: (name: string, unit: string): string => `${name}, ${unit}`,
-  ruler: (name: string): string => `Ruler for ${name.toLowerCase()}`,
+  ruler: (name: string): string => `Ruler: ${name}`,
   rulerIdle: (value: string): string => `Empty, resting at ${value}`,
   sameAsLast: (weight: string): string => `Same as last · ${weight}`,
   lastValue: (value: string, date: string): string => `Last ${value}, ${date}`,
-  jump: (size: string, below: boolean, side: string): string =>
-    `${size} ${below ? 'below' : 'above'} your ${side} weight`,
+  jump: {
+    last: {
+      below: (size: string): string => `${size} below your last weight`,
+      above: (size: string): string => `${size} above your last weight`,
+    },
+    next: {
+      below: (size: string): string => `${size} below your next weight`,
+      above: (size: string): string => `${size} above your next weight`,
+    },
+  },
   jumpDetail: (entered: string, other: string): string => `You entered ${entered}. That one is ${other}.`,
   saveAnyway: 'Save anyway',
   gone: {
@@ -28,10 +35,7 @@ export const editor = {
   deleteFailed: 'The entry could not be deleted. Nothing was changed.',
   restored: 'Entry restored',
   restoreFailed: 'The entry could not be restored.',
-  height: 'Height',
   heightTitle: 'Your height',
-  feet: 'Feet',
-  inches: 'Inches',
   heightEffect: 'Every BMI, past and present, is worked out from this height.',
   heightSaved: 'Height saved',
 } as const;

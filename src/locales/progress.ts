@@ -1,9 +1,5 @@
 import type { Grain, Period } from '@/domain/periods';
-import type { Summary } from '@/domain/summary';
-import { decimalsOf, type Unit } from '@/domain/units';
-
-import { common } from './common';
-import type { NumberFormat } from './numberFormat';
+import type { Figure } from '@/domain/summary';
 
 const POINTS: Record<Grain, { mean: string; sum: string }> = {
   day: { mean: 'Daily averages', sum: 'Daily totals' },
@@ -33,13 +29,22 @@ export const progress = {
     min: 'Min',
     max: 'Max',
     average: 'Average',
-  } satisfies Record<keyof Summary, string>,
+  } satisfies Record<Figure, string>,
   pointName,
   latestOf: { day: 'Latest day', week: 'Latest week', month: 'Latest month' } satisfies Record<Grain, string>,
   covers: (dates: string): string => `There is data for ${dates} only.`,
   todayLeftOut: 'Today is not over, so it is left out of these figures.',
-  spoken: (metric: string, dates: string, points: number, figure: (name: keyof Summary) => string): string =>
-    `${metric} chart, ${dates}, ${points} points. Start ${figure('start')}, latest ${figure('latest')}, change ${figure('change')}. Lowest ${figure('min')}, highest ${figure('max')}.`,
+  spoken: (
+    metric: string,
+    dates: string,
+    count: number,
+    start: string,
+    latest: string,
+    change: string,
+    min: string,
+    max: string,
+  ): string =>
+    `${metric} chart, ${dates}, ${count} points. Start ${start}, latest ${latest}, change ${change}. Lowest ${min}, highest ${max}.`,
   perDay: 'per day',
   healthyBand: (range: string): string => `Healthy ${range}`,
   trend: 'Smoothed trend',
@@ -55,13 +60,3 @@ export const progress = {
   activity: 'Activity in this period',
   activityCaption: 'Daily averages over the days with data.',
 } as const;
-
-export function figureText(
-  summary: Summary | null,
-  figure: keyof Summary,
-  unit: Unit,
-  format: NumberFormat,
-): string {
-  if (!summary) return common.noValue;
-  return (figure === 'change' ? format.signed : format.number)(summary[figure], decimalsOf(unit));
-}

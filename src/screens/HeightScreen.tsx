@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { HeightCard } from '@/components/editor/HeightCard';
+import { RulerCard } from '@/components/editor/RulerCard';
+import { useAmountForm } from '@/components/editor/useAmountForm';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { Footnote } from '@/components/ui/Section';
 import { useProfile } from '@/context/profile';
 import { useUpdateProfile } from '@/hooks/data/profile';
-import { useHeightForm } from '@/hooks/useHeightForm';
+import { useMeasure } from '@/hooks/useQuantity';
 import { useSave } from '@/hooks/useSave';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
+import { measures } from '@/locales/problems';
 import { explain } from '@/services/failure';
 
 export function HeightScreen(): ReactElement {
   const profile = useProfile();
-  const form = useHeightForm(profile.heightCm, profile.unitSystem);
+  const form = useAmountForm(useMeasure('heightCm'), profile.heightCm, measures.height.missing);
   const update = useUpdateProfile();
 
   const save = useSave(
@@ -25,7 +27,7 @@ export function HeightScreen(): ReactElement {
       await update({ heightCm });
       return editor.heightSaved;
     },
-    { unsaved: form.unsaved },
+    { unsaved: form.value !== profile.heightCm },
   );
 
   return (
@@ -38,7 +40,7 @@ export function HeightScreen(): ReactElement {
         </>
       }
     >
-      <HeightCard form={form} onSubmit={save.run} />
+      <RulerCard field={form} resting={profile.heightCm} onSubmit={save.run} />
       <Footnote text={editor.heightEffect} />
     </Page>
   );

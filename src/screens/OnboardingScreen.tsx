@@ -1,18 +1,26 @@
 import { useState, type ReactElement } from 'react';
 
+import { useAmountForm } from '@/components/editor/useAmountForm';
 import { HealthStep } from '@/components/onboarding/HealthStep';
 import { HeightStep } from '@/components/onboarding/HeightStep';
 import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
 import { useLocale } from '@/context/locale';
 import type { Instant } from '@/domain/model';
+import { SYSTEM_UNITS } from '@/domain/unitChoice';
 import { useHealthLink } from '@/hooks/data/health';
 import { useCreateProfile } from '@/hooks/data/profile';
 import { useAction } from '@/hooks/useAction';
-import { useHeightForm } from '@/hooks/useHeightForm';
+import { useMeasure } from '@/hooks/useQuantity';
+import { measures } from '@/locales/problems';
 
 export function OnboardingScreen(): ReactElement {
   const link = useHealthLink();
-  const form = useHeightForm(null, useLocale().regionalUnits);
+  const [system, setSystem] = useState(useLocale().regionalUnits);
+  const form = useAmountForm(
+    useMeasure('heightCm', SYSTEM_UNITS[system].height),
+    null,
+    measures.height.missing,
+  );
   const create = useAction(useCreateProfile());
   const [acceptedAt, setAcceptedAt] = useState<Instant | null>(null);
   const [givenCm, setGivenCm] = useState<number | null>(null);
@@ -21,7 +29,7 @@ export function OnboardingScreen(): ReactElement {
 
   const steps = { total: link ? 3 : 2, saveError: create.error };
   const finish = (heightCm: number, healthConnected: boolean): void =>
-    create.run({ heightCm, healthConnected, unitSystem: form.system, disclaimerAcceptedAt: acceptedAt });
+    create.run({ heightCm, healthConnected, unitSystem: system, disclaimerAcceptedAt: acceptedAt });
 
   if (link && givenCm !== null) {
     return (
@@ -42,6 +50,11 @@ export function OnboardingScreen(): ReactElement {
     <HeightStep
       place={{ ...steps, number: 2, onBack: () => setAcceptedAt(null) }}
       form={form}
+      system={system}
+      onSystem={(chosen) => {
+        form.onChange(form.value ?? []);
+        setSystem(chosen);
+      }}
       onNext={next}
     />
   );

@@ -16,7 +16,7 @@ import { ReadFailure } from '@/components/ui/Notice';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
-import { BODY_METRICS, isHealthMetric, type Metric } from '@/domain/metrics';
+import { BODY_METRICS, isHealthMetric, METRICS, type Metric } from '@/domain/metrics';
 import { FIXED_PERIODS, PERIODS, type Period } from '@/domain/periods';
 import { useHealthLink } from '@/hooks/data/health';
 import { useOpen } from '@/hooks/useOpen';
@@ -57,13 +57,17 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
               spokenOf={(option) => `${option}, ${words.periods[option]}`}
             />
             <Headline progress={progress} />
-            {progress.summary ? <Chart progress={progress} /> : <NoChart progress={progress} />}
+            {progress.summary ? (
+              <Chart progress={progress} summary={progress.summary} />
+            ) : (
+              <NoChart progress={progress} />
+            )}
             <Legend progress={progress} />
           </Card>
           {retryHealth && <RetryRow title={health.notUpdated} onRetry={retryHealth} />}
           <SummaryCard progress={progress} />
           {!fromStore && <BodyFacts progress={progress} />}
-          {metric === 'weight' && link?.status === 'connected' && (
+          {METRICS[metric].extra === 'trend' && link?.status === 'connected' && (
             <ActivityFacts range={progress.series.range} />
           )}
         </>

@@ -1,14 +1,16 @@
 import * as fc from 'fast-check';
 
+import { readAmount } from '@/domain/amountDraft';
 import { BMI_BANDS, bmiOf, healthyRangeKg, scalePosition, weightBands } from '@/domain/bmi';
 import { parseDecimal } from '@/domain/decimal';
-import { readHeightDraft } from '@/domain/heightDraft';
 import { round } from '@/domain/rounding';
-import { fromUnit, shown, toFeetAndInches } from '@/domain/units';
+import { fromUnit, shown, shownParts } from '@/domain/units';
 import { shownLimits, withinLimits } from '@/domain/validation';
 import { createNumberFormat } from '@/locales/numberFormat';
+import { createQuantity } from '@/locales/quantity';
 
 const format = createNumberFormat({ decimal: '.', grouping: ',' });
+const inUnit = (unit, trimmed) => createQuantity(unit, format, trimmed);
 const tenths = (min, max) => fc.integer({ min: min * 10, max: max * 10 }).map((value) => value / 10);
 
 test('every half rounds away from zero, and zero has no sign', () => {
@@ -38,7 +40,7 @@ test('number, category and marker always agree', () => {
   fc.assert(
     fc.property(tenths(35, 130), tenths(150, 200), (weightKg, heightCm) => {
       const { value, category } = bmiOf(weightKg, heightCm);
-      const read = Number(format.amount(value, 'bmi'));
+      const read = Number(inUnit('bmi').text(value));
       expect(category).toBe(
         read < 18.5 ? 'under' : read <= 24.9 ? 'healthy' : read <= 29.9 ? 'over' : 'obese',
       );
@@ -64,7 +66,7 @@ test('each band of About BMI ends where the category on Today does', () => {
 });
 
 test('the healthy range is converted before it is rounded', () => {
-  expect(['kg', 'lb'].map((unit) => format.range(healthyRangeKg(175), unit))).toEqual([
+  expect(['kg', 'lb'].map((unit) => inUnit(unit).range(healthyRangeKg(175)))).toEqual([
     '56.7–76.3 kg',
     '124.9–168.1 lb',
   ]);
@@ -110,14 +112,14 @@ test.each([
 });
 
 test('inches carry, and are within a quarter inch', () => {
-  expect([182.5, 175, 176.5].map((cm) => format.height(cm, 'imperial'))).toEqual([
+  expect([182.5, 175, 176.5].map((cm) => inUnit('ft', true).text(cm))).toEqual([
     '6 ft 0 in',
     '5 ft 9 in',
     '5 ft 9.5 in',
   ]);
   fc.assert(
     fc.property(tenths(50, 250), (cm) => {
-      const { feet, inches } = toFeetAndInches(cm);
+      const [feet, inches] = shownParts(cm, 'ft').map(({ value }) => value);
       expect(inches).toBeLessThan(12);
       expect(Math.abs(feet * 12 + inches - cm / 2.54)).toBeLessThanOrEqual(0.2501);
     }),
@@ -126,14 +128,14 @@ test('inches carry, and are within a quarter inch', () => {
 
 test.each([
   ['6', '', 182.88],
-  ['5.9', '', 'partFeet'],
-  ['5', '12', 'tooManyInches'],
-  ['', '', 'missing'],
+  ['5.9', '', 'partMajor'],
+  ['5', '12', 'tooManyMinor'],
+  ['', '', null],
   ['', '64', 162.56],
   ['', '9', 'outOfRange'],
   ['5', 'x', 'notNumber'],
 ])('%j ft %j in is %s', (feet, inches, result) => {
-  expect(readHeightDraft({ cm: '', feet, inches }, 'imperial')).toBe(result);
+  expect(readAmount([feet, inches], 'heightCm', 'ft')).toBe(result);
 });
 
 test.each([
@@ -141,5 +143,5 @@ test.each([
   [80, 76, '−4.0 kg'],
   [70.04, 70.06, '+0.1 kg'],
 ])('from %s to %s is %s', (from, to, text) => {
-  expect(format.change(from, to, 'kg')).toBe(text);
+  expect(inUnit('kg').change(from, to)).toBe(text);
 });

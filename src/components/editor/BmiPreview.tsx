@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
+import { useQuantity } from '@/hooks/useQuantity';
 import { common } from '@/locales/common';
 import { editor } from '@/locales/editor';
 import { METRIC_NAMES } from '@/locales/metrics';
@@ -16,7 +16,7 @@ export function BmiPreview({
   weightKg,
   children,
 }: PropsWithChildren<{ weightKg: number | null }>): ReactElement {
-  const { format } = useLocale();
+  const quantity = useQuantity('bmi');
   const { heightCm } = useProfile();
   const bmi = weightKg === null ? null : bmiOf(weightKg, heightCm);
   return (
@@ -26,7 +26,7 @@ export function BmiPreview({
           {METRIC_NAMES.bmi.label}
         </Text>
         <Text size="title" weight={bmi ? 'bold' : 'regular'} tone={bmi ? 'ink' : 'muted'} tabular>
-          {bmi ? format.amount(bmi.value, 'bmi') : common.noValue}
+          {bmi ? quantity.text(bmi.value) : common.noValue}
         </Text>
       </View>
       {bmi ? (

@@ -7,9 +7,9 @@ import { useLocale } from '@/context/locale';
 import { dayOf } from '@/domain/days';
 import { editor } from '@/locales/editor';
 
-import type { FormField } from './useEntryForm';
+import type { TextField } from './fields';
 
-export function DateTimeField({ field }: { field: FormField }): ReactElement {
+export function DateTimeField({ field }: { field: TextField }): ReactElement {
   const { format, clock24 } = useLocale();
   const titles = { date: format.pastDate(dayOf(field.text)), time: format.time(field.text) };
 

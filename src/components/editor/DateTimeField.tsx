@@ -5,10 +5,10 @@ import { usePalette } from '@/context/theme';
 import { editor } from '@/locales/editor';
 import { TINTS } from '@/theme/palette';
 
-import type { FormField } from './useEntryForm';
+import type { TextField } from './fields';
 
 /** The iOS field; Android and the browser have twins. */
-export function DateTimeField({ field }: { field: FormField }): ReactElement {
+export function DateTimeField({ field }: { field: TextField }): ReactElement {
   const palette = usePalette();
   return (
     <DateTimePicker

@@ -8,12 +8,12 @@ import { editor } from '@/locales/editor';
 import { TOUCH_TARGET } from '@/theme/layout';
 import { FONTS } from '@/theme/type';
 
-import type { FormField } from './useEntryForm';
+import type { TextField } from './fields';
 
 const toLocal = (date: Date): string => lightFormat(date, "yyyy-MM-dd'T'HH:mm");
 
 /** Once touched it shows its own text, so that a half-typed date is left alone. */
-export function DateTimeField({ field }: { field: FormField }): ReactElement {
+export function DateTimeField({ field }: { field: TextField }): ReactElement {
   const palette = usePalette();
   const { today } = useLocale();
   const [typed, setTyped] = useState<string>();

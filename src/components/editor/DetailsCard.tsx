@@ -8,14 +8,11 @@ import { InSight } from '@/components/ui/InSight';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
-import { unitOf } from '@/domain/metrics';
 import type { EntryCursor } from '@/domain/model';
 import { readingOf } from '@/domain/readings';
 import { useEntryBefore } from '@/hooks/data/entries';
 import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
-import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
 
 import { DateTimeField } from './DateTimeField';
 import { NoteRow } from './NoteRow';
@@ -29,36 +26,35 @@ interface Props {
 
 export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
   const { format } = useLocale();
-  const unit = unitOf('waist', useProfile().unitSystem);
-  const symbol = UNIT_SYMBOLS[unit];
-  const waist = form.field('waistCm');
-  const takenAt = form.field('takenAt');
+  const { waistCm: waist, takenAt, note } = form;
+  const {
+    measure,
+    texts: [text = ''],
+  } = waist;
+  const symbol = measure.symbols.join();
   const last = readingOf(useEntryBefore('waistCm', place), 'waistCm');
   const scale = useFontScale();
-  const { label } = METRIC_NAMES.waist;
   return (
     <RowGroup>
       <InSight cue={waist.cue}>
         <Row
           lead={<MetricDisc metric="waist" />}
-          title={label}
-          caption={
-            last ? editor.lastValue(format.quantity(last.value, unit), format.pastDate(last.day)) : undefined
-          }
+          title={measure.name}
+          caption={last ? editor.lastValue(measure.text(last.value), format.pastDate(last.day)) : undefined}
         >
           <View style={[styles.waist, { width: 110 * scale }]}>
             <Input
-              label={editor.fieldIn(label, symbol)}
+              label={measure.labels.join()}
               placeholder={editor.optionalIn(symbol)}
               inputMode="decimal"
-              weight={waist.text ? 'semibold' : 'regular'}
-              value={waist.text}
-              onChangeText={waist.onChange}
+              weight={text ? 'semibold' : 'regular'}
+              value={text}
+              onChangeText={(typed) => waist.onChange([typed])}
               onBlur={waist.onLeave}
               onSubmitEditing={onSubmit}
               style={styles.input}
             />
-            {waist.text !== '' && (
+            {text !== '' && (
               <Text aria-hidden tone="muted">
                 {symbol}
               </Text>
@@ -73,7 +69,7 @@ export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
         </Row>
         <InlineError message={takenAt.error} />
       </InSight>
-      <NoteRow field={form.field('note')} />
+      <NoteRow field={note} />
     </RowGroup>
   );
 }

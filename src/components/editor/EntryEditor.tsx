@@ -30,7 +30,7 @@ export function EntryEditor(subject: EditorSubject): ReactElement {
         </>
       }
     >
-      <WeightCard form={form} place={place} autoFocus={isNew} onSubmit={save} />
+      <WeightCard field={form.weightKg} place={place} autoFocus={isNew} onSubmit={save} />
       <DetailsCard form={form} place={place} onSubmit={save} />
     </Page>
   );

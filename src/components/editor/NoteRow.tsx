@@ -11,13 +11,13 @@ import { MAX_NOTE_LENGTH, noteLength } from '@/domain/validation';
 import { useFontScale } from '@/hooks/useFontScale';
 import { editor } from '@/locales/editor';
 
-import type { FormField } from './useEntryForm';
+import type { TextField } from './fields';
 
 const FITS_BESIDE_TITLE = 18;
 const COUNT_FROM = MAX_NOTE_LENGTH - 100;
 
 /** A note that is too long is refused in words; a length limit would cut pasted text without any. */
-export function NoteRow({ field }: { field: FormField }): ReactElement {
+export function NoteRow({ field }: { field: TextField }): ReactElement {
   const length = noteLength(field.text);
   const long = length * useFontScale() > FITS_BESIDE_TITLE || field.text.includes('\n');
   return (

@@ -59,7 +59,7 @@ export function useEditor({ entry, takenAt }: EditorSubject): Editor {
 
   return {
     form,
-    place: placeAt(form.takenAt),
+    place: placeAt(form.takenAt.text),
     error:
       form.error ??
       ((gone && editor.gone.title) ||

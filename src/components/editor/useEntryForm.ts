@@ -1,30 +1,16 @@
 import { useEffect, useState } from 'react';
 
-import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
 import { ENTRY_FIELDS, readEntryDraft, type EntryDraft, type ReadDraft } from '@/domain/entryDraft';
 import type { BodyField, EntryValues, Instant } from '@/domain/model';
 import { pickedMoment, wholeMinute } from '@/domain/moments';
-import { BODY_UNITS } from '@/domain/units';
 import type { EntryProblems } from '@/domain/validation';
-import { entryMessages } from '@/locales/problems';
+import { useEntryMessages } from '@/hooks/useEntryMessages';
+import { useMeasure } from '@/hooks/useQuantity';
 import { watchClock } from '@/services/clock';
 
-export interface FormField {
-  text: string;
-  error?: string;
-  /** New each time that Save stops at this field. */
-  cue?: object;
-  onChange(text: string): void;
-  onLeave(): void;
-}
+import type { AmountField, TextField } from './fields';
 
-export interface EntryForm {
-  field(name: keyof EntryValues): FormField;
-  setWeight(weightKg: number): void;
-  /** The weight that would be stored, while it is valid. */
-  weightKg: number | null;
-  takenAt: Instant;
+export interface EntryForm extends Record<BodyField, AmountField>, Record<'takenAt' | 'note', TextField> {
   /** What is wrong with the entry as a whole. */
   error?: string;
   unsaved: boolean;
@@ -40,8 +26,8 @@ const thisMinute = (): Instant => wholeMinute(Date.now());
  * given nor touched follows the clock until the moment of saving.
  */
 export function useEntryForm(given: Partial<EntryValues>): EntryForm {
-  const { unitSystem } = useProfile();
-  const { format } = useLocale();
+  const measureOf = { weightKg: useMeasure('weightKg'), waistCm: useMeasure('waistCm') };
+  const messagesOf = useEntryMessages();
   const [draft, setDraft] = useState<EntryDraft>({});
   const [shownProblems, setShownProblems] = useState<EntryProblems>({});
   const [stop, setStop] = useState<{ at?: keyof EntryValues }>({});
@@ -49,26 +35,16 @@ export function useEntryForm(given: Partial<EntryValues>): EntryForm {
   useEffect(() => watchClock(() => setMinute(thisMinute())), []);
 
   const base = { ...BLANK, ...given, takenAt: given.takenAt ?? minute };
-  const amountText = (field: BodyField, value: string | number | null): string =>
-    typeof value === 'number' ? format.amount(value, BODY_UNITS[field][unitSystem]) : (value ?? '');
-  const textsOf = (over: EntryDraft): Record<keyof EntryValues, string> => ({
-    weightKg: amountText('weightKg', over.weightKg ?? base.weightKg),
-    waistCm: amountText('waistCm', over.waistCm ?? base.waistCm),
-    takenAt: over.takenAt ?? base.takenAt,
-    note: over.note ?? base.note ?? '',
-  });
+  const units = { weightKg: measureOf.weightKg.unit, waistCm: measureOf.waistCm.unit };
   const read = (over: EntryDraft): ReadDraft =>
-    readEntryDraft(over, { ...base, takenAt: given.takenAt ?? thisMinute() }, unitSystem, new Date());
-  const [opened, texts, live] = [textsOf({}), textsOf(draft), read(draft)];
-  const messages = entryMessages(shownProblems, unitSystem, format);
+    readEntryDraft(over, { ...base, takenAt: given.takenAt ?? thisMinute() }, units, new Date());
+  const live = read(draft);
+  const messages = messagesOf(shownProblems);
 
-  function change(name: keyof EntryValues, value: string | number): void {
-    const touched = {
-      [name]: name === 'takenAt' && value ? pickedMoment(new Date(value), base.takenAt, new Date()) : value,
-    };
-    setDraft((held) => ({ ...held, ...touched }));
+  function change<Name extends keyof EntryDraft>(name: Name, value: EntryDraft[Name]): void {
+    setDraft((held) => ({ ...held, [name]: value }));
     // A picker has no leaving, so a future time is named as soon as it is picked.
-    const future = read(touched).problems.takenAt === 'future';
+    const future = read({ [name]: value }).problems.takenAt === 'future';
     setShownProblems((problems) => ({
       ...problems,
       entry: undefined,
@@ -76,19 +52,34 @@ export function useEntryForm(given: Partial<EntryValues>): EntryForm {
     }));
   }
 
+  const field = (name: keyof EntryValues): Omit<TextField, 'text' | 'onChange'> => ({
+    error: messages[name],
+    cue: stop.at === name ? stop : undefined,
+    onLeave: () => setShownProblems((problems) => ({ ...problems, [name]: read(draft).problems[name] })),
+  });
+  const amount = (name: BodyField): AmountField => ({
+    ...field(name),
+    measure: measureOf[name],
+    texts: measureOf[name].textsOf(draft[name] ?? base[name]),
+    value: live.problems[name] ? null : live.values[name],
+    onChange: (value) => change(name, value),
+  });
+  const textOf = (name: keyof EntryValues, over: EntryDraft): string =>
+    name === 'takenAt' || name === 'note'
+      ? (over[name] ?? base[name] ?? '')
+      : measureOf[name].textsOf(over[name] ?? base[name]).join();
+
   return {
-    weightKg: live.problems.weightKg ? null : live.values.weightKg,
-    takenAt: texts.takenAt || base.takenAt,
+    weightKg: amount('weightKg'),
+    waistCm: amount('waistCm'),
+    takenAt: {
+      ...field('takenAt'),
+      text: textOf('takenAt', draft),
+      onChange: (text) => change('takenAt', text && pickedMoment(new Date(text), base.takenAt, new Date())),
+    },
+    note: { ...field('note'), text: textOf('note', draft), onChange: (text) => change('note', text) },
     error: messages.entry,
-    unsaved: ENTRY_FIELDS.some((name) => texts[name] !== opened[name]),
-    setWeight: (weightKg) => change('weightKg', weightKg),
-    field: (name) => ({
-      text: texts[name],
-      error: messages[name],
-      cue: stop.at === name ? stop : undefined,
-      onChange: (text) => change(name, text),
-      onLeave: () => setShownProblems((problems) => ({ ...problems, [name]: read(draft).problems[name] })),
-    }),
+    unsaved: ENTRY_FIELDS.some((name) => textOf(name, draft) !== textOf(name, {})),
     submit: () => {
       const result = read(draft);
       setShownProblems(result.problems);

@@ -1,20 +1,17 @@
 import { useConfirm } from '@/context/confirm';
-import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
 import { useServices } from '@/context/services';
 import { suddenJump } from '@/domain/jump';
-import { unitOf } from '@/domain/metrics';
 import type { EntryCursor, EntryValues } from '@/domain/model';
-import { fromUnit, shownChange } from '@/domain/units';
 import { readNeighbour } from '@/hooks/data/entries';
+import { useQuantity } from '@/hooks/useQuantity';
 import { editor } from '@/locales/editor';
+import { joinParts } from '@/locales/quantity';
 
 /** True unless the weight looks like a slip and the person takes it back. */
 export function useJumpQuestion(): (values: EntryValues, place: EntryCursor) => Promise<boolean> {
   const { repository } = useServices();
-  const { format } = useLocale();
   const confirm = useConfirm();
-  const unit = unitOf('weight', useProfile().unitSystem);
+  const weight = useQuantity('weight');
   return async (values, place) => {
     const neighbours = await Promise.all(
       (['before', 'after'] as const).map((side) => readNeighbour(repository, 'weightKg', side, place)),
@@ -24,10 +21,10 @@ export function useJumpQuestion(): (values: EntryValues, place: EntryCursor) => 
       neighbours.filter((neighbour) => neighbour !== null),
     );
     if (!jump || !values.weightKg) return true;
-    const change = shownChange(jump.fromKg, values.weightKg, unit);
+    const way = values.weightKg < jump.fromKg ? 'below' : 'above';
     return confirm({
-      title: editor.jump(format.quantity(fromUnit(Math.abs(change), unit), unit), change < 0, jump.side),
-      message: editor.jumpDetail(format.quantity(values.weightKg, unit), format.quantity(jump.fromKg, unit)),
+      title: editor.jump[jump.side][way](joinParts(weight.distance(jump.fromKg, values.weightKg))),
+      message: editor.jumpDetail(weight.text(values.weightKg), weight.text(jump.fromKg)),
       confirm: editor.saveAnyway,
       harmless: true,
     });

@@ -13,11 +13,11 @@ import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
 import { dayOf } from '@/domain/days';
 import { leadingField, type HistoryEntry } from '@/domain/history';
-import { BODY_UNITS } from '@/domain/units';
 import { useEntryText } from '@/hooks/useEntryText';
+import { useQuantity } from '@/hooks/useQuantity';
 import { common } from '@/locales/common';
 import { history } from '@/locales/history';
-import { CATEGORY_NAMES, METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
+import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
 import { today } from '@/locales/today';
 
 const ACTIONS = [{ name: 'delete', label: common.delete }];
@@ -30,19 +30,19 @@ interface Props {
 
 export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Props): ReactElement {
   const { format, today: currentDay } = useLocale();
-  const { heightCm, unitSystem } = useProfile();
+  const { heightCm } = useProfile();
   const textOf = useEntryText();
   const { when, values, waist, note } = textOf(entry);
 
   const field = leadingField(entry);
   const weighed = field === 'weightKg';
-  const unit = BODY_UNITS[field][unitSystem];
+  const quantity = useQuantity(weighed ? 'weight' : 'waist');
   const value = entry[field] ?? 0;
-  const change = previous !== null && format.change(previous, value, unit);
+  const change = previous !== null && quantity.change(previous, value);
   const ahead = dayOf(entry.takenAt) > currentDay && history.ahead;
   const bmi = weighed && bmiOf(value, heightCm);
   const bmiText =
-    bmi && `${METRIC_NAMES.bmi.label} ${format.amount(bmi.value, 'bmi')} · ${CATEGORY_NAMES[bmi.category]}`;
+    bmi && `${METRIC_NAMES.bmi.label} ${format.number(bmi.value, 1)} · ${CATEGORY_NAMES[bmi.category]}`;
 
   return (
     <CardButton
@@ -68,11 +68,7 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
       </Spread>
       <Spread>
         <View style={styles.values}>
-          <Amount
-            size="title"
-            value={format.amount(value, unit)}
-            unit={weighed ? UNIT_SYMBOLS[unit] : `${UNIT_SYMBOLS[unit]} · ${history.waist}`}
-          />
+          <Amount size="title" parts={quantity.parts(value)} note={weighed ? undefined : history.waist} />
           {weighed && waist ? (
             <Text size="small" tone="muted">
               {waist}

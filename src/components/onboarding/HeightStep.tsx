@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeightCard } from '@/components/editor/HeightCard';
+import { RulerCard } from '@/components/editor/RulerCard';
+import type { AmountForm } from '@/components/editor/useAmountForm';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Radio } from '@/components/ui/Radio';
 import { CardRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/context/theme';
-import { UNIT_SYSTEMS } from '@/domain/model';
-import type { HeightForm } from '@/hooks/useHeightForm';
+import { UNIT_SYSTEMS, type UnitSystem } from '@/domain/model';
 import { SYSTEM_NAMES } from '@/locales/metrics';
 import { onboarding } from '@/locales/onboarding';
 import { settings } from '@/locales/settings';
@@ -17,15 +17,17 @@ import { RADIUS } from '@/theme/layout';
 
 import { Step, type StepPlace } from './Step';
 
-export function HeightStep({
-  place,
-  form,
-  onNext,
-}: {
+const RESTING_CM = 170;
+
+interface Props {
   place: StepPlace;
-  form: HeightForm;
+  form: AmountForm;
+  system: UnitSystem;
+  onSystem: (system: UnitSystem) => void;
   onNext: () => void;
-}): ReactElement {
+}
+
+export function HeightStep({ place, form, system: chosen, onSystem, onNext }: Props): ReactElement {
   const palette = usePalette();
   return (
     <Step
@@ -37,14 +39,14 @@ export function HeightStep({
       <View role="radiogroup" aria-label={settings.units}>
         <CardRow>
           {UNIT_SYSTEMS.map((system) => {
-            const checked = system === form.system;
+            const checked = system === chosen;
             const { label, units } = SYSTEM_NAMES[system];
             return (
               <Radio
                 key={system}
                 label={`${label}, ${units}`}
                 checked={checked}
-                onPress={() => form.setSystem(system)}
+                onPress={() => onSystem(system)}
                 style={[
                   styles.option,
                   { backgroundColor: palette.card, borderColor: checked ? palette.ink : palette.card },
@@ -66,7 +68,7 @@ export function HeightStep({
           })}
         </CardRow>
       </View>
-      <HeightCard form={form} onSubmit={onNext} />
+      <RulerCard field={form} resting={RESTING_CM} onSubmit={onNext} />
     </Step>
   );
 }

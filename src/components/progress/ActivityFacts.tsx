@@ -5,12 +5,11 @@ import { RetryRow } from '@/components/ui/RetryRow';
 import { RowGroup } from '@/components/ui/Row';
 import { Footnote, SectionTitle } from '@/components/ui/Section';
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
 import type { DayRange } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
-import { unitOf } from '@/domain/metrics';
 import { dailyAverage } from '@/domain/series';
 import { useHealthReadings, type ReadingsState } from '@/hooks/data/health';
+import { useQuantity } from '@/hooks/useQuantity';
 import { health } from '@/locales/health';
 import { METRIC_NAMES } from '@/locales/metrics';
 import { progress } from '@/locales/progress';
@@ -29,7 +28,7 @@ function Average({
   state?: ReadingsState;
 }): ReactElement {
   const { format, today } = useLocale();
-  const unit = unitOf(metric, useProfile().unitSystem);
+  const quantity = useQuantity(metric);
   const missing = typeof state === 'string';
   const average = missing ? null : dailyAverage(metric, state.days, range, today);
   return (
@@ -37,7 +36,7 @@ function Average({
       lead={<MetricDisc metric={metric} />}
       title={METRIC_NAMES[metric].label}
       caption={average ? format.dateRange(average) : undefined}
-      value={average && format.quantity(average.value, unit)}
+      value={average && quantity.text(average.value)}
       absence={missing ? health.states[state] : undefined}
     />
   );

@@ -4,16 +4,15 @@ import { RowGroup } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { waistToHeight } from '@/domain/bmi';
-import { toUnit } from '@/domain/units';
+import { METRICS } from '@/domain/metrics';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
-import { withUnit } from '@/locales/numberFormat';
 import { progress as words } from '@/locales/progress';
 
 import { Fact } from './Fact';
 import type { Progress } from './useProgress';
 
 export function BodyFacts({
-  progress: { metric, newest, series, unit },
+  progress: { metric, newest, series, quantity },
 }: {
   progress: Progress;
 }): ReactElement {
@@ -21,21 +20,18 @@ export function BodyFacts({
   const { heightCm } = useProfile();
   const healthy = useHealthyRange();
   const last = series.points.at(-1);
+  const { extra } = METRICS[metric];
   const { rate } = series;
   return (
     <RowGroup>
-      {metric === 'weight' && <Fact title={words.trend} value={last && format.quantity(last.trend, unit)} />}
-      {metric === 'bmi' && <Fact {...healthy} />}
-      {metric === 'waist' && (
+      {extra === 'trend' && <Fact title={words.trend} value={last && quantity.text(last.trend)} />}
+      {extra === 'healthyRange' && <Fact {...healthy} />}
+      {extra === 'ratio' && (
         <Fact title={words.ratio} value={newest && format.number(waistToHeight(newest.value, heightCm), 2)} />
       )}
       <Fact
         title={words.rate}
-        value={
-          typeof rate === 'string'
-            ? null
-            : words.per(withUnit(format.signed(toUnit(rate.change, unit), 2), unit), rate.per)
-        }
+        value={typeof rate === 'string' ? null : words.per(quantity.rate(rate.change), rate.per)}
         absence={typeof rate === 'string' ? words.noRate[rate] : undefined}
       />
     </RowGroup>

@@ -6,11 +6,10 @@ import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import { classifyBmi } from '@/domain/bmi';
+import { METRICS } from '@/domain/metrics';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useReadingNote } from '@/hooks/useReadingNote';
 import { common } from '@/locales/common';
-import { UNIT_SYMBOLS } from '@/locales/metrics';
 
 import type { Progress } from './useProgress';
 
@@ -18,29 +17,26 @@ const HALF_A_CHARACTER = 3.6;
 const MAX_SCALE = 1.5;
 
 export function Headline({
-  progress: { metric, newest, series, unit },
+  progress: { metric, newest, series, quantity },
 }: {
   progress: Progress;
 }): ReactElement {
   const { format } = useLocale();
   const note = useReadingNote(metric, newest);
+  const category = newest && METRICS[metric].categoryOf?.(newest.value);
   const scale = Math.min(useFontScale(), MAX_SCALE);
   // Short of room, the dates break at their dash beside the number before they move under it.
   const dates = format.dateRange(series.range).replace(/([^–]) /g, '$1\u00a0');
   return (
     <Spread>
       {newest ? (
-        <Amount
-          size="large"
-          value={format.amount(newest.value, unit)}
-          unit={[UNIT_SYMBOLS[unit], note].filter(Boolean).join(' · ')}
-        />
+        <Amount size="large" parts={quantity.parts(newest.value)} note={note} />
       ) : (
         <Text size="large" weight="bold" tone="muted">
           {common.noValue}
         </Text>
       )}
-      {metric === 'bmi' && newest && <CategoryPill category={classifyBmi(newest.value).category} />}
+      {category && <CategoryPill category={category} />}
       <Text
         size="caption"
         tone="muted"

@@ -6,12 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { isActivity, isHealthMetric } from '@/domain/metrics';
-import { endsOnReading, FIGURES } from '@/domain/summary';
+import { endsOnReading, FIGURES, type Figure } from '@/domain/summary';
 import { useFontScale } from '@/hooks/useFontScale';
 import { common } from '@/locales/common';
-import { UNIT_SYMBOLS } from '@/locales/metrics';
-import { withUnit } from '@/locales/numberFormat';
-import { figureText, progress as words } from '@/locales/progress';
+import { progress as words } from '@/locales/progress';
+import { joinParts, type Part } from '@/locales/quantity';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 
 import type { Progress } from './useProgress';
@@ -20,20 +19,29 @@ import type { Progress } from './useProgress';
 const ROOM = { digit: 11.5, letter: 7, gap: 10 };
 
 export function SummaryCard({
-  progress: { metric, newest, series, summary, unit },
+  progress: { metric, newest, series, summary, quantity },
 }: {
   progress: Progress;
 }): ReactElement {
   const { format, today } = useLocale();
   const scale = useFontScale();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
-  const digits = Math.max(...FIGURES.map((figure) => figureText(summary, figure, unit, format).length));
-  const widest =
-    Math.max(6, digits + (UNIT_SYMBOLS[unit].length * ROOM.letter) / ROOM.digit) * ROOM.digit * scale +
-    ROOM.gap;
+  const partsOf = (figure: Figure): Part[] =>
+    !summary
+      ? [{ value: common.noValue, symbol: '' }]
+      : figure === 'change'
+        ? quantity.changeParts(summary.start, summary.latest)
+        : quantity.parts(summary[figure]);
+  const widthOf = (figure: Figure): number =>
+    partsOf(figure).reduce(
+      (sum, { value, symbol }) => sum + value.length * ROOM.digit + symbol.length * ROOM.letter,
+      0,
+    );
+  const widest = Math.max(6 * ROOM.digit, ...FIGURES.map(widthOf)) * scale + ROOM.gap;
   const names = {
     ...words.figures,
-    ...(summary && !endsOnReading(series.points, newest, unit) && { latest: words.latestOf[series.grain] }),
+    ...(summary &&
+      !endsOnReading(series.points, newest, quantity.unit) && { latest: words.latestOf[series.grain] }),
   };
   const notes = [
     isHealthMetric(metric) &&
@@ -45,8 +53,8 @@ export function SummaryCard({
   return (
     <Card style={styles.card}>
       {FIGURES.map((figure) => {
-        const value = figureText(summary, figure, unit, format);
-        const label = `${names[figure]} ${summary ? withUnit(value, unit) : common.noData}`;
+        const parts = partsOf(figure);
+        const label = `${names[figure]} ${summary ? joinParts(parts) : common.noData}`;
         return (
           <View
             key={figure}
@@ -58,7 +66,7 @@ export function SummaryCard({
             <Text size="caption" tone="muted">
               {names[figure]}
             </Text>
-            <Amount size="title" value={value} unit={summary ? UNIT_SYMBOLS[unit] : ''} />
+            <Amount size="title" parts={parts} />
           </View>
         );
       })}

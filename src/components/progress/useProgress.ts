@@ -3,20 +3,21 @@ import { useMemo } from 'react';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { isWithin, type DayValue } from '@/domain/days';
-import { isHealthMetric, unitOf, type Metric } from '@/domain/metrics';
+import { isHealthMetric, METRICS, type Metric } from '@/domain/metrics';
 import { periodRange, type Period } from '@/domain/periods';
-import { bmiReadings, type Readings } from '@/domain/readings';
+import { mapReadings, type Readings } from '@/domain/readings';
 import { buildSeries, type Series } from '@/domain/series';
 import { summarize, type Summary } from '@/domain/summary';
-import type { Unit } from '@/domain/units';
 import { useBodyReadings } from '@/hooks/data/entries';
 import { useHealthReadings, type Absence } from '@/hooks/data/health';
+import { useQuantity } from '@/hooks/useQuantity';
+import type { Quantity } from '@/locales/quantity';
 
 const NO_READINGS: Readings = { days: [], newest: null };
 
 export interface Progress {
   metric: Metric;
-  unit: Unit;
+  quantity: Quantity;
   series: Series;
   newest: DayValue | null;
   summary: Summary | null;
@@ -29,33 +30,33 @@ export function useProgress(
   metric: Metric,
   period: Period,
 ): { progress: Progress; retry?: () => void; retryHealth?: () => void } {
-  const { heightCm, unitSystem } = useProfile();
+  const { heightCm } = useProfile();
+  const quantity = useQuantity(metric);
+  const { field, derive } = METRICS[metric];
   const calendar = useLocale();
-  const weight = useBodyReadings('weightKg');
-  const waist = useBodyReadings('waistCm');
+  const bodies = { weightKg: useBodyReadings('weightKg'), waistCm: useBodyReadings('waistCm') };
   const health = useHealthReadings(
     isHealthMetric(metric) ? [metric] : [],
     periodRange(period, calendar.today).from,
   );
 
-  const body = isHealthMetric(metric) ? null : metric === 'waist' ? waist : weight;
+  const body = field && bodies[field];
   const state = body ? (body.data ?? 'loading') : (health.states[0] ?? 'loading');
 
   const progress = useMemo((): Progress => {
     const stored = typeof state === 'string' ? NO_READINGS : state;
-    const { days, newest } = metric === 'bmi' ? bmiReadings(stored, heightCm) : stored;
-    const unit = unitOf(metric, unitSystem);
+    const { days, newest } = derive ? mapReadings(stored, (value) => derive(value, heightCm)) : stored;
     const series = buildSeries(metric, days, period, calendar);
     const absence = typeof state === 'string' ? state : null;
     return {
       metric,
-      unit,
+      quantity,
       series,
       newest: newest && isWithin(newest.day, series.range) ? newest : null,
-      summary: summarize(series.points, unit),
+      summary: summarize(series.points),
       absence,
     };
-  }, [calendar, heightCm, metric, period, state, unitSystem]);
+  }, [calendar, derive, heightCm, metric, period, quantity, state]);
 
   return {
     progress,

@@ -4,18 +4,17 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/Icon';
 import { Row, RowButton, RowGroup } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
-import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { UNIT_SYSTEMS } from '@/domain/model';
 import { useChangeSetting } from '@/hooks/data/profile';
 import { useStacked } from '@/hooks/useFontScale';
-import { editor } from '@/locales/editor';
+import { useMeasure } from '@/hooks/useQuantity';
 import { SYSTEM_NAMES } from '@/locales/metrics';
 import { settings } from '@/locales/settings';
 
 export function BodySettings(): ReactElement {
   const navigation = useNavigation();
-  const { format } = useLocale();
+  const height = useMeasure('heightCm');
   const { heightCm, unitSystem } = useProfile();
   const change = useChangeSetting();
   const stacked = useStacked();
@@ -33,8 +32,8 @@ export function BodySettings(): ReactElement {
       </Row>
       <RowButton
         lead={<IconTile name="resize" />}
-        title={editor.height}
-        value={format.height(heightCm, unitSystem)}
+        title={height.name}
+        value={height.text(heightCm)}
         onPress={() => navigation.navigate('Height')}
       />
     </RowGroup>

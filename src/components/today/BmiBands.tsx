@@ -3,37 +3,34 @@ import type { ReactElement } from 'react';
 import { CategoryDot } from '@/components/ui/Pill';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { weightBands, type Span } from '@/domain/bmi';
-import { unitOf } from '@/domain/metrics';
-import type { Unit } from '@/domain/units';
+import { useQuantity } from '@/hooks/useQuantity';
 import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
-import { withUnit } from '@/locales/numberFormat';
+import type { Quantity } from '@/locales/quantity';
 import { aboutBmi } from '@/locales/today';
 
 export function BmiBands(): ReactElement {
-  const { format } = useLocale();
-  const { heightCm, unitSystem } = useProfile();
-  const weightUnit = unitOf('weight', unitSystem);
+  const { heightCm } = useProfile();
+  const inWeight = useQuantity('weight');
+  const inBmi = useQuantity('bmi');
 
-  function describe(span: Span, unit: Unit): string {
-    const end = (value: number): string => withUnit(format.number(value, 1), unit);
-    if ('below' in span) return aboutBmi.below(end(span.below));
-    return 'from' in span ? aboutBmi.from(end(span.from)) : `${format.number(span.min, 1)}–${end(span.max)}`;
+  function describe(span: Span, { text, range }: Quantity): string {
+    if ('below' in span) return aboutBmi.below(text(span.below));
+    return 'from' in span ? aboutBmi.from(text(span.from)) : range(span);
   }
 
   return (
     <RowGroup>
-      {weightBands(heightCm, weightUnit).map(({ category, bmi, weight }) => (
+      {weightBands(heightCm, inWeight.unit).map(({ category, bmi, weight }) => (
         <Row
           key={category}
           lead={<CategoryDot category={category} size={12} />}
           title={CATEGORY_NAMES[category]}
-          detail={`${METRIC_NAMES.bmi.label} ${describe(bmi, 'bmi')}`}
+          detail={`${METRIC_NAMES.bmi.label} ${describe(bmi, inBmi)}`}
         >
           <Text size="small" weight="bold">
-            {describe(weight, weightUnit)}
+            {describe(weight, inWeight)}
           </Text>
         </Row>
       ))}

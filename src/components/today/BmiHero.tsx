@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
 import type { DayValue } from '@/domain/days';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
+import { useQuantity } from '@/hooks/useQuantity';
 import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
 import { today } from '@/locales/today';
 
@@ -15,10 +15,10 @@ import { BmiBar } from './BmiBar';
 import { Hero } from './Hero';
 
 export function BmiHero({ weight }: { weight: DayValue }): ReactElement {
-  const { format } = useLocale();
+  const quantity = useQuantity('bmi');
   const { value, category } = bmiOf(weight.value, useProfile().heightCm);
   const healthy = useHealthyRange();
-  const bmi = format.amount(value, 'bmi');
+  const bmi = quantity.text(value);
   return (
     <Hero
       metric="bmi"

@@ -7,12 +7,12 @@ import { MetricDisc } from '@/components/ui/Icon';
 import { ChangePill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
-import { METRICS, unitOf } from '@/domain/metrics';
+import { METRICS } from '@/domain/metrics';
 import type { Recent } from '@/hooks/data/entries';
 import { useOpen } from '@/hooks/useOpen';
+import { useQuantity } from '@/hooks/useQuantity';
 import { common } from '@/locales/common';
-import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
+import { METRIC_NAMES } from '@/locales/metrics';
 import { today as words } from '@/locales/today';
 import { TINTS } from '@/theme/palette';
 
@@ -21,15 +21,15 @@ import { Sparkline } from './Sparkline';
 export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recent: Recent }): ReactElement {
   const open = useOpen();
   const { format, today } = useLocale();
-  const unit = unitOf(metric, useProfile().unitSystem);
+  const quantity = useQuantity(metric);
   const { tint } = METRICS[metric];
   const { label } = METRIC_NAMES[metric];
   const { newest, previous, days } = recent;
-  const change = newest && previous && format.change(previous.value, newest.value, unit);
+  const change = newest && previous && quantity.change(previous.value, newest.value);
   const date = newest && newest.day !== today && format.pastDate(newest.day);
   const spoken = [
     label,
-    newest ? format.quantity(newest.value, unit) : common.noData,
+    newest ? quantity.text(newest.value) : common.noData,
     change && words.change(change),
     date,
   ];
@@ -55,7 +55,7 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
       </View>
       {newest ? (
         <View style={styles.reading}>
-          <Amount size="heading" value={format.amount(newest.value, unit)} unit={UNIT_SYMBOLS[unit]} />
+          <Amount size="heading" parts={quantity.parts(newest.value)} />
           <View style={styles.line}>
             <ChangePill text={change ?? words.firstEntry} />
             <Sparkline days={days} color={TINTS[tint]} />

@@ -8,15 +8,15 @@ import { Spread } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
 import type { Day, DayValue } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
-import { isActivity, unitOf } from '@/domain/metrics';
+import { isActivity } from '@/domain/metrics';
 import type { Absence, ReadingsState } from '@/hooks/data/health';
 import { useOpen } from '@/hooks/useOpen';
+import { useQuantity } from '@/hooks/useQuantity';
 import { useReadingNote } from '@/hooks/useReadingNote';
 import { health } from '@/locales/health';
-import { METRIC_NAMES, UNIT_SYMBOLS } from '@/locales/metrics';
+import { METRIC_NAMES } from '@/locales/metrics';
 
 /** Yesterday's heart rate is still the latest one, but yesterday's steps are not today's. */
 function currentReading(
@@ -36,14 +36,14 @@ export function HealthCard({
   state?: ReadingsState;
 }): ReactElement {
   const open = useOpen();
-  const { format, today } = useLocale();
-  const unit = unitOf(metric, useProfile().unitSystem);
+  const { today } = useLocale();
+  const quantity = useQuantity(metric);
   const reading = currentReading(metric, state, today);
   const missing = typeof reading === 'string';
   const note = useReadingNote(metric, missing ? null : reading);
   const hint = reading === 'noData' && health.checkSharing;
   const { label, short = label } = METRIC_NAMES[metric];
-  const text = missing ? health.states[reading] : format.quantity(reading.value, unit);
+  const text = missing ? health.states[reading] : quantity.text(reading.value);
 
   return (
     <CardButton
@@ -67,7 +67,7 @@ export function HealthCard({
             {text}
           </Text>
         ) : (
-          <Amount size="title" value={format.amount(reading.value, unit)} unit={UNIT_SYMBOLS[unit]} />
+          <Amount size="title" parts={quantity.parts(reading.value)} />
         )}
         {hint ? (
           <Text size="caption" tone="muted">

@@ -45,7 +45,7 @@ export function HealthCards(): ReactElement | null {
           {index === 0 && retry && <RetryRow title={health.notUpdated} onRetry={retry} />}
           <CardRow>
             {metrics
-              .filter((metric) => METRICS[metric].source === group)
+              .filter((metric) => METRICS[metric].group === group)
               .map((metric) => (
                 <HealthCard key={metric} metric={metric} state={states[metrics.indexOf(metric)]} />
               ))}

@@ -35,8 +35,7 @@ export function PreviewCards({
       <Card hero role="status" style={styles.total}>
         <Amount
           size="hero"
-          value={format.number(entries.length)}
-          unit={transfer.newEntries(entries.length)}
+          parts={[{ value: format.number(entries.length), symbol: transfer.newEntries(entries.length) }]}
         />
         {first && last && (
           <Text weight="medium">

@@ -4,23 +4,18 @@ import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/Section';
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
 import type { SkippedLine } from '@/domain/transfer/preview';
-import { entryMessages } from '@/locales/problems';
+import { useEntryMessages } from '@/hooks/useEntryMessages';
 import { transfer } from '@/locales/transfer';
 
 const AT_A_TIME = 50;
 
 export function SkippedLines({ skipped }: { skipped: SkippedLine[] }): ReactElement {
   const { format } = useLocale();
-  const { unitSystem } = useProfile();
+  const messagesOf = useEntryMessages();
   const [count, setCount] = useState(AT_A_TIME);
   const explain = ({ reason }: SkippedLine): string =>
-    reason === 'split'
-      ? transfer.split
-      : Object.values(entryMessages(reason, unitSystem, format))
-          .filter(Boolean)
-          .join(' ');
+    reason === 'split' ? transfer.split : Object.values(messagesOf(reason)).filter(Boolean).join(' ');
 
   return (
     <>

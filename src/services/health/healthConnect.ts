@@ -9,7 +9,13 @@ import {
 } from 'react-native-health-connect';
 
 import { dayOf, type Day, type DayRange } from '@/domain/days';
-import { HEALTH_MEASURES, HEALTH_METRICS, type HealthMetric, type HealthSample } from '@/domain/health';
+import {
+  hasSamples,
+  HEALTH_MEASURES,
+  HEALTH_METRICS,
+  type HealthMetric,
+  type HealthSample,
+} from '@/domain/health';
 
 import { hasCode } from '../errorCode';
 import { hasRecordsBefore, readLatestHeartRate, SOURCES } from './healthConnectRecords';
@@ -68,7 +74,7 @@ async function read(metric: HealthMetric, range: DayRange): Promise<HealthSample
   }
   const [days, latest] = await Promise.all([
     source.readDays(range),
-    metric === 'heartRate' ? readLatestHeartRate(range) : undefined,
+    hasSamples(metric) ? readLatestHeartRate(range) : undefined,
   ]);
   // Whether history access was given is never reported, so the first total that can be read at all may be cut short.
   const first = days.find(({ value }) => value > 0);

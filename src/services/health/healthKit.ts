@@ -9,7 +9,7 @@ import {
 import { Linking } from 'react-native';
 
 import { dayOf, startOf, type DayRange, type DayValue } from '@/domain/days';
-import { HEALTH_MEASURES, HEALTH_METRICS, type HealthMetric } from '@/domain/health';
+import { hasSamples, HEALTH_MEASURES, HEALTH_METRICS, type HealthMetric } from '@/domain/health';
 
 import { midnights, toSamples } from './samples';
 import { NotSharedError, type HealthStore } from './store';
@@ -65,7 +65,7 @@ export const healthKit: HealthStore = {
     const range = { from, to };
     const [days, latest] = await Promise.all([
       readDays(metric, range),
-      metric === 'heartRate' ? readLatestHeartRate(range) : undefined,
+      hasSamples(metric) ? readLatestHeartRate(range) : undefined,
     ]);
     return toSamples(metric, range, days, latest);
   },

@@ -17,12 +17,14 @@ export function toSamples(
   days: readonly DayValue[],
   latest: DayValue | undefined,
 ): HealthSample[] {
+  const { unit, aggregation } = HEALTH_MEASURES[metric];
   const isReal = ({ day, value }: DayValue): boolean => value > 0 && isWithin(day, range);
   const toSample = ({ day, value }: DayValue): HealthSample => ({
     metric,
     date: toIsoDate(day),
-    value: metric === 'steps' ? round(value, 0) : value,
-    ...HEALTH_MEASURES[metric],
+    value: unit === 'count' ? round(value, 0) : value,
+    unit,
+    aggregation,
   });
   const samples = days
     .filter(isReal)

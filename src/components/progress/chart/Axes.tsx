@@ -1,12 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 
-import { useLocale, type Format } from '@/context/locale';
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { HEALTHY_BMI } from '@/domain/bmi';
 import { dateAxis } from '@/domain/dateAxis';
+import { METRICS } from '@/domain/metrics';
 import { clamp } from '@/domain/rounding';
+import { fromUnit } from '@/domain/units';
 import type { ValueAxis } from '@/domain/valueAxis';
+import type { Quantity } from '@/locales/quantity';
 import { FONTS } from '@/theme/type';
 
 import type { Progress } from '../useProgress';
@@ -16,8 +18,10 @@ import { CHART_HEIGHT, type Plot } from './plot';
 export const CHARACTER_WIDTH = 0.6;
 export const LABEL_GAP = 8;
 
-export function tickLabel(tick: number, { ticks }: ValueAxis, format: Format): string {
-  return ticks.every(Number.isInteger) ? format.short(tick) : format.number(tick, 1);
+export function tickLabel(tick: number, { ticks }: ValueAxis, quantity: Quantity): string {
+  const value = fromUnit(tick, quantity.unit);
+  const [first, second] = quantity.parts(value);
+  return !first || second || ticks.every(Number.isInteger) ? quantity.tick(value) : first.value;
 }
 
 interface Props {
@@ -28,23 +32,23 @@ interface Props {
 }
 
 /** What lies behind the marks: BMI's healthy band, the dashed grid and both axes' labels. */
-export function Axes({ progress: { metric, series }, plot, width, fontSize }: Props): ReactElement {
+export function Axes({ progress: { metric, series, quantity }, plot, width, fontSize }: Props): ReactElement {
   const palette = usePalette();
   const { format } = useLocale();
   const label = { fontSize, fontFamily: FONTS.regular, fill: palette.muted };
   const { range } = series;
   const dates = dateAxis(range, (plot.x(range.to + 1) - plot.x(range.from)) / (fontSize * CHARACTER_WIDTH));
-  const bandTop = plot.y(clamp(HEALTHY_BMI.max, plot.axis));
-  const bandBottom = plot.y(clamp(HEALTHY_BMI.min, plot.axis));
+  const band = METRICS[metric].healthyBand;
+  const edge = (value: number): number => plot.y(clamp(value, plot.axis));
 
   return (
     <Svg aria-hidden width={width} height={CHART_HEIGHT}>
-      {metric === 'bmi' && (
+      {band && (
         <Rect
           testID="healthy-band"
-          y={bandTop}
+          y={edge(band.max)}
           width={plot.width}
-          height={bandBottom - bandTop}
+          height={edge(band.min) - edge(band.max)}
           fill={palette.bmiWash.healthy}
         />
       )}
@@ -61,7 +65,7 @@ export function Axes({ progress: { metric, series }, plot, width, fontSize }: Pr
             strokeDasharray="4 4"
           />
           <Text testID="value-label" {...label} x={plot.width + LABEL_GAP} y={plot.y(tick) + fontSize * 0.35}>
-            {tickLabel(tick, plot.axis, format)}
+            {tickLabel(tick, plot.axis, quantity)}
           </Text>
         </Fragment>
       ))}

@@ -2,11 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '@/context/locale';
+import type { Summary } from '@/domain/summary';
 import { valueAxis } from '@/domain/valueAxis';
 import { useFontScale } from '@/hooks/useFontScale';
 import { METRIC_NAMES } from '@/locales/metrics';
-import { withUnit } from '@/locales/numberFormat';
-import { figureText, progress as words } from '@/locales/progress';
+import { progress as words } from '@/locales/progress';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { SIZES } from '@/theme/type';
 
@@ -16,24 +16,28 @@ import { Marks } from './Marks';
 import { createPlot } from './plot';
 import { Scrubber } from './Scrubber';
 
-export function Chart({ progress }: { progress: Progress }): ReactElement {
-  const { metric, series, summary, unit } = progress;
+export function Chart({ progress, summary }: { progress: Progress; summary: Summary }): ReactElement {
+  const { metric, series, quantity } = progress;
   const { format } = useLocale();
   // Inside the page's gutters and the card's; known without a layout pass, so the chart draws in one frame.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
   const fontSize = SIZES.caption.fontSize * Math.min(useFontScale(), 1.25);
 
   const plot = useMemo(() => {
-    const axis = valueAxis(metric, series.points, unit);
-    const characters = Math.max(2.5, ...axis.ticks.map((tick) => tickLabel(tick, axis, format).length));
+    const axis = valueAxis(metric, series.points, quantity.unit);
+    const characters = Math.max(2.5, ...axis.ticks.map((tick) => tickLabel(tick, axis, quantity).length));
     return createPlot(width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 2, series.extent, axis);
-  }, [fontSize, format, metric, series, unit, width]);
+  }, [fontSize, metric, quantity, series, width]);
 
   const label = words.spoken(
     METRIC_NAMES[metric].label,
     format.dateRange(series.range),
     series.points.length,
-    (figure) => withUnit(figureText(summary, figure, unit, format), unit),
+    quantity.text(summary.start),
+    quantity.text(summary.latest),
+    quantity.change(summary.start, summary.latest),
+    quantity.text(summary.min),
+    quantity.text(summary.max),
   );
 
   return (

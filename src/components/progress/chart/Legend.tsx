@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, type LineProps } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { HEALTHY_BMI } from '@/domain/bmi';
 import { isActivity, METRICS } from '@/domain/metrics';
 import { progress as words } from '@/locales/progress';
 import { BMI_FILLS, TINTS } from '@/theme/palette';
@@ -27,9 +25,13 @@ function Key({ name, ...line }: LineProps & { name: string }): ReactElement {
 }
 
 /** With no chart it is unseen but keeps its room, so that nothing below it jumps. */
-export function Legend({ progress: { metric, series, summary } }: { progress: Progress }): ReactElement {
+export function Legend({
+  progress: { metric, series, summary, quantity },
+}: {
+  progress: Progress;
+}): ReactElement {
   const palette = usePalette();
-  const { format } = useLocale();
+  const { extra, healthyBand } = METRICS[metric];
   return (
     <View aria-hidden={!summary} style={[styles.legend, !summary && styles.unseen]}>
       <Key
@@ -37,12 +39,12 @@ export function Legend({ progress: { metric, series, summary } }: { progress: Pr
         stroke={TINTS[METRICS[metric].tint]}
         strokeWidth={2.5}
       />
-      {metric === 'weight' && (
+      {extra === 'trend' && (
         <Key name={words.trendKey} stroke={palette.muted} strokeWidth={1.5} strokeDasharray={TREND_DASH} />
       )}
-      {metric === 'bmi' && (
+      {healthyBand && (
         <Key
-          name={words.healthyBand(format.range(HEALTHY_BMI, 'bmi'))}
+          name={words.healthyBand(quantity.range(healthyBand))}
           stroke={BMI_FILLS.healthy}
           strokeOpacity={0.3}
           strokeWidth={10}

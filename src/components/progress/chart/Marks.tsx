@@ -4,7 +4,7 @@ import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/context/theme';
-import { METRICS } from '@/domain/metrics';
+import { isActivity, METRICS } from '@/domain/metrics';
 import { toUnit } from '@/domain/units';
 import { TINTS } from '@/theme/palette';
 
@@ -28,14 +28,19 @@ const noLabel = (): string => '';
 
 /** chart-kit's line or bars, placed so that its plot is exactly ours. */
 export function Marks({
-  progress: { metric, series, unit },
+  progress: {
+    metric,
+    series,
+    quantity: { unit },
+  },
   plot,
 }: {
   progress: Progress;
   plot: Plot;
 }): ReactElement {
   const palette = usePalette();
-  const { chart, tint } = METRICS[metric];
+  const { extra, healthyBand, tint } = METRICS[metric];
+  const chart = isActivity(metric) ? 'bars' : 'line';
   const color = TINTS[tint];
   const padding = PADDING[chart];
   const shared = {
@@ -100,12 +105,12 @@ export function Marks({
           ]}
           xKey="at"
           series={[
-            ...(metric === 'weight' ? [trend] : []),
+            ...(extra === 'trend' ? [trend] : []),
             {
               yKey: 'value',
               color,
               strokeWidth: 2.5,
-              area: metric !== 'bmi',
+              area: !healthyBand,
               areaFill: { fromOpacity: 0.2, toOpacity: 0 },
               dot: series.points.length * ROOM_FOR_A_DOT <= plot.width && {
                 radius: 2.75,

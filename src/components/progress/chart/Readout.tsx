@@ -23,7 +23,7 @@ interface Props {
   point: Point;
 }
 
-export function Readout({ progress: { metric, series, unit }, plot, point }: Props): ReactElement {
+export function Readout({ progress: { metric, series, quantity }, plot, point }: Props): ReactElement {
   const palette = usePalette();
   const { format } = useLocale();
   const x = plot.x(point.at);
@@ -42,7 +42,7 @@ export function Readout({ progress: { metric, series, unit }, plot, point }: Pro
           styles.dot,
           {
             left: x,
-            top: plot.y(toUnit(point.value, unit)),
+            top: plot.y(toUnit(point.value, quantity.unit)),
             backgroundColor: TINTS[METRICS[metric].tint],
             borderColor: palette.card,
           },
@@ -61,11 +61,11 @@ export function Readout({ progress: { metric, series, unit }, plot, point }: Pro
             tabular
             maxScale={1.3}
           >
-            {`${when} · ${format.quantity(point.value, unit)} ${qualifier}`.trim()}
+            {`${when} · ${quantity.text(point.value)} ${qualifier}`.trim()}
           </Text>
-          {metric === 'weight' && (
+          {METRICS[metric].extra === 'trend' && (
             <Text size="caption" tone="onInk" tabular maxScale={1.3}>
-              {words.trendOf(format.amount(point.trend, unit))}
+              {words.trendOf(quantity.text(point.trend))}
             </Text>
           )}
         </View>

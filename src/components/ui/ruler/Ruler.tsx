@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { usePalette } from '@/context/theme';
 import { clamp, round } from '@/domain/rounding';
+import { fromUnit, toUnit } from '@/domain/units';
+import type { Measure } from '@/hooks/useQuantity';
 import { editor } from '@/locales/editor';
 import { haptics } from '@/services/haptics';
 import { COLUMN_WIDTH } from '@/theme/layout';
@@ -13,12 +15,12 @@ import { TINTS } from '@/theme/palette';
 import { Fade } from '../Fade';
 import { onKeys } from '../keys';
 import { RulerSegment } from './RulerSegment';
-import { TICK_GAP, TICK_HEIGHT, type RulerScale } from './scale';
+import { scaleOf, TICK_GAP, TICK_HEIGHT } from './scale';
 import { useRulerDrag } from './useRulerDrag';
 
 interface Props {
-  label: string;
-  scale: RulerScale;
+  measure: Measure;
+  /** In stored units, as is what it reports. */
   value: number;
   /** The ruler only rests at `value`, which has not been entered. */
   idle: boolean;
@@ -34,16 +36,18 @@ const ENDS = [
 ] as const;
 const NEEDLE_RISE = 10;
 
-export function Ruler({ label, scale, value, idle, onChange }: Props): ReactElement {
+export function Ruler({ measure, value, idle, onChange }: Props): ReactElement {
   const palette = usePalette();
-  const { limits, ticksPerUnit, labelEvery, markEvery } = scale;
+  const { unit, limits } = measure;
+  const { ticksPerUnit, labelEvery, markEvery } = scaleOf(unit);
+  const valueAt = (at: number): number => fromUnit(at / ticksPerUnit, unit);
   const ticks = { min: round(limits.min * ticksPerUnit, 0), max: round(limits.max * ticksPerUnit, 0) };
-  const tick = clamp(round(value * ticksPerUnit, 0), ticks);
-  const spoken = scale.spokenOf(tick / ticksPerUnit);
+  const tick = clamp(round(toUnit(value, unit) * ticksPerUnit, 0), ticks);
+  const spoken = measure.text(valueAt(tick));
 
   function moveTo(next: number): void {
     haptics.tick();
-    onChange(clamp(next, ticks) / ticksPerUnit);
+    onChange(valueAt(clamp(next, ticks)));
   }
   const step = (by: number) => (): void => moveTo(tick + by);
 
@@ -62,7 +66,7 @@ export function Ruler({ label, scale, value, idle, onChange }: Props): ReactElem
       <View
         accessible
         accessibilityRole="adjustable"
-        aria-label={label}
+        aria-label={editor.ruler(measure.name)}
         aria-valuetext={idle ? editor.rulerIdle(spoken) : spoken}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -93,7 +97,7 @@ export function Ruler({ label, scale, value, idle, onChange }: Props): ReactElem
               count={Math.min(labelEvery, ticks.max - first + 1)}
               markEvery={markEvery}
               dimmed={idle}
-              label={scale.labelOf(first / ticksPerUnit)}
+              label={measure.tick(valueAt(first))}
             />
           ))}
         </Animated.View>

@@ -15,7 +15,7 @@ interface Props {
   label: string;
 }
 
-const LABEL_WIDTH = 60;
+const LABEL_WIDTH = 96;
 const stroke = (index: number, length: number): string =>
   `M${index * TICK_GAP + 1} ${TICK_HEIGHT - 1}v-${length}`;
 

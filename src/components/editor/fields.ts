@@ -1,0 +1,22 @@
+import type { AmountDraft } from '@/domain/amountDraft';
+import type { Measure } from '@/hooks/useQuantity';
+
+interface Field {
+  error?: string;
+  /** New each time that Save stops at this field. */
+  cue?: object;
+  onLeave(): void;
+}
+
+export interface TextField extends Field {
+  text: string;
+  onChange(text: string): void;
+}
+
+export interface AmountField extends Field {
+  measure: Measure;
+  texts: readonly string[];
+  /** What would be stored, while it is valid. */
+  value: number | null;
+  onChange(draft: AmountDraft): void;
+}

@@ -1,0 +1,19 @@
+import { FIRST_YEAR, MAX_NOTE_LENGTH, type EntryProblems } from '@/domain/validation';
+import { entryProblems } from '@/locales/problems';
+
+import { useMeasure } from './useQuantity';
+
+/** Puts what is wrong with an entry into words, whether it was typed or imported. */
+export function useEntryMessages(): (
+  problems: EntryProblems,
+) => Partial<Record<keyof EntryProblems, string>> {
+  const weight = useMeasure('weightKg');
+  const waist = useMeasure('waistCm');
+  return ({ takenAt, weightKg, waistCm, note, entry }) => ({
+    takenAt: takenAt && entryProblems[takenAt](FIRST_YEAR),
+    weightKg: weightKg && weight.explain(weightKg),
+    waistCm: waistCm && waist.explain(waistCm),
+    note: note && entryProblems.tooLong(MAX_NOTE_LENGTH),
+    entry: entry && entryProblems.empty,
+  });
+}

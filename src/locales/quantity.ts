@@ -1,0 +1,68 @@
+import type { Bounds } from '@/domain/model';
+import { decimalsOf, shown, shownChange, shownParts, toUnit, UNITS, type Unit } from '@/domain/units';
+
+import { UNIT_SYMBOLS } from './metrics';
+import type { NumberFormat } from './numberFormat';
+
+/** A number and its unit, to be drawn in different sizes. */
+export interface Part {
+  value: string;
+  symbol: string;
+}
+
+/** How one kind of value is written in one unit. Every value given is in stored units. */
+export interface Quantity {
+  unit: Unit;
+  /** One for each field that it is typed in. */
+  symbols: string[];
+  parts(value: number): Part[];
+  /** 74.4 kg, or 5 ft 9 in */
+  text(value: number): string;
+  /** For an axis or a ruler: 74, or 5 ft 9 in */
+  tick(value: number): string;
+  changeParts(from: number, to: number): Part[];
+  /** −0.3 kg. A difference is always in the smaller part of a unit that has two. */
+  change(from: number, to: number): string;
+  /** The same without its sign. */
+  distance(from: number, to: number): Part[];
+  /** −0.42 kg */
+  rate(change: number): string;
+  /** 56.7–76.3 kg */
+  range(bounds: Bounds): string;
+}
+
+export function joinParts(parts: readonly Part[]): string {
+  return parts
+    .flatMap(({ value, symbol }) => [value, symbol])
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** `trimmed` leaves out a decimal that is zero. */
+export function createQuantity(unit: Unit, format: NumberFormat, trimmed = false): Quantity {
+  const { minor } = UNITS[unit];
+  const symbolOf = (of: Unit): string => UNIT_SYMBOLS[of];
+  const parts = (stored: number, trim = trimmed): Part[] =>
+    shownParts(stored, unit).map((part) => ({
+      value: format.number(part.value, trim && Number.isInteger(part.value) ? 0 : part.decimals),
+      symbol: symbolOf(part.unit),
+    }));
+  const text = (stored: number): string => joinParts(parts(stored));
+  const difference = (value: string): Part[] => [{ value, symbol: symbolOf(minor?.unit ?? unit) }];
+  const changeParts = (from: number, to: number): Part[] =>
+    difference(format.signed(shownChange(from, to, unit), decimalsOf(unit)));
+
+  return {
+    unit,
+    symbols: parts(0).map(({ symbol }) => symbol),
+    parts: (stored) => parts(stored),
+    text,
+    tick: (stored) => (minor ? joinParts(parts(stored, true)) : format.short(shown(stored, unit))),
+    changeParts,
+    change: (from, to) => joinParts(changeParts(from, to)),
+    distance: (from, to) =>
+      difference(format.number(Math.abs(shownChange(from, to, unit)), decimalsOf(unit))),
+    rate: (change) => joinParts(difference(format.signed(toUnit(change, unit), 2))),
+    range: ({ min, max }) => (minor ? `${text(min)} – ${text(max)}` : `${parts(min)[0]?.value}–${text(max)}`),
+  };
+}
