@@ -1,6 +1,9 @@
 const shared = {
   testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|@formatjs))',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/reports.js'],
 };
 
@@ -14,12 +17,9 @@ function phone(platform) {
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     testMatch: ['<rootDir>/test/screens/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/hermes.js'],
     setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/support/phone.js'],
     transform: { '^(?!.*node_modules).*[\\\\/]src[\\\\/].*\\.tsx?$': ['babel-jest', { caller }] },
-    transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
-    ],
   };
 }
 

@@ -1,6 +1,6 @@
 import { AndroidConfig, withAndroidManifest, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
 
-import { privacy } from '../src/locales/notices';
+import { en } from '../src/locales/words/en';
 import { withAndroidFiles } from './withAndroidFiles';
 
 const ACTIVITY = '.PrivacyActivity';
@@ -56,7 +56,7 @@ const USAGE = {
  */
 const withPrivacyActivity: ConfigPlugin = (config) => {
   const packageName = config.android?.package ?? '';
-  const text = Object.values(privacy.note)
+  const text = Object.values(en.privacy.note)
     .map(({ title, detail }) => `${title}\n${detail}`)
     .join('\n\n');
   const withSource = withAndroidFiles(config, {

@@ -4,17 +4,17 @@ import { dayOf, type Day } from '@/domain/days';
 import type { Conventions } from '@/locales/conventions';
 import { createDateFormat, type DateFormat } from '@/locales/dateFormat';
 import { createNumberFormat, type NumberFormat } from '@/locales/numberFormat';
+import { createTranslate, type Translate } from '@/locales/translate';
 import { deviceZone, watchClock } from '@/services/clock';
 import { deviceConventions } from '@/services/conventions';
 
 import { useRequired } from './required';
 
-export type Format = NumberFormat & DateFormat;
-
 interface Locale extends Conventions {
   today: Day;
   zone: string | null;
-  format: Format;
+  t: Translate;
+  format: NumberFormat & DateFormat;
 }
 
 const LocaleContext = createContext<Locale | null>(null);
@@ -22,11 +22,14 @@ const LocaleContext = createContext<Locale | null>(null);
 function currentLocale(): Locale {
   const conventions = deviceConventions();
   const today = dayOf(new Date());
+  const numbers = createNumberFormat(conventions);
+  const t = createTranslate(numbers);
   return {
     ...conventions,
+    t,
     today,
     zone: deviceZone(),
-    format: { ...createNumberFormat(conventions), ...createDateFormat(conventions, today) },
+    format: { ...numbers, ...createDateFormat(conventions, today, t) },
   };
 }
 

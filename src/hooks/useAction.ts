@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { announceFailure } from '@/services/failure';
+import { useFailure } from './useFailure';
 
 export interface Action<Args extends unknown[] = []> {
   run(...args: Args): void;
@@ -15,6 +15,7 @@ export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<void>,
   failure?: string,
 ): Action<Args> {
+  const { announceFailure } = useFailure();
   const running = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (args: Args) => work(...args),

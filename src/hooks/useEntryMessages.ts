@@ -1,5 +1,5 @@
+import { useLocale } from '@/context/locale';
 import { FIRST_YEAR, MAX_NOTE_LENGTH, type EntryProblems } from '@/domain/validation';
-import { entryProblems } from '@/locales/problems';
 
 import { useMeasure } from './useQuantity';
 
@@ -7,13 +7,14 @@ import { useMeasure } from './useQuantity';
 export function useEntryMessages(): (
   problems: EntryProblems,
 ) => Partial<Record<keyof EntryProblems, string>> {
+  const { t } = useLocale();
   const weight = useMeasure('weightKg');
   const waist = useMeasure('waistCm');
   return ({ takenAt, weightKg, waistCm, note, entry }) => ({
-    takenAt: takenAt && entryProblems[takenAt](FIRST_YEAR),
+    takenAt: takenAt && t(`entryProblems.${takenAt}`, { year: FIRST_YEAR }),
     weightKg: weightKg && weight.explain(weightKg),
     waistCm: waistCm && waist.explain(waistCm),
-    note: note && entryProblems.tooLong(MAX_NOTE_LENGTH),
-    entry: entry && entryProblems.empty,
+    note: note && t('entryProblems.tooLong', { most: MAX_NOTE_LENGTH }),
+    entry: entry && t('entryProblems.empty'),
   });
 }

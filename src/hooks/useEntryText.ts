@@ -1,6 +1,5 @@
 import { useLocale } from '@/context/locale';
 import type { EntryValues } from '@/domain/model';
-import { history } from '@/locales/history';
 
 import { useQuantity } from './useQuantity';
 
@@ -16,12 +15,12 @@ interface EntryText {
 }
 
 export function useEntryText(): (entry: EntryValues) => EntryText {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const inWeight = useQuantity('weight');
   const inWaist = useQuantity('waist');
   return ({ takenAt, weightKg, waistCm, note }) => {
     const weight = weightKg === null ? null : inWeight.text(weightKg);
-    const waist = waistCm === null ? null : history.waistOf(inWaist.text(waistCm));
+    const waist = waistCm === null ? null : t('history.waistOf', { value: inWaist.text(waistCm) });
     return {
       when: format.moment(takenAt),
       values: [weight, waist].filter(Boolean).join(', '),

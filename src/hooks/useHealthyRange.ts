@@ -1,16 +1,17 @@
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { healthyRangeKg } from '@/domain/bmi';
-import { common } from '@/locales/common';
 
 import { useMeasure, useQuantity } from './useQuantity';
 
 /** "Healthy range at 175 cm" and "56.7–76.3 kg". */
 export function useHealthyRange(): { title: string; value: string } {
+  const { t } = useLocale();
   const { heightCm } = useProfile();
   const height = useMeasure('heightCm');
   const weight = useQuantity('weight');
   return {
-    title: common.healthyRangeAt(height.text(heightCm)),
+    title: t('common.healthyRangeAt', { height: height.text(heightCm) }),
     value: weight.range(healthyRangeKg(heightCm)),
   };
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 
+import { useLocale } from '@/context/locale';
 import { usePickedFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
-import { transfer } from '@/locales/transfer';
 
 import { useAction } from './useAction';
 
 /** Opens the system's file picker, then the import screen on what was picked. */
 export function usePickFile(): () => void {
+  const { t } = useLocale();
   const { files } = useServices();
   const navigation = useNavigation();
   const [, setFile] = usePickedFile();
@@ -17,5 +18,5 @@ export function usePickFile(): () => void {
     if (!file) return;
     setFile({ ...file, id: randomUUID() });
     navigation.navigate('Import');
-  }, transfer.pickFailed).run;
+  }, t('transfer.pickFailed')).run;
 }

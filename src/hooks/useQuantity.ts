@@ -6,15 +6,14 @@ import type { Bounds } from '@/domain/model';
 import { SYSTEM_UNITS, unitsOf } from '@/domain/unitChoice';
 import { fromUnit, UNITS, type Unit } from '@/domain/units';
 import { shownLimits, type Limited, type ValueProblem } from '@/domain/validation';
-import { measures } from '@/locales/problems';
 import { createQuantity, type Quantity } from '@/locales/quantity';
 
 const MEASURES = { weightKg: 'weight', waistCm: 'waist', heightCm: 'height' } as const;
 
 /** Shows a metric in the user's unit. */
 export function useQuantity(metric: Metric): Quantity {
-  const { format } = useLocale();
-  return createQuantity(METRICS[metric].unit(unitsOf(useProfile())), format);
+  const locale = useLocale();
+  return createQuantity(METRICS[metric].unit(unitsOf(useProfile())), locale);
 }
 
 /** A quantity that a person enters. */
@@ -31,13 +30,14 @@ export interface Measure extends Quantity {
 
 /** Shows, parses and limits a stored field, in the user's unit unless one is given. */
 export function useMeasure(field: Limited, given?: Unit): Measure {
-  const { format } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const profile = useProfileIfAny();
   const kind = MEASURES[field];
   const unit = given ?? (profile ? unitsOf(profile) : SYSTEM_UNITS.metric)[kind];
-  const quantity = createQuantity(unit, format, kind === 'height');
+  const quantity = createQuantity(unit, locale, kind === 'height');
   const limits = shownLimits(field, unit);
-  const name = measures[kind].name;
+  const name = t(`measures.${kind}.name`);
 
   return {
     ...quantity,
@@ -45,7 +45,7 @@ export function useMeasure(field: Limited, given?: Unit): Measure {
     limits,
     labels:
       kind !== 'waist' && UNITS[unit].minor
-        ? [measures[kind].major, measures[kind].minor]
+        ? [t(`measures.${kind}.major`), t(`measures.${kind}.minor`)]
         : quantity.symbols.map((symbol) => `${name}, ${symbol}`),
     read: (draft) => readAmount(draft, field, unit),
     textsOf: (draft) =>
@@ -54,10 +54,14 @@ export function useMeasure(field: Limited, given?: Unit): Measure {
         : (draft ?? quantity.symbols.map(() => '')),
     explain: (problem) => {
       if (problem !== 'outOfRange')
-        return kind === 'waist' ? measures.waist.notNumber : measures[kind][problem];
-      const plain = createQuantity(unit, format, true);
+        return kind === 'waist' ? t('measures.waist.notNumber') : t(`measures.${kind}.${problem}`);
+      const plain = createQuantity(unit, locale, true);
       const [min, max] = [fromUnit(limits.min, unit), fromUnit(limits.max, unit)];
-      return measures[kind].outOfRange(plain.range({ min, max }), plain.text(min), plain.text(max));
+      return t(`measures.${kind}.outOfRange`, {
+        range: plain.range({ min, max }),
+        min: plain.text(min),
+        max: plain.text(max),
+      });
     },
   };
 }

@@ -1,16 +1,17 @@
 import { useConfirm } from '@/context/confirm';
+import { useLocale } from '@/context/locale';
 import type { Measurement } from '@/domain/model';
-import { common } from '@/locales/common';
-import { editor } from '@/locales/editor';
-import { explain } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
 import { useDeleteEntry, useInsertEntry } from './data/entries';
 import { useEntryText } from './useEntryText';
+import { useFailure } from './useFailure';
 
 /** Asks first and offers Undo after. False if the user cancels. */
 export function useRemoveEntry(): (entry: Measurement) => Promise<boolean> {
+  const { t } = useLocale();
+  const { explain } = useFailure();
   const confirm = useConfirm();
   const deleteEntry = useDeleteEntry();
   const insert = useInsertEntry();
@@ -18,12 +19,12 @@ export function useRemoveEntry(): (entry: Measurement) => Promise<boolean> {
 
   function restore(entry: Measurement): void {
     insert(entry).then(
-      () => toast.done(editor.restored),
+      () => toast.done(t('editor.restored')),
       (error) =>
         toast.offer({
           kind: 'error',
-          message: explain(editor.restoreFailed, error),
-          label: common.retry,
+          message: explain(t('editor.restoreFailed'), error),
+          label: t('common.retry'),
           run: () => restore(entry),
         }),
     );
@@ -32,7 +33,11 @@ export function useRemoveEntry(): (entry: Measurement) => Promise<boolean> {
   return async (entry) => {
     const { when, values } = textOf(entry);
     if (
-      !(await confirm({ title: editor.deleteTitle, message: `${when}\n${values}`, confirm: common.delete }))
+      !(await confirm({
+        title: t('editor.deleteTitle'),
+        message: `${when}\n${values}`,
+        confirm: t('common.delete'),
+      }))
     )
       return false;
     const deleted = await deleteEntry(entry);
@@ -40,9 +45,9 @@ export function useRemoveEntry(): (entry: Measurement) => Promise<boolean> {
     if (deleted)
       toast.offer({
         kind: 'success',
-        message: editor.deleted,
+        message: t('editor.deleted'),
         detail: `${values} · ${when}`,
-        label: common.undo,
+        label: t('common.undo'),
         run: () => restore(deleted),
       });
     return true;

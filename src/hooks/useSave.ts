@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useConfirm } from '@/context/confirm';
-import { common } from '@/locales/common';
+import { useLocale } from '@/context/locale';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -21,13 +21,14 @@ export function useSave<Args extends unknown[]>(
   store: (...args: Args) => Promise<string | null>,
   { unsaved = false, failure }: { unsaved?: boolean; failure?: string },
 ): Save<Args> {
+  const { t } = useLocale();
   const navigation = useNavigation();
   const confirm = useConfirm();
   // A closing screen still takes taps while it slides away.
   const left = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (left.current || (await confirm(common.discard))) navigation.dispatch(data.action);
+    if (left.current || (await confirm(t('common.discard')))) navigation.dispatch(data.action);
   });
 
   function leave(): void {

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@/domain/model';
 import type { Weekday } from '@/domain/periods';
 
-/** What follows the device's locale. Words and month names are always English. */
+/** What follows the device's locale. Words and month names follow the app's language. */
 export interface Conventions {
   decimal: string;
   grouping: string;

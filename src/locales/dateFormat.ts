@@ -1,13 +1,11 @@
+import { format } from 'date-fns/format';
+
 import type { DateStyle } from '@/domain/dateAxis';
-import { dayOf, noonOf, twoDigits, type Day, type DayRange } from '@/domain/days';
+import { dayOf, noonOf, type Day, type DayRange } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 
 import type { Conventions } from './conventions';
-
-const MONTHS = 'January February March April May June July August September October November December'.split(
-  ' ',
-);
-const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
+import type { Translate } from './translate';
 
 export interface DateFormat extends Record<DateStyle, (day: Day) => string> {
   /** Thu 7 Jan */
@@ -16,36 +14,34 @@ export interface DateFormat extends Record<DateStyle, (day: Day) => string> {
   fullDate(day: Day): string;
   /** 7 Jan, with the year once that could be in doubt. */
   pastDate(day: Day): string;
-  /** Today, Yesterday, or Tue 5 Jan. */
-  relativeDate(day: Day): string;
   dateRange(range: DayRange): string;
   /** January 2027 */
   monthHeading(day: Day): string;
   time(instant: Instant): string;
+  /** Today, 07:12 */
   moment(instant: Instant): string;
 }
 
-export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Day): DateFormat {
-  const weekday = (day: Day): string => WEEKDAYS[noonOf(day).getDay()] ?? '';
-  const longMonth = (day: Day): string => MONTHS[noonOf(day).getMonth()] ?? '';
-  const month = (day: Day): string => longMonth(day).slice(0, 3);
-  const year = (day: Day): string => String(noonOf(day).getFullYear());
-  const date = (day: Day): string =>
-    monthFirst ? `${month(day)} ${noonOf(day).getDate()}` : `${noonOf(day).getDate()} ${month(day)}`;
-  const fullDate = (day: Day): string => `${date(day)}${monthFirst ? ',' : ''} ${year(day)}`;
+export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Day, t: Translate): DateFormat {
+  const as =
+    (pattern: string) =>
+    (day: Day): string =>
+      format(noonOf(day), pattern);
+  const order = t(monthFirst ? 'dates.monthFirst' : 'dates.dayFirst');
+  const clock = t(clock24 ? 'dates.clock24' : 'dates.clock12');
+  const [weekday, month, year, date, fullDate] = [
+    as('EEE'),
+    as('LLL'),
+    as('y'),
+    as(order.date),
+    as(order.fullDate),
+  ];
+  const nearDays = [t('dates.today'), t('dates.yesterday')];
   const isRecent = (day: Day): boolean => Math.abs(today - day) < 183;
   const pastDate = (day: Day): string => (isRecent(day) ? date(day) : fullDate(day));
-  const relativeDate = (day: Day): string =>
-    ['Today', 'Yesterday'][today - day] ?? `${weekday(day)} ${pastDate(day)}`;
-
-  const time = (instant: Instant): string => {
-    const at = new Date(instant);
-    const hours = at.getHours();
-    const minutes = twoDigits(at.getMinutes());
-    return clock24
-      ? `${twoDigits(hours)}:${minutes}`
-      : `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
-  };
+  const weekdayDate = (day: Day): string =>
+    t('dates.withWeekday', { weekday: weekday(day), date: pastDate(day) });
+  const time = (instant: Instant): string => format(instant, clock);
 
   return {
     weekday,
@@ -54,15 +50,18 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
     year,
     fullDate,
     pastDate,
-    relativeDate,
     time,
-    monthYear: (day) => `${month(day)} ${year(day)}`,
-    monthHeading: (day) => `${longMonth(day)} ${year(day)}`,
-    weekdayDate: (day) => `${weekday(day)} ${date(day)}`,
+    monthYear: as(t('dates.monthYear')),
+    monthHeading: as(t('dates.monthHeading')),
+    weekdayDate,
     dateRange({ from, to }) {
       const last = isRecent(from) ? date(to) : fullDate(to);
       return from === to ? last : `${year(from) === year(to) ? date(from) : pastDate(from)} – ${last}`;
     },
-    moment: (instant) => `${relativeDate(dayOf(instant))}, ${time(instant)}`,
+    moment: (instant) =>
+      t('dates.moment', {
+        date: nearDays[today - dayOf(instant)] ?? weekdayDate(dayOf(instant)),
+        time: time(instant),
+      }),
   };
 }

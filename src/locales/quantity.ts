@@ -1,8 +1,8 @@
 import type { Bounds } from '@/domain/model';
 import { decimalsOf, shown, shownChange, shownParts, toUnit, UNITS, type Unit } from '@/domain/units';
 
-import { UNIT_SYMBOLS } from './metrics';
 import type { NumberFormat } from './numberFormat';
+import type { Translate } from './translate';
 
 /** A number and its unit, to be drawn in different sizes. */
 export interface Part {
@@ -39,9 +39,13 @@ export function joinParts(parts: readonly Part[]): string {
 }
 
 /** `trimmed` leaves out a decimal that is zero. */
-export function createQuantity(unit: Unit, format: NumberFormat, trimmed = false): Quantity {
+export function createQuantity(
+  unit: Unit,
+  { format, t }: { format: NumberFormat; t: Translate },
+  trimmed = false,
+): Quantity {
   const { minor } = UNITS[unit];
-  const symbolOf = (of: Unit): string => UNIT_SYMBOLS[of];
+  const symbolOf = (of: Unit): string => t(`units.${of}`);
   const parts = (stored: number, trim = trimmed): Part[] =>
     shownParts(stored, unit).map((part) => ({
       value: format.number(part.value, trim && Number.isInteger(part.value) ? 0 : part.decimals),

@@ -8,10 +8,10 @@ import { Icon } from '@/components/ui/Icon';
 import { choiceKeys } from '@/components/ui/keys';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
-import { common } from '@/locales/common';
 import { haptics } from '@/services/haptics';
 import { GUTTER, RADIUS, TAB_BAR_HEIGHT } from '@/theme/layout';
 import { SHADOWS } from '@/theme/palette';
@@ -31,6 +31,7 @@ const FADE = [
 const SPRING = { duration: 300, dampingRatio: 0.8 };
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const open = useOpen();
   const { below } = useTabBarSpace();
@@ -60,7 +61,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               <Touchable
                 key={name}
                 role="tab"
-                label={common.tabs[name]}
+                label={t(`common.tabs.${name}`)}
                 aria-selected={selected}
                 onPress={() => choose(index)}
                 {...choiceKeys(() => choose(index))}
@@ -74,7 +75,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                   maxScale={1}
                   style={styles.label}
                 >
-                  {common.tabs[name]}
+                  {t(`common.tabs.${name}`)}
                 </Text>
               </Touchable>
             );
@@ -82,7 +83,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         </View>
       </View>
       <Touchable
-        label={common.add}
+        label={t('common.add')}
         onPress={open.newEntry}
         style={[styles.add, { backgroundColor: palette.ink }]}
       >

@@ -6,18 +6,18 @@ import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { Footnote } from '@/components/ui/Section';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { useUpdateProfile } from '@/hooks/data/profile';
+import { useFailure } from '@/hooks/useFailure';
 import { useMeasure } from '@/hooks/useQuantity';
 import { useSave } from '@/hooks/useSave';
-import { common } from '@/locales/common';
-import { editor } from '@/locales/editor';
-import { measures } from '@/locales/problems';
-import { explain } from '@/services/failure';
 
 export function HeightScreen(): ReactElement {
+  const { t } = useLocale();
+  const { explain } = useFailure();
   const profile = useProfile();
-  const form = useAmountForm(useMeasure('heightCm'), profile.heightCm, measures.height.missing);
+  const form = useAmountForm(useMeasure('heightCm'), profile.heightCm, t('measures.height.missing'));
   const update = useUpdateProfile();
 
   const save = useSave(
@@ -25,23 +25,23 @@ export function HeightScreen(): ReactElement {
       const heightCm = form.submit();
       if (heightCm === null) return null;
       await update({ heightCm });
-      return editor.heightSaved;
+      return t('editor.heightSaved');
     },
     { unsaved: form.value !== profile.heightCm },
   );
 
   return (
     <Page
-      header={<PageHeader modal title={editor.heightTitle} />}
+      header={<PageHeader modal title={t('editor.heightTitle')} />}
       footer={
         <>
-          <InlineError message={!!save.error && explain(editor.saveFailed, save.error)} centered />
-          <Button label={common.save} onPress={save.run} />
+          <InlineError message={!!save.error && explain(t('editor.saveFailed'), save.error)} centered />
+          <Button label={t('common.save')} onPress={save.run} />
         </>
       }
     >
       <RulerCard field={form} resting={profile.heightCm} onSubmit={save.run} />
-      <Footnote text={editor.heightEffect} />
+      <Footnote text={t('editor.heightEffect')} />
     </Page>
   );
 }

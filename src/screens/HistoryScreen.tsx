@@ -5,10 +5,11 @@ import { NoEntries } from '@/components/history/NoEntries';
 import { ReadFailure } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabFrame, TabPage, TabTitle } from '@/components/ui/TabPage';
+import { useLocale } from '@/context/locale';
 import { useHistory } from '@/hooks/data/history';
-import { common } from '@/locales/common';
 
 export function HistoryScreen(): ReactElement {
+  const { t } = useLocale();
   const { items, loadMore, retry } = useHistory();
 
   if (items?.length && !retry) {
@@ -20,7 +21,7 @@ export function HistoryScreen(): ReactElement {
   }
   return (
     <TabPage>
-      <TabTitle title={common.tabs.History} />
+      <TabTitle title={t('common.tabs.History')} />
       {retry ? (
         <ReadFailure onRetry={retry} />
       ) : items ? (

@@ -11,15 +11,15 @@ import { useHealthLink } from '@/hooks/data/health';
 import { useCreateProfile } from '@/hooks/data/profile';
 import { useAction } from '@/hooks/useAction';
 import { useMeasure } from '@/hooks/useQuantity';
-import { measures } from '@/locales/problems';
 
 export function OnboardingScreen(): ReactElement {
+  const { t } = useLocale();
   const link = useHealthLink();
   const [system, setSystem] = useState(useLocale().regionalUnits);
   const form = useAmountForm(
     useMeasure('heightCm', SYSTEM_UNITS[system].height),
     null,
-    measures.height.missing,
+    t('measures.height.missing'),
   );
   const create = useAction(useCreateProfile());
   const [acceptedAt, setAcceptedAt] = useState<Instant | null>(null);

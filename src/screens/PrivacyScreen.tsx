@@ -4,17 +4,18 @@ import { IconDisc } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { privacy } from '@/locales/notices';
+import { useLocale } from '@/context/locale';
 
 export function PrivacyScreen(): ReactElement {
+  const { t } = useLocale();
   return (
-    <Page header={<PageHeader title={privacy.title} />}>
-      <Notice icon="lock-closed" tint="green" {...privacy.note.promise} />
+    <Page header={<PageHeader title={t('privacy.title')} />}>
+      <Notice icon="lock-closed" tint="green" {...t('privacy.note.promise')} />
       <RowGroup>
-        <Row strong lead={<IconDisc icon="heart" tint="coral" />} {...privacy.note.health} />
-        <Row strong lead={<IconDisc icon="document-text" tint="blue" />} {...privacy.note.files} />
-        <Row strong lead={<IconDisc icon="phone-portrait" tint="orange" />} {...privacy.note.backup} />
-        <Row strong lead={<IconDisc icon="trash" tint="violet" />} {...privacy.note.erase} />
+        <Row strong lead={<IconDisc icon="heart" tint="coral" />} {...t('privacy.note.health')} />
+        <Row strong lead={<IconDisc icon="document-text" tint="blue" />} {...t('privacy.note.files')} />
+        <Row strong lead={<IconDisc icon="phone-portrait" tint="orange" />} {...t('privacy.note.backup')} />
+        <Row strong lead={<IconDisc icon="trash" tint="violet" />} {...t('privacy.note.erase')} />
       </RowGroup>
     </Page>
   );

@@ -16,15 +16,14 @@ import { ReadFailure } from '@/components/ui/Notice';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
+import { useLocale } from '@/context/locale';
 import { BODY_METRICS, isHealthMetric, METRICS, type Metric } from '@/domain/metrics';
 import { FIXED_PERIODS, PERIODS, type Period } from '@/domain/periods';
 import { useHealthLink } from '@/hooks/data/health';
 import { useOpen } from '@/hooks/useOpen';
-import { common } from '@/locales/common';
-import { health } from '@/locales/health';
-import { progress as words } from '@/locales/progress';
 
 export function ProgressScreen({ route }: { route: { params?: { metric: Metric } } }): ReactElement {
+  const { t } = useLocale();
   const open = useOpen();
   const link = useHealthLink();
   const [chosen, setChosen] = useState<Period>('30D');
@@ -36,7 +35,7 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
   return (
     <TabPage>
       <InSight cue={route.params}>
-        <TabTitle title={common.tabs.Progress} />
+        <TabTitle title={t('common.tabs.Progress')} />
       </InSight>
       <MetricPicker
         metrics={[...BODY_METRICS, ...(link?.store.metrics ?? [])]}
@@ -49,12 +48,12 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
         <>
           <Card style={styles.chart}>
             <Segmented
-              label={words.period}
+              label={t('progress.period')}
               options={fromStore ? FIXED_PERIODS : PERIODS}
               value={period}
               onChange={setChosen}
               titleOf={String}
-              spokenOf={(option) => `${option}, ${words.periods[option]}`}
+              spokenOf={(option) => `${option}, ${t(`progress.periods.${option}`)}`}
             />
             <Headline progress={progress} />
             {progress.summary ? (
@@ -64,7 +63,7 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
             )}
             <Legend progress={progress} />
           </Card>
-          {retryHealth && <RetryRow title={health.notUpdated} onRetry={retryHealth} />}
+          {retryHealth && <RetryRow title={t('health.notUpdated')} onRetry={retryHealth} />}
           <SummaryCard progress={progress} />
           {!fromStore && <BodyFacts progress={progress} />}
           {METRICS[metric].extra === 'trend' && link?.status === 'connected' && (

@@ -7,23 +7,23 @@ import { HealthSettings } from '@/components/settings/HealthSettings';
 import { ThemePicker } from '@/components/settings/ThemePicker';
 import { SectionLabel } from '@/components/ui/Section';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
+import { useLocale } from '@/context/locale';
 import { useHealthLink } from '@/hooks/data/health';
-import { common } from '@/locales/common';
-import { settings } from '@/locales/settings';
 
 export function SettingsScreen({ route }: { route: { params?: { show: 'health' } } }): ReactElement {
+  const { t } = useLocale();
   const link = useHealthLink();
   return (
     <TabPage>
-      <TabTitle title={common.tabs.Settings} />
-      <SectionLabel title={settings.body} />
+      <TabTitle title={t('common.tabs.Settings')} />
+      <SectionLabel title={t('settings.body')} />
       <BodySettings />
       {link && <HealthSettings link={link} cue={route.params} />}
-      <SectionLabel title={settings.theme} />
+      <SectionLabel title={t('settings.theme')} />
       <ThemePicker />
-      <SectionLabel title={settings.yourData} />
+      <SectionLabel title={t('settings.yourData')} />
       <DataSettings />
-      <SectionLabel title={settings.about} />
+      <SectionLabel title={t('settings.about')} />
       <AboutSettings />
     </TabPage>
   );

@@ -7,6 +7,7 @@ import { withTrend } from '@/domain/trend';
 import { valueAxis } from '@/domain/valueAxis';
 import { createDateFormat } from '@/locales/dateFormat';
 
+import { t } from '../support/english';
 import { TODAY } from '../support/records';
 
 const days = (values) => Object.entries(values).map(([day, value]) => ({ day: Number(day), value }));
@@ -70,7 +71,7 @@ test('a value axis holds its data, on few round ticks, and BMI’s shows some of
 });
 
 test('date labels never touch or leave the plot', () => {
-  const format = createDateFormat({ monthFirst: false }, TODAY);
+  const format = createDateFormat({ monthFirst: false }, TODAY, t);
   fc.assert(
     fc.property(
       fc.oneof(fc.integer({ min: 7, max: 1200 }), fc.integer({ min: 7, max: 20_000 })),

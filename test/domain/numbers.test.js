@@ -6,11 +6,11 @@ import { parseDecimal } from '@/domain/decimal';
 import { round } from '@/domain/rounding';
 import { fromUnit, shown, shownParts } from '@/domain/units';
 import { shownLimits, withinLimits } from '@/domain/validation';
-import { createNumberFormat } from '@/locales/numberFormat';
 import { createQuantity } from '@/locales/quantity';
 
-const format = createNumberFormat({ decimal: '.', grouping: ',' });
-const inUnit = (unit, trimmed) => createQuantity(unit, format, trimmed);
+import { format, t } from '../support/english';
+
+const inUnit = (unit, trimmed) => createQuantity(unit, { format, t }, trimmed);
 const tenths = (min, max) => fc.integer({ min: min * 10, max: max * 10 }).map((value) => value / 10);
 
 test('every half rounds away from zero, and zero has no sign', () => {
@@ -57,8 +57,9 @@ test('each band of About BMI ends where the category on Today does', () => {
   fc.assert(
     fc.property(tenths(120, 220), fc.constantFrom('kg', 'lb'), (heightCm, unit) => {
       const [under, , over, obese] = weightBands(heightCm, unit).map(({ weight }) => weight);
-      const edges = [under.below - 0.1, under.below, over.min - 0.1, over.min, over.max, obese.from];
-      expect(edges.map((weight) => bmiOf(fromUnit(weight, unit), heightCm).category).join()).toBe(
+      const step = fromUnit(0.1, unit);
+      const edges = [under.below - step, under.below, over.min - step, over.min, over.max, obese.from];
+      expect(edges.map((weight) => bmiOf(weight, heightCm).category).join()).toBe(
         'under,healthy,healthy,over,over,obese',
       );
     }),
@@ -144,4 +145,16 @@ test.each([
   [70.04, 70.06, '+0.1 kg'],
 ])('from %s to %s is %s', (from, to, text) => {
   expect(inUnit('kg').change(from, to)).toBe(text);
+});
+
+test('a plural follows the number, which is written with the region’s separators', () => {
+  expect([1, 1001].map((count) => t('transfer.confirm', { count }))).toEqual([
+    'Import 1 entry',
+    'Import 1,001 entries',
+  ]);
+});
+
+test('a person’s own text stays text in a sentence', () => {
+  const value = '{{value}} $t(common.save) $& <b>';
+  expect(t('history.waistOf', { value })).toBe(`waist ${value}`);
 });

@@ -4,18 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
 import { useQuantity } from '@/hooks/useQuantity';
-import { common } from '@/locales/common';
-import { editor } from '@/locales/editor';
-import { METRIC_NAMES } from '@/locales/metrics';
 
 /** With no weight, its children or else a hint stand where the category will. */
 export function BmiPreview({
   weightKg,
   children,
 }: PropsWithChildren<{ weightKg: number | null }>): ReactElement {
+  const { t } = useLocale();
   const quantity = useQuantity('bmi');
   const { heightCm } = useProfile();
   const bmi = weightKg === null ? null : bmiOf(weightKg, heightCm);
@@ -23,10 +22,10 @@ export function BmiPreview({
     <Spread style={styles.preview}>
       <View accessible style={styles.reading}>
         <Text size="small" tone="muted">
-          {METRIC_NAMES.bmi.label}
+          {t('metrics.bmi')}
         </Text>
         <Text size="title" weight={bmi ? 'bold' : 'regular'} tone={bmi ? 'ink' : 'muted'} tabular>
-          {bmi ? quantity.text(bmi.value) : common.noValue}
+          {bmi ? quantity.text(bmi.value) : t('common.noValue')}
         </Text>
       </View>
       {bmi ? (
@@ -34,7 +33,7 @@ export function BmiPreview({
       ) : (
         (children ?? (
           <Text size="caption" tone="muted" style={styles.hint}>
-            {editor.noBmi}
+            {t('editor.noBmi')}
           </Text>
         ))
       )}

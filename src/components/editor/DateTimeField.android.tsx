@@ -5,12 +5,11 @@ import { PillButton } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { dayOf } from '@/domain/days';
-import { editor } from '@/locales/editor';
 
 import type { TextField } from './fields';
 
 export function DateTimeField({ field }: { field: TextField }): ReactElement {
-  const { format, clock24 } = useLocale();
+  const { t, format, clock24 } = useLocale();
   const titles = { date: format.pastDate(dayOf(field.text)), time: format.time(field.text) };
 
   function pick(mode: 'date' | 'time'): void {
@@ -28,7 +27,7 @@ export function DateTimeField({ field }: { field: TextField }): ReactElement {
       {(['date', 'time'] as const).map((mode) => (
         <PillButton
           key={mode}
-          label={`${editor[mode]}, ${titles[mode]}`}
+          label={`${t(`editor.${mode}`)}, ${titles[mode]}`}
           title={titles[mode]}
           onPress={() => pick(mode)}
         />

@@ -1,18 +1,19 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { editor } from '@/locales/editor';
 import { TINTS } from '@/theme/palette';
 
 import type { TextField } from './fields';
 
 /** The iOS field; Android and the browser have twins. */
 export function DateTimeField({ field }: { field: TextField }): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   return (
     <DateTimePicker
-      accessibilityLabel={editor.dateTime}
+      accessibilityLabel={t('editor.dateTime')}
       mode="datetime"
       display="compact"
       themeVariant={palette.scheme}

@@ -4,7 +4,6 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { toIsoDate } from '@/domain/days';
-import { editor } from '@/locales/editor';
 import { TOUCH_TARGET } from '@/theme/layout';
 import { FONTS } from '@/theme/type';
 
@@ -15,12 +14,12 @@ const toLocal = (date: Date): string => lightFormat(date, "yyyy-MM-dd'T'HH:mm");
 /** Once touched it shows its own text, so that a half-typed date is left alone. */
 export function DateTimeField({ field }: { field: TextField }): ReactElement {
   const palette = usePalette();
-  const { today } = useLocale();
+  const { t, today } = useLocale();
   const [typed, setTyped] = useState<string>();
   return (
     <input
       type="datetime-local"
-      aria-label={editor.dateTime}
+      aria-label={t('editor.dateTime')}
       value={typed ?? toLocal(new Date(field.text))}
       max={`${toIsoDate(today)}T23:59`}
       onChange={({ target }) => {

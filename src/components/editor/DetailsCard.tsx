@@ -12,7 +12,6 @@ import type { EntryCursor } from '@/domain/model';
 import { readingOf } from '@/domain/readings';
 import { useEntryBefore } from '@/hooks/data/entries';
 import { useFontScale } from '@/hooks/useFontScale';
-import { editor } from '@/locales/editor';
 
 import { DateTimeField } from './DateTimeField';
 import { NoteRow } from './NoteRow';
@@ -25,7 +24,7 @@ interface Props {
 }
 
 export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const { waistCm: waist, takenAt, note } = form;
   const {
     measure,
@@ -40,12 +39,16 @@ export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
         <Row
           lead={<MetricDisc metric="waist" />}
           title={measure.name}
-          caption={last ? editor.lastValue(measure.text(last.value), format.pastDate(last.day)) : undefined}
+          caption={
+            last
+              ? t('editor.lastValue', { value: measure.text(last.value), date: format.pastDate(last.day) })
+              : undefined
+          }
         >
           <View style={[styles.waist, { width: 110 * scale }]}>
             <Input
               label={measure.labels.join()}
-              placeholder={editor.optionalIn(symbol)}
+              placeholder={t('editor.optionalIn', { unit: symbol })}
               inputMode="decimal"
               weight={text ? 'semibold' : 'regular'}
               value={text}
@@ -64,7 +67,7 @@ export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
         <InlineError message={waist.error} />
       </InSight>
       <InSight cue={takenAt.cue}>
-        <Row lead={<IconDisc icon="calendar" tint="blue" />} title={editor.dateTime}>
+        <Row lead={<IconDisc icon="calendar" tint="blue" />} title={t('editor.dateTime')}>
           <DateTimeField field={takenAt} />
         </Row>
         <InlineError message={takenAt.error} />

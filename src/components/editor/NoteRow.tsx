@@ -7,9 +7,9 @@ import { Input } from '@/components/ui/Input';
 import { InSight } from '@/components/ui/InSight';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { MAX_NOTE_LENGTH, noteLength } from '@/domain/validation';
 import { useFontScale } from '@/hooks/useFontScale';
-import { editor } from '@/locales/editor';
 
 import type { TextField } from './fields';
 
@@ -18,17 +18,18 @@ const COUNT_FROM = MAX_NOTE_LENGTH - 100;
 
 /** A note that is too long is refused in words; a length limit would cut pasted text without any. */
 export function NoteRow({ field }: { field: TextField }): ReactElement {
+  const { t } = useLocale();
   const length = noteLength(field.text);
   const long = length * useFontScale() > FITS_BESIDE_TITLE || field.text.includes('\n');
   return (
     <InSight cue={field.cue}>
-      <Row lead={<IconDisc icon="create" tint="orange" />} title={editor.note}>
+      <Row lead={<IconDisc icon="create" tint="orange" />} title={t('editor.note')}>
         <View style={long ? styles.below : styles.beside}>
           {/* Unseen text gives the field its height on every platform. */}
           <Text aria-hidden style={[styles.text, styles.sizer]}>{`${field.text} `}</Text>
           <Input
-            label={editor.note}
-            placeholder={editor.optional}
+            label={t('editor.note')}
+            placeholder={t('editor.optional')}
             multiline
             scrollEnabled={false}
             value={field.text}

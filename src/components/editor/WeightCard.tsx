@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { CornerButton, PillButton } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
+import { useLocale } from '@/context/locale';
 import type { EntryCursor } from '@/domain/model';
 import { useEntryBefore, useOverview } from '@/hooks/data/entries';
-import { editor } from '@/locales/editor';
 
 import { BmiPreview } from './BmiPreview';
 import type { AmountField } from './fields';
@@ -21,6 +21,7 @@ interface Props {
 }
 
 export function WeightCard({ field, place, autoFocus, onSubmit }: Props): ReactElement {
+  const { t } = useLocale();
   const lastKg = useEntryBefore('weightKg', place)?.weightKg;
   const newestKg = useOverview().data?.weightKg.newest?.value;
 
@@ -36,14 +37,14 @@ export function WeightCard({ field, place, autoFocus, onSubmit }: Props): ReactE
         {lastKg ? (
           <PillButton
             icon="repeat"
-            label={editor.sameAsLast(field.measure.text(lastKg))}
+            label={t('editor.sameAsLast', { weight: field.measure.text(lastKg) })}
             onPress={() => field.onChange(lastKg)}
           />
         ) : null}
       </BmiPreview>
       {field.texts.some(Boolean) && (
         <CornerButton
-          label={editor.clearWeight}
+          label={t('editor.clearWeight')}
           icon="close-circle-outline"
           onPress={() => field.onChange(field.measure.textsOf(null))}
         />

@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { useLocale } from '@/context/locale';
 import { cursorAfter } from '@/domain/entryOrder';
 import type { EntryCursor, Instant, Measurement } from '@/domain/model';
 import { useInsertEntry, useUpdateEntry } from '@/hooks/data/entries';
 import { useAction } from '@/hooks/useAction';
+import { useFailure } from '@/hooks/useFailure';
 import { useRemoveEntry } from '@/hooks/useRemoveEntry';
 import { useSave } from '@/hooks/useSave';
-import { editor } from '@/locales/editor';
-import { explain } from '@/services/failure';
 
 import { useEntryForm, type EntryForm } from './useEntryForm';
 import { useJumpQuestion } from './useJumpQuestion';
@@ -29,6 +29,8 @@ interface Editor {
 }
 
 export function useEditor({ entry, takenAt }: EditorSubject): Editor {
+  const { t } = useLocale();
+  const { explain } = useFailure();
   const form = useEntryForm(entry ?? { takenAt });
   const insert = useInsertEntry();
   const update = useUpdateEntry();
@@ -49,7 +51,7 @@ export function useEditor({ entry, takenAt }: EditorSubject): Editor {
       setGone(true);
       return null;
     }
-    return editor.saved;
+    return t('editor.saved');
   }
 
   const save = useSave(store, { unsaved: form.unsaved });
@@ -62,9 +64,9 @@ export function useEditor({ entry, takenAt }: EditorSubject): Editor {
     place: placeAt(form.takenAt.text),
     error:
       form.error ??
-      ((gone && editor.gone.title) ||
-        (remove.error && explain(editor.deleteFailed, remove.error)) ||
-        (!!save.error && explain(editor.saveFailed, save.error))),
+      ((gone && t('editor.gone.title')) ||
+        (remove.error && explain(t('editor.deleteFailed'), remove.error)) ||
+        (!!save.error && explain(t('editor.saveFailed'), save.error))),
     save: save.run,
     remove: remove.run,
   };

@@ -15,12 +15,6 @@ import { dayOf } from '@/domain/days';
 import { leadingField, type HistoryEntry } from '@/domain/history';
 import { useEntryText } from '@/hooks/useEntryText';
 import { useQuantity } from '@/hooks/useQuantity';
-import { common } from '@/locales/common';
-import { history } from '@/locales/history';
-import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
-import { today } from '@/locales/today';
-
-const ACTIONS = [{ name: 'delete', label: common.delete }];
 
 interface Props {
   item: HistoryEntry;
@@ -29,7 +23,7 @@ interface Props {
 }
 
 export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Props): ReactElement {
-  const { format, today: currentDay } = useLocale();
+  const { t, format, today: currentDay } = useLocale();
   const { heightCm } = useProfile();
   const textOf = useEntryText();
   const { when, values, waist, note } = textOf(entry);
@@ -39,16 +33,18 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
   const quantity = useQuantity(weighed ? 'weight' : 'waist');
   const value = entry[field] ?? 0;
   const change = previous !== null && quantity.change(previous, value);
-  const ahead = dayOf(entry.takenAt) > currentDay && history.ahead;
+  const ahead = dayOf(entry.takenAt) > currentDay && t('history.ahead');
   const bmi = weighed && bmiOf(value, heightCm);
   const bmiText =
-    bmi && `${METRIC_NAMES.bmi.label} ${format.number(bmi.value, 1)} · ${CATEGORY_NAMES[bmi.category]}`;
+    bmi && `${t('metrics.bmi')} ${format.number(bmi.value, 1)} · ${t(`categories.${bmi.category}`)}`;
 
   return (
     <CardButton
-      label={[when, values, bmiText, change && today.change(change), ahead, note].filter(Boolean).join(', ')}
+      label={[when, values, bmiText, change && t('today.change', { change }), ahead, note]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
-      accessibilityActions={ACTIONS}
+      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={onDelete}
       {...onKeys({ Delete: onDelete })}
       style={styles.card}
@@ -68,7 +64,11 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
       </Spread>
       <Spread>
         <View style={styles.values}>
-          <Amount size="title" parts={quantity.parts(value)} note={weighed ? undefined : history.waist} />
+          <Amount
+            size="title"
+            parts={quantity.parts(value)}
+            note={weighed ? undefined : t('history.waist')}
+          />
           {weighed && waist ? (
             <Text size="small" tone="muted">
               {waist}

@@ -9,7 +9,6 @@ import { useLocale } from '@/context/locale';
 import type { Day } from '@/domain/days';
 import type { Direction, HistoryItem } from '@/domain/history';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
-import { common } from '@/locales/common';
 import { GUTTER } from '@/theme/layout';
 
 import { OrderedCell } from './OrderedCell';
@@ -34,6 +33,7 @@ export function HistoryList({
   items: HistoryItem[];
   onNearEnd: (direction: Direction) => void;
 }): ReactElement {
+  const { t } = useLocale();
   const { clearance } = useTabBarSpace();
   const list = useRef<FlashListRef<HistoryItem>>(null);
   useScrollToTop(list);
@@ -53,7 +53,7 @@ export function HistoryList({
       // Anchored to its old top row, the list would hide a new month's first entry above itself.
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
-      ListHeaderComponent={<TabTitle title={common.tabs.History} />}
+      ListHeaderComponent={<TabTitle title={t('common.tabs.History')} />}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
     />
   );

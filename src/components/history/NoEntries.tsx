@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useLocale } from '@/context/locale';
 import { useOpen } from '@/hooks/useOpen';
 import { usePickFile } from '@/hooks/usePickFile';
-import { common } from '@/locales/common';
-import { history } from '@/locales/history';
-import { transfer } from '@/locales/transfer';
 
 export function NoEntries(): ReactElement {
+  const { t } = useLocale();
   const open = useOpen();
   const pickFile = usePickFile();
   return (
-    <Notice icon="time" tint="indigo" title={history.emptyTitle} detail={history.emptyDetail}>
-      <Button label={common.add} title={common.addWithPlus} onPress={open.newEntry} />
-      <Button kind="secondary" label={transfer.import} onPress={pickFile} />
+    <Notice icon="time" tint="indigo" title={t('history.emptyTitle')} detail={t('history.emptyDetail')}>
+      <Button label={t('common.add')} title={t('common.addWithPlus')} onPress={open.newEntry} />
+      <Button kind="secondary" label={t('transfer.import')} onPress={pickFile} />
     </Notice>
   );
 }

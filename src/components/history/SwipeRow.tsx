@@ -6,12 +6,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLocale } from '@/context/locale';
 import type { HistoryEntry } from '@/domain/history';
+import { useFailure } from '@/hooks/useFailure';
 import { useOpen } from '@/hooks/useOpen';
 import { useRemoveEntry } from '@/hooks/useRemoveEntry';
-import { common } from '@/locales/common';
-import { editor } from '@/locales/editor';
-import { announceFailure } from '@/services/failure';
 import { RADIUS } from '@/theme/layout';
 import { DESTRUCTIVE } from '@/theme/palette';
 
@@ -19,6 +18,8 @@ import { EntryCard } from './EntryCard';
 import { SWIPE_WIDTH, useSwipe } from './useSwipe';
 
 export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
+  const { t } = useLocale();
+  const { announceFailure } = useFailure();
   const open = useOpen();
   const remove = useRemoveEntry();
   const { gesture, offset, phase, close } = useSwipe(item.key);
@@ -32,16 +33,16 @@ export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
 
   function askToDelete(): void {
     close();
-    remove(item.entry).catch((error) => announceFailure(editor.deleteFailed, error));
+    remove(item.entry).catch((error) => announceFailure(t('editor.deleteFailed'), error));
   }
 
   return (
     <View style={styles.row}>
       {phase !== 'closed' && (
-        <Touchable label={common.delete} onPress={askToDelete} style={styles.delete}>
+        <Touchable label={t('common.delete')} onPress={askToDelete} style={styles.delete}>
           <Icon name="trash" size={20} color={DESTRUCTIVE.text} />
           <Text size="small" weight="semibold" maxScale={1.5} style={styles.label}>
-            {common.delete}
+            {t('common.delete')}
           </Text>
         </Touchable>
       )}

@@ -4,12 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { IconDisc, MetricDisc } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Row, RowGroup } from '@/components/ui/Row';
+import { useLocale } from '@/context/locale';
 import type { HealthLink } from '@/hooks/data/health';
 import { useAction } from '@/hooks/useAction';
 import { useHealthAccess } from '@/hooks/useHealthAccess';
-import { health, PROVIDERS } from '@/locales/health';
-import { METRIC_NAMES } from '@/locales/metrics';
-import { onboarding } from '@/locales/onboarding';
 
 import { Step, type StepPlace } from './Step';
 
@@ -20,6 +18,7 @@ interface Props {
 }
 
 export function HealthStep({ place, link, onDone }: Props): ReactElement {
+  const { t } = useLocale();
   const { store, status } = link;
   const access = useHealthAccess(link);
   const connect = useAction(async () => {
@@ -29,22 +28,22 @@ export function HealthStep({ place, link, onDone }: Props): ReactElement {
   return (
     <Step
       place={place}
-      title={onboarding.healthTitle}
-      detail={onboarding.healthDetail(PROVIDERS[store.provider].name)}
+      title={t('onboarding.healthTitle')}
+      detail={t('onboarding.healthDetail', { provider: t(`providers.${store.provider}.name`) })}
       buttons={
         <>
-          <InlineError message={status === 'needsProvider' && health.needsProvider} centered />
-          <Button label={health.statuses[status].button.label} onPress={connect.run} />
-          <Button kind="plain" label={onboarding.skip} onPress={() => onDone(false)} />
+          <InlineError message={status === 'needsProvider' && t('health.needsProvider')} centered />
+          <Button label={t(`health.statuses.${status}.button.label`)} onPress={connect.run} />
+          <Button kind="plain" label={t('onboarding.skip')} onPress={() => onDone(false)} />
         </>
       }
     >
       <RowGroup>
-        <Row strong lead={<IconDisc icon="lock-closed" tint="green" />} {...onboarding.healthPromise} />
+        <Row strong lead={<IconDisc icon="lock-closed" tint="green" />} {...t('onboarding.healthPromise')} />
       </RowGroup>
       <RowGroup>
         {store.metrics.map((metric) => (
-          <Row key={metric} lead={<MetricDisc metric={metric} />} title={METRIC_NAMES[metric].label} />
+          <Row key={metric} lead={<MetricDisc metric={metric} />} title={t(`metrics.${metric}`)} />
         ))}
       </RowGroup>
     </Step>

@@ -8,11 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Radio } from '@/components/ui/Radio';
 import { CardRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { UNIT_SYSTEMS, type UnitSystem } from '@/domain/model';
-import { SYSTEM_NAMES } from '@/locales/metrics';
-import { onboarding } from '@/locales/onboarding';
-import { settings } from '@/locales/settings';
 import { RADIUS } from '@/theme/layout';
 
 import { Step, type StepPlace } from './Step';
@@ -28,19 +26,20 @@ interface Props {
 }
 
 export function HeightStep({ place, form, system: chosen, onSystem, onNext }: Props): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   return (
     <Step
       place={place}
-      title={onboarding.heightTitle}
-      detail={onboarding.heightDetail}
-      buttons={<Button label={onboarding.next} onPress={onNext} />}
+      title={t('onboarding.heightTitle')}
+      detail={t('onboarding.heightDetail')}
+      buttons={<Button label={t('onboarding.next')} onPress={onNext} />}
     >
-      <View role="radiogroup" aria-label={settings.units}>
+      <View role="radiogroup" aria-label={t('settings.units')}>
         <CardRow>
           {UNIT_SYSTEMS.map((system) => {
             const checked = system === chosen;
-            const { label, units } = SYSTEM_NAMES[system];
+            const { label, units } = t(`systems.${system}`);
             return (
               <Radio
                 key={system}

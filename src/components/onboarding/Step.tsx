@@ -7,9 +7,8 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { common } from '@/locales/common';
-import { onboarding } from '@/locales/onboarding';
-import { explain } from '@/services/failure';
+import { useLocale } from '@/context/locale';
+import { useFailure } from '@/hooks/useFailure';
 
 export interface StepPlace {
   number: number;
@@ -27,6 +26,8 @@ interface Props {
 
 /** One question under a back button and a progress bar. */
 export function Step({ place, title, detail, buttons, children }: PropsWithChildren<Props>): ReactElement {
+  const { t } = useLocale();
+  const { explain } = useFailure();
   const { number, total, saveError, onBack } = place;
 
   useFocusEffect(
@@ -44,15 +45,15 @@ export function Step({ place, title, detail, buttons, children }: PropsWithChild
     <Page
       header={
         <>
-          <RoundButton label={common.back} icon="chevron-back" onPress={onBack} />
+          <RoundButton label={t('common.back')} icon="chevron-back" onPress={onBack} />
           <View style={styles.bar}>
-            <ProgressBar label={onboarding.step(number, total)} done={number / total} />
+            <ProgressBar label={t('onboarding.step', { number, total })} done={number / total} />
           </View>
         </>
       }
       footer={
         <>
-          <InlineError message={!!saveError && explain(onboarding.saveFailed, saveError)} centered />
+          <InlineError message={!!saveError && explain(t('onboarding.saveFailed'), saveError)} centered />
           {buttons}
         </>
       }

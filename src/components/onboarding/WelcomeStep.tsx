@@ -8,22 +8,21 @@ import { TextCard } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { common } from '@/locales/common';
-import { disclaimer } from '@/locales/notices';
-import { onboarding } from '@/locales/onboarding';
+import { useLocale } from '@/context/locale';
 
 export function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactElement {
+  const { t } = useLocale();
   // On a short screen the disclaimer, which the button accepts, comes before the selling points.
   const short = useWindowDimensions().height < 700;
   return (
-    <Page footer={<Button label={onboarding.accept} onPress={onAccept} />}>
+    <Page footer={<Button label={t('onboarding.accept')} onPress={onAccept} />}>
       <View style={styles.brand}>
         <Logo size={short ? 64 : 104} />
         <Text heading={1} size="large" weight="bold">
-          {common.appName}
+          {t('common.appName')}
         </Text>
         <Text tone="muted" centered>
-          {onboarding.tagline}
+          {t('onboarding.tagline')}
         </Text>
       </View>
       <View style={[styles.cards, short && styles.reversed]}>
@@ -31,11 +30,15 @@ export function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactElemen
           <Row
             strong
             lead={<IconDisc icon="trending-down" tint="indigo" size={40} />}
-            {...onboarding.trend}
+            {...t('onboarding.trend')}
           />
-          <Row strong lead={<IconDisc icon="lock-closed" tint="green" size={40} />} {...onboarding.privacy} />
+          <Row
+            strong
+            lead={<IconDisc icon="lock-closed" tint="green" size={40} />}
+            {...t('onboarding.privacy')}
+          />
         </RowGroup>
-        <TextCard title={disclaimer.heading} detail={disclaimer.text} />
+        <TextCard title={t('disclaimer.heading')} detail={t('disclaimer.text')} />
       </View>
     </Page>
   );

@@ -10,9 +10,6 @@ import type { HealthMetric } from '@/domain/health';
 import { dailyAverage } from '@/domain/series';
 import { useHealthReadings, type ReadingsState } from '@/hooks/data/health';
 import { useQuantity } from '@/hooks/useQuantity';
-import { health } from '@/locales/health';
-import { METRIC_NAMES } from '@/locales/metrics';
-import { progress } from '@/locales/progress';
 
 import { Fact } from './Fact';
 
@@ -27,33 +24,34 @@ function Average({
   range: DayRange;
   state?: ReadingsState;
 }): ReactElement {
-  const { format, today } = useLocale();
+  const { t, format, today } = useLocale();
   const quantity = useQuantity(metric);
   const missing = typeof state === 'string';
   const average = missing ? null : dailyAverage(metric, state.days, range, today);
   return (
     <Fact
       lead={<MetricDisc metric={metric} />}
-      title={METRIC_NAMES[metric].label}
+      title={t(`metrics.${metric}`)}
       caption={average ? format.dateRange(average) : undefined}
       value={average && quantity.text(average.value)}
-      absence={missing ? health.states[state] : undefined}
+      absence={missing ? t(`health.states.${state}`) : undefined}
     />
   );
 }
 
 export function ActivityFacts({ range }: { range: DayRange }): ReactElement {
+  const { t } = useLocale();
   const { states, retry } = useHealthReadings(SHOWN, range.from);
   return (
     <>
-      <SectionTitle title={progress.activity} />
-      {retry && <RetryRow title={health.notUpdated} onRetry={retry} />}
+      <SectionTitle title={t('progress.activity')} />
+      {retry && <RetryRow title={t('health.notUpdated')} onRetry={retry} />}
       <RowGroup>
         {SHOWN.map((metric, index) => (
           <Average key={metric} metric={metric} range={range} state={states[index]} />
         ))}
       </RowGroup>
-      <Footnote text={progress.activityCaption} />
+      <Footnote text={t('progress.activityCaption')} />
     </>
   );
 }

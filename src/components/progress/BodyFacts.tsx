@@ -6,7 +6,6 @@ import { useProfile } from '@/context/profile';
 import { waistToHeight } from '@/domain/bmi';
 import { METRICS } from '@/domain/metrics';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
-import { progress as words } from '@/locales/progress';
 
 import { Fact } from './Fact';
 import type { Progress } from './useProgress';
@@ -16,7 +15,7 @@ export function BodyFacts({
 }: {
   progress: Progress;
 }): ReactElement {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const { heightCm } = useProfile();
   const healthy = useHealthyRange();
   const last = series.points.at(-1);
@@ -24,15 +23,22 @@ export function BodyFacts({
   const { rate } = series;
   return (
     <RowGroup>
-      {extra === 'trend' && <Fact title={words.trend} value={last && quantity.text(last.trend)} />}
+      {extra === 'trend' && <Fact title={t('progress.trend')} value={last && quantity.text(last.trend)} />}
       {extra === 'healthyRange' && <Fact {...healthy} />}
       {extra === 'ratio' && (
-        <Fact title={words.ratio} value={newest && format.number(waistToHeight(newest.value, heightCm), 2)} />
+        <Fact
+          title={t('progress.ratio')}
+          value={newest && format.number(waistToHeight(newest.value, heightCm), 2)}
+        />
       )}
       <Fact
-        title={words.rate}
-        value={typeof rate === 'string' ? null : words.per(quantity.rate(rate.change), rate.per)}
-        absence={typeof rate === 'string' ? words.noRate[rate] : undefined}
+        title={t('progress.rate')}
+        value={
+          typeof rate === 'string'
+            ? null
+            : t(`progress.per.${rate.per}`, { change: quantity.rate(rate.change) })
+        }
+        absence={typeof rate === 'string' ? t(`progress.noRate.${rate}`) : undefined}
       />
     </RowGroup>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { common } from '@/locales/common';
+import { useLocale } from '@/context/locale';
 
 interface Props {
   lead?: ReactNode;
@@ -14,7 +14,9 @@ interface Props {
   absence?: string;
 }
 
-export function Fact({ lead, title, caption, value, absence = common.noData }: Props): ReactElement {
+export function Fact({ lead, title, caption, value, absence: why }: Props): ReactElement {
+  const { t } = useLocale();
+  const absence = why ?? t('common.noData');
   return (
     <View
       accessible

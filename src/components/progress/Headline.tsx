@@ -9,7 +9,6 @@ import { useLocale } from '@/context/locale';
 import { METRICS } from '@/domain/metrics';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useReadingNote } from '@/hooks/useReadingNote';
-import { common } from '@/locales/common';
 
 import type { Progress } from './useProgress';
 
@@ -21,7 +20,7 @@ export function Headline({
 }: {
   progress: Progress;
 }): ReactElement {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const note = useReadingNote(metric, newest);
   const category = newest && METRICS[metric].categoryOf?.(newest.value);
   const scale = Math.min(useFontScale(), MAX_SCALE);
@@ -33,7 +32,7 @@ export function Headline({
         <Amount size="large" parts={quantity.parts(newest.value)} note={note} />
       ) : (
         <Text size="large" weight="bold" tone="muted">
-          {common.noValue}
+          {t('common.noValue')}
         </Text>
       )}
       {category && <CategoryPill category={category} />}

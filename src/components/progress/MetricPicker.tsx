@@ -4,10 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Radio } from '@/components/ui/Radio';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import type { Metric } from '@/domain/metrics';
-import { METRIC_NAMES } from '@/locales/metrics';
-import { progress } from '@/locales/progress';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/layout';
 
 /** Leaves the chip before the chosen one in sight. */
@@ -20,6 +19,7 @@ interface Props {
 }
 
 export function MetricPicker({ metrics, value, onChange }: Props): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const still = useReducedMotion();
   const scroll = useRef<ScrollView>(null);
@@ -36,18 +36,18 @@ export function MetricPicker({ metrics, value, onChange }: Props): ReactElement 
 
   return (
     <ScrollView ref={scroll} horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
-      <View role="radiogroup" aria-label={progress.metric} style={styles.chips}>
+      <View role="radiogroup" aria-label={t('progress.metric')} style={styles.chips}>
         {metrics.map((metric) => (
           <Radio
             key={metric}
-            label={METRIC_NAMES[metric].label}
+            label={t(`metrics.${metric}`)}
             checked={metric === value}
             onPress={() => onChange(metric)}
             onLayout={({ nativeEvent }) => place(metric, nativeEvent.layout)}
             style={[styles.chip, { backgroundColor: metric === value ? palette.ink : palette.card }]}
           >
             <Text size="small" weight="semibold" tone={metric === value ? 'onInk' : 'muted'} maxScale={1.5}>
-              {METRIC_NAMES[metric].label}
+              {t(`metrics.${metric}`)}
             </Text>
           </Radio>
         ))}

@@ -6,13 +6,11 @@ import { PillButton } from '@/components/ui/Button';
 import { MetricDisc } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
 import { isHealthMetric } from '@/domain/metrics';
 import { useOpen } from '@/hooks/useOpen';
-import { common } from '@/locales/common';
-import { health, PROVIDERS } from '@/locales/health';
-import { progress as words } from '@/locales/progress';
 import { RADIUS } from '@/theme/layout';
 
 import { CHART_HEIGHT } from './chart/plot';
@@ -20,6 +18,7 @@ import type { Progress } from './useProgress';
 
 /** Stands in the chart's place, at the chart's height. */
 export function NoChart({ progress: { metric, series, absence } }: { progress: Progress }): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const navigation = useNavigation();
   const open = useOpen();
@@ -31,21 +30,21 @@ export function NoChart({ progress: { metric, series, absence } }: { progress: P
     <View style={[styles.box, { borderColor: palette.hairline }]}>
       <MetricDisc metric={metric} size={44} />
       <Text size="small" weight="semibold" centered>
-        {absence && !empty ? health.states[absence] : words.notEnough}
+        {absence && !empty ? t(`health.states.${absence}`) : t('progress.notEnough')}
       </Text>
       {(!absence || empty) && (
         <Text size="caption" tone="muted" centered>
           {empty && provider
-            ? health.noDataHint(PROVIDERS[provider].name)
-            : words.notEnoughDetail(series.grain)}
+            ? t('health.noDataHint', { provider: t(`providers.${provider}.name`) })
+            : t(`progress.needsTwo.${series.grain}`)}
         </Text>
       )}
       {!isHealthMetric(metric) && (
-        <PillButton label={common.add} title={common.addWithPlus} onPress={open.newEntry} />
+        <PillButton label={t('common.add')} title={t('common.addWithPlus')} onPress={open.newEntry} />
       )}
       {absence && absence !== 'unavailable' && (
         <PillButton
-          label={words.openSettings}
+          label={t('progress.openSettings')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Settings', params: { show: 'health' } })}
         />
       )}

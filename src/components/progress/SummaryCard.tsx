@@ -8,8 +8,6 @@ import { useLocale } from '@/context/locale';
 import { isActivity, isHealthMetric } from '@/domain/metrics';
 import { endsOnReading, FIGURES, type Figure } from '@/domain/summary';
 import { useFontScale } from '@/hooks/useFontScale';
-import { common } from '@/locales/common';
-import { progress as words } from '@/locales/progress';
 import { joinParts, type Part } from '@/locales/quantity';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 
@@ -23,12 +21,12 @@ export function SummaryCard({
 }: {
   progress: Progress;
 }): ReactElement {
-  const { format, today } = useLocale();
+  const { t, format, today } = useLocale();
   const scale = useFontScale();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
   const partsOf = (figure: Figure): Part[] =>
     !summary
-      ? [{ value: common.noValue, symbol: '' }]
+      ? [{ value: t('common.noValue'), symbol: '' }]
       : figure === 'change'
         ? quantity.changeParts(summary.start, summary.latest)
         : quantity.parts(summary[figure]);
@@ -39,22 +37,24 @@ export function SummaryCard({
     );
   const widest = Math.max(6 * ROOM.digit, ...FIGURES.map(widthOf)) * scale + ROOM.gap;
   const names = {
-    ...words.figures,
+    ...t('progress.figures'),
     ...(summary &&
-      !endsOnReading(series.points, newest, quantity.unit) && { latest: words.latestOf[series.grain] }),
+      !endsOnReading(series.points, newest, quantity.unit) && {
+        latest: t(`progress.latestOf.${series.grain}`),
+      }),
   };
   const notes = [
     isHealthMetric(metric) &&
       series.covered &&
       series.covered.from > series.range.from &&
-      words.covers(format.dateRange(series.covered)),
-    isActivity(metric) && newest?.day === today && words.todayLeftOut,
+      t('progress.covers', { dates: format.dateRange(series.covered) }),
+    isActivity(metric) && newest?.day === today && t('progress.todayLeftOut'),
   ].filter(Boolean);
   return (
     <Card style={styles.card}>
       {FIGURES.map((figure) => {
         const parts = partsOf(figure);
-        const label = `${names[figure]} ${summary ? joinParts(parts) : common.noData}`;
+        const label = `${names[figure]} ${summary ? joinParts(parts) : t('common.noData')}`;
         return (
           <View
             key={figure}

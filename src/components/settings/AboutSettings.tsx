@@ -7,30 +7,30 @@ import { IconTile } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { RowButton, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { disclaimer, privacy } from '@/locales/notices';
-import { settings } from '@/locales/settings';
+import { useLocale } from '@/context/locale';
 
 export function AboutSettings(): ReactElement {
+  const { t } = useLocale();
   const navigation = useNavigation();
   return (
     <>
       <RowGroup>
         <RowButton
           lead={<IconTile name="lock-closed" />}
-          title={privacy.title}
-          detail={privacy.note.promise.title}
+          title={t('privacy.title')}
+          detail={t('privacy.note.promise.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
         <RowButton
           lead={<IconTile name="document-text" />}
-          title={disclaimer.title}
+          title={t('disclaimer.title')}
           onPress={() => navigation.navigate('Disclaimer')}
         />
       </RowGroup>
       <View style={styles.version}>
         <Logo size={28} />
         <Text size="caption" tone="muted" centered>
-          {settings.version(Constants.expoConfig?.version ?? '')}
+          {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </View>
     </>

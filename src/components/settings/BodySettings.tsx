@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/Icon';
 import { Row, RowButton, RowGroup } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { UNIT_SYSTEMS } from '@/domain/model';
 import { useChangeSetting } from '@/hooks/data/profile';
 import { useStacked } from '@/hooks/useFontScale';
 import { useMeasure } from '@/hooks/useQuantity';
-import { SYSTEM_NAMES } from '@/locales/metrics';
-import { settings } from '@/locales/settings';
 
 export function BodySettings(): ReactElement {
+  const { t } = useLocale();
   const navigation = useNavigation();
   const height = useMeasure('heightCm');
   const { heightCm, unitSystem } = useProfile();
@@ -20,12 +20,12 @@ export function BodySettings(): ReactElement {
   const stacked = useStacked();
   return (
     <RowGroup>
-      <Row lead={<IconTile name="swap-horizontal" />} title={settings.units}>
+      <Row lead={<IconTile name="swap-horizontal" />} title={t('settings.units')}>
         <Segmented
-          label={settings.units}
+          label={t('settings.units')}
           options={UNIT_SYSTEMS}
           value={unitSystem}
-          titleOf={(system) => SYSTEM_NAMES[system].label}
+          titleOf={(system) => t(`systems.${system}.label`)}
           onChange={(system) => change({ unitSystem: system })}
           style={{ width: stacked ? '100%' : 164 }}
         />

@@ -4,35 +4,35 @@ import { IconTile } from '@/components/ui/Icon';
 import { RowButton, RowGroup } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { usePickFile } from '@/hooks/usePickFile';
-import { settings } from '@/locales/settings';
-import { transfer } from '@/locales/transfer';
 
 import { useExport } from './useExport';
 import { useReset } from './useReset';
 
 export function DataSettings(): ReactElement {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const { run, busy, lastExport } = useExport();
   const pickFile = usePickFile();
   const reset = useReset();
-  const exported = lastExport ? transfer.lastExport(format.moment(lastExport)) : transfer.neverExported;
+  const exported = lastExport
+    ? t('transfer.lastExport', { when: format.moment(lastExport) })
+    : t('transfer.neverExported');
   return (
     <RowGroup>
       <RowButton
         lead={<IconTile name="share-outline" />}
-        title={transfer.export}
-        detail={busy ? transfer.exporting : exported}
+        title={t('transfer.export')}
+        detail={busy ? t('transfer.exporting') : exported}
         onPress={run}
       />
       <RowButton
         lead={<IconTile name="download-outline" />}
-        title={transfer.import}
-        detail={transfer.importDetail}
+        title={t('transfer.import')}
+        detail={t('transfer.importDetail')}
         onPress={pickFile}
       />
       <RowButton
         lead={<IconTile name="trash" tone="danger" />}
-        title={settings.reset}
+        title={t('settings.reset')}
         tone="danger"
         onPress={reset}
       />

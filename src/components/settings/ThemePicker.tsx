@@ -4,26 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Radio } from '@/components/ui/Radio';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { THEME_CHOICES } from '@/domain/model';
 import { useChangeSetting } from '@/hooks/data/profile';
-import { settings } from '@/locales/settings';
 
 import { ThemeMiniature } from './ThemeMiniature';
 
 export function ThemePicker(): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const { theme } = useProfile();
   const change = useChangeSetting();
   return (
-    <Card role="radiogroup" aria-label={settings.theme} style={styles.card}>
+    <Card role="radiogroup" aria-label={t('settings.theme')} style={styles.card}>
       {THEME_CHOICES.map((choice) => {
         const checked = choice === theme;
         return (
           <Radio
             key={choice}
-            label={settings.themes[choice]}
+            label={t(`settings.themes.${choice}`)}
             checked={checked}
             onPress={() => change({ theme: choice })}
             style={styles.option}
@@ -34,7 +35,7 @@ export function ThemePicker(): ReactElement {
               </View>
             </View>
             <Text size="small" weight={checked ? 'semibold' : 'regular'} centered maxScale={1.5}>
-              {settings.themes[choice]}
+              {t(`settings.themes.${choice}`)}
             </Text>
           </Radio>
         );

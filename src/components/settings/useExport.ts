@@ -4,14 +4,14 @@ import { toIsoDate } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 import { useRemember, useRemembered } from '@/hooks/data/preferences';
 import { useAction, type Action } from '@/hooks/useAction';
-import { transfer } from '@/locales/transfer';
+import { useFailure } from '@/hooks/useFailure';
 import { exportCsv } from '@/services/exportCsv';
-import { announceFailure } from '@/services/failure';
 import { toast } from '@/services/toast';
 
 export function useExport(): Action & { lastExport?: Instant } {
+  const { announceFailure } = useFailure();
   const { repository, files } = useServices();
-  const { today } = useLocale();
+  const { t, today } = useLocale();
   const { lastExport } = useRemembered();
   const remember = useRemember();
 
@@ -22,12 +22,12 @@ export function useExport(): Action & { lastExport?: Instant } {
 
   const action = useAction(async () => {
     const text = await exportCsv(repository);
-    if (text === null) toast.failed(transfer.nothingToExport);
+    if (text === null) toast.failed(t('transfer.nothingToExport'));
     else
       files
         .save({ name: `evenkeel-${toIsoDate(today)}.csv`, mimeType: 'text/csv', text })
         .then(record)
-        .catch((error) => announceFailure(transfer.exportFailed, error));
-  }, transfer.exportFailed);
+        .catch((error) => announceFailure(t('transfer.exportFailed'), error));
+  }, t('transfer.exportFailed'));
   return { ...action, lastExport };
 }

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Confirmation } from '@/context/confirm';
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { common } from '@/locales/common';
 import { SHADOWS } from '@/theme/palette';
 
 import { Overlay } from './Overlay';
@@ -21,6 +21,7 @@ export function Dialog({
   confirmation: { title, message, confirm, harmless },
   onAnswer,
 }: Props): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const cancel = (): void => onAnswer(false);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -48,7 +49,7 @@ export function Dialog({
           </Text>
           {/* Cancel is drawn last but comes first, so that the focus never starts on what destroys. */}
           <View style={styles.buttons}>
-            <Button kind="secondary" label={common.cancel} onPress={cancel} />
+            <Button kind="secondary" label={t('common.cancel')} onPress={cancel} />
             <Button
               kind={harmless ? 'primary' : 'destructive'}
               label={confirm}

@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { CategoryDot } from '@/components/ui/Pill';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { weightBands, type Span } from '@/domain/bmi';
 import { useQuantity } from '@/hooks/useQuantity';
-import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
 import type { Quantity } from '@/locales/quantity';
-import { aboutBmi } from '@/locales/today';
 
 export function BmiBands(): ReactElement {
+  const { t } = useLocale();
   const { heightCm } = useProfile();
   const inWeight = useQuantity('weight');
   const inBmi = useQuantity('bmi');
 
   function describe(span: Span, { text, range }: Quantity): string {
-    if ('below' in span) return aboutBmi.below(text(span.below));
-    return 'from' in span ? aboutBmi.from(text(span.from)) : range(span);
+    if ('below' in span) return t('aboutBmi.below', { value: text(span.below) });
+    return 'from' in span ? t('aboutBmi.from', { value: text(span.from) }) : range(span);
   }
 
   return (
@@ -26,8 +26,8 @@ export function BmiBands(): ReactElement {
         <Row
           key={category}
           lead={<CategoryDot category={category} size={12} />}
-          title={CATEGORY_NAMES[category]}
-          detail={`${METRIC_NAMES.bmi.label} ${describe(bmi, inBmi)}`}
+          title={t(`categories.${category}`)}
+          detail={`${t('metrics.bmi')} ${describe(bmi, inBmi)}`}
         >
           <Text size="small" weight="bold">
             {describe(weight, inWeight)}

@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { bmiOf } from '@/domain/bmi';
 import type { DayValue } from '@/domain/days';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
 import { useQuantity } from '@/hooks/useQuantity';
-import { CATEGORY_NAMES, METRIC_NAMES } from '@/locales/metrics';
-import { today } from '@/locales/today';
 
 import { BmiBar } from './BmiBar';
 import { Hero } from './Hero';
 
 export function BmiHero({ weight }: { weight: DayValue }): ReactElement {
+  const { t } = useLocale();
   const quantity = useQuantity('bmi');
   const { value, category } = bmiOf(weight.value, useProfile().heightCm);
   const healthy = useHealthyRange();
@@ -22,9 +22,9 @@ export function BmiHero({ weight }: { weight: DayValue }): ReactElement {
   return (
     <Hero
       metric="bmi"
-      title={today.bmi}
+      title={t('today.bmi')}
       reading={weight}
-      spoken={`${METRIC_NAMES.bmi.label} ${bmi}, ${CATEGORY_NAMES[category]}`}
+      spoken={`${t('metrics.bmi')} ${bmi}, ${t(`categories.${category}`)}`}
       foot={healthy}
     >
       <Spread>

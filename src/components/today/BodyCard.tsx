@@ -11,26 +11,23 @@ import { METRICS } from '@/domain/metrics';
 import type { Recent } from '@/hooks/data/entries';
 import { useOpen } from '@/hooks/useOpen';
 import { useQuantity } from '@/hooks/useQuantity';
-import { common } from '@/locales/common';
-import { METRIC_NAMES } from '@/locales/metrics';
-import { today as words } from '@/locales/today';
 import { TINTS } from '@/theme/palette';
 
 import { Sparkline } from './Sparkline';
 
 export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recent: Recent }): ReactElement {
   const open = useOpen();
-  const { format, today } = useLocale();
+  const { t, format, today } = useLocale();
   const quantity = useQuantity(metric);
   const { tint } = METRICS[metric];
-  const { label } = METRIC_NAMES[metric];
+  const label = t(`metrics.${metric}`);
   const { newest, previous, days } = recent;
   const change = newest && previous && quantity.change(previous.value, newest.value);
   const date = newest && newest.day !== today && format.pastDate(newest.day);
   const spoken = [
     label,
-    newest ? quantity.text(newest.value) : common.noData,
-    change && words.change(change),
+    newest ? quantity.text(newest.value) : t('common.noData'),
+    change && t('today.change', { change }),
     date,
   ];
 
@@ -57,18 +54,18 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
         <View style={styles.reading}>
           <Amount size="heading" parts={quantity.parts(newest.value)} />
           <View style={styles.line}>
-            <ChangePill text={change ?? words.firstEntry} />
+            <ChangePill text={change ?? t('today.firstEntry')} />
             <Sparkline days={days} color={TINTS[tint]} />
           </View>
         </View>
       ) : (
         <View style={styles.reading}>
           <Text size="heading" weight="bold" tone="muted">
-            {common.noValue}
+            {t('common.noValue')}
           </Text>
           <View style={styles.line}>
             <Text size="caption" weight="semibold" tone="muted">
-              {common.noData}
+              {t('common.noData')}
             </Text>
           </View>
         </View>

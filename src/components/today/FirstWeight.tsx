@@ -3,12 +3,12 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useLocale } from '@/context/locale';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
 import { useOpen } from '@/hooks/useOpen';
-import { common } from '@/locales/common';
-import { today } from '@/locales/today';
 
 export function FirstWeight(): ReactElement {
+  const { t } = useLocale();
   const open = useOpen();
   const { title, value } = useHealthyRange();
   // On a narrow screen the range takes a line of its own, so that its unit is not left behind.
@@ -17,10 +17,10 @@ export function FirstWeight(): ReactElement {
     <Notice
       icon="scale"
       tint="indigo"
-      title={today.emptyTitle}
-      detail={`${today.emptyDetail}\n${title}:${gap}${value}`}
+      title={t('today.emptyTitle')}
+      detail={`${t('today.emptyDetail')}\n${title}:${gap}${value}`}
     >
-      <Button label={common.add} title={common.addWithPlus} onPress={open.newEntry} />
+      <Button label={t('common.add')} title={t('common.addWithPlus')} onPress={open.newEntry} />
     </Notice>
   );
 }

@@ -15,8 +15,6 @@ import type { Absence, ReadingsState } from '@/hooks/data/health';
 import { useOpen } from '@/hooks/useOpen';
 import { useQuantity } from '@/hooks/useQuantity';
 import { useReadingNote } from '@/hooks/useReadingNote';
-import { health } from '@/locales/health';
-import { METRIC_NAMES } from '@/locales/metrics';
 
 /** Yesterday's heart rate is still the latest one, but yesterday's steps are not today's. */
 function currentReading(
@@ -36,14 +34,14 @@ export function HealthCard({
   state?: ReadingsState;
 }): ReactElement {
   const open = useOpen();
-  const { today } = useLocale();
+  const { t, today } = useLocale();
   const quantity = useQuantity(metric);
   const reading = currentReading(metric, state, today);
   const missing = typeof reading === 'string';
   const note = useReadingNote(metric, missing ? null : reading);
-  const hint = reading === 'noData' && health.checkSharing;
-  const { label, short = label } = METRIC_NAMES[metric];
-  const text = missing ? health.states[reading] : quantity.text(reading.value);
+  const hint = reading === 'noData' && t('health.checkSharing');
+  const label = t(`metrics.${metric}`);
+  const text = missing ? t(`health.states.${reading}`) : quantity.text(reading.value);
 
   return (
     <CardButton
@@ -76,7 +74,7 @@ export function HealthCard({
         ) : null}
       </View>
       <Text size="caption" tone="muted">
-        {short}
+        {t(`health.cards.${metric}`)}
       </Text>
     </CardButton>
   );

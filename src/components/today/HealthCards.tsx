@@ -5,10 +5,10 @@ import { PillButton } from '@/components/ui/Button';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { RowGroup, Spread } from '@/components/ui/Row';
 import { CardRow, SectionTitle } from '@/components/ui/Section';
+import { useLocale } from '@/context/locale';
 import { METRICS } from '@/domain/metrics';
 import { useHealthLink, useHealthReadings } from '@/hooks/data/health';
 import { useRemember, useRemembered } from '@/hooks/data/preferences';
-import { health } from '@/locales/health';
 import { toast } from '@/services/toast';
 
 import { HealthCard } from './HealthCard';
@@ -16,6 +16,7 @@ import { HealthCard } from './HealthCard';
 const GROUPS = ['activity', 'heart'] as const;
 
 export function HealthCards(): ReactElement | null {
+  const { t } = useLocale();
   const link = useHealthLink();
   const connected = link?.status === 'connected';
   const { healthHidden } = useRemembered();
@@ -26,7 +27,7 @@ export function HealthCards(): ReactElement | null {
 
   function hide(): void {
     void remember({ healthHidden: 'true' });
-    toast.done(health.hidden);
+    toast.done(t('health.hidden'));
   }
 
   return (
@@ -39,10 +40,10 @@ export function HealthCards(): ReactElement | null {
       {GROUPS.map((group, index) => (
         <Fragment key={group}>
           <Spread>
-            <SectionTitle title={health.groups[group]} />
-            {index === 0 && !connected && <PillButton {...health.hide} onPress={hide} />}
+            <SectionTitle title={t(`health.groups.${group}`)} />
+            {index === 0 && !connected && <PillButton {...t('health.hide')} onPress={hide} />}
           </Spread>
-          {index === 0 && retry && <RetryRow title={health.notUpdated} onRetry={retry} />}
+          {index === 0 && retry && <RetryRow title={t('health.notUpdated')} onRetry={retry} />}
           <CardRow>
             {metrics
               .filter((metric) => METRICS[metric].group === group)

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { CornerButton } from '@/components/ui/Button';
 import { CardButton } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import type { DayValue } from '@/domain/days';
 import type { BodyMetric } from '@/domain/metrics';
 import { useOpen } from '@/hooks/useOpen';
 import { useReadingNote } from '@/hooks/useReadingNote';
-import { aboutBmi } from '@/locales/today';
 
 import { CardFoot } from './CardFoot';
 
@@ -31,6 +31,7 @@ export function Hero({
   foot,
   children,
 }: PropsWithChildren<Props>): ReactElement {
+  const { t } = useLocale();
   const navigation = useNavigation();
   const open = useOpen();
   const date = useReadingNote(metric, reading);
@@ -49,7 +50,7 @@ export function Hero({
         <CardFoot {...foot} />
       </CardButton>
       <CornerButton
-        label={aboutBmi.title}
+        label={t('aboutBmi.title')}
         icon="information-circle-outline"
         onPress={() => navigation.navigate('AboutBmi')}
       />

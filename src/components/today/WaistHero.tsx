@@ -9,30 +9,29 @@ import { useProfile } from '@/context/profile';
 import { waistToHeight } from '@/domain/bmi';
 import type { DayValue } from '@/domain/days';
 import { useQuantity } from '@/hooks/useQuantity';
-import { METRIC_NAMES } from '@/locales/metrics';
-import { progress } from '@/locales/progress';
-import { today } from '@/locales/today';
 
 import { Hero } from './Hero';
 
 /** Leads for someone who measures a waist and no weight. */
 export function WaistHero({ waist, previous }: { waist: DayValue; previous: DayValue | null }): ReactElement {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const { heightCm } = useProfile();
   const quantity = useQuantity('waist');
-  const { label } = METRIC_NAMES.waist;
+  const label = t('metrics.waist');
   const change = previous && quantity.change(previous.value, waist.value);
   return (
     <Hero
       metric="waist"
       title={label}
       reading={waist}
-      spoken={[label, quantity.text(waist.value), change && today.change(change)].filter(Boolean).join(', ')}
-      foot={{ title: progress.ratio, value: format.number(waistToHeight(waist.value, heightCm), 2) }}
+      spoken={[label, quantity.text(waist.value), change && t('today.change', { change })]
+        .filter(Boolean)
+        .join(', ')}
+      foot={{ title: t('progress.ratio'), value: format.number(waistToHeight(waist.value, heightCm), 2) }}
     >
       <Spread style={styles.reading}>
         <Amount size="hero" parts={quantity.parts(waist.value)} />
-        <ChangePill text={change ?? today.firstEntry} />
+        <ChangePill text={change ?? t('today.firstEntry')} />
       </Spread>
     </Hero>
   );

@@ -7,7 +7,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { daysIn, lastDays, noonOf, type DayValue } from '@/domain/days';
-import { today as words } from '@/locales/today';
 import { RADIUS } from '@/theme/layout';
 
 import { useOpenDay } from './useOpenDay';
@@ -18,7 +17,7 @@ const DOTS = [0.1, (2 * Math.PI * RADIUS_OF_RING) / 22 - 0.1];
 
 export function WeekStrip({ loggedDays }: { loggedDays: readonly DayValue[] }): ReactElement {
   const palette = usePalette();
-  const { format, today } = useLocale();
+  const { t, format, today } = useLocale();
   const openDay = useOpenDay();
 
   return (
@@ -29,7 +28,9 @@ export function WeekStrip({ loggedDays }: { loggedDays: readonly DayValue[] }): 
         return (
           <Touchable
             key={day}
-            label={words.ring(format.weekdayDate(day), logged, logged && !isToday)}
+            label={t(`today.rings.${!logged ? 'add' : isToday ? 'again' : 'open'}`, {
+              date: format.weekdayDate(day),
+            })}
             onPress={() => openDay(day)}
             style={[styles.day, isToday && { backgroundColor: palette.card }]}
           >

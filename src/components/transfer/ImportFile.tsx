@@ -10,9 +10,8 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/context/locale';
 import type { HeldFile } from '@/context/pickedFile';
-import { FileRefusal } from '@/domain/transfer/fileProblem';
+import { FileRefusal, MAX_FILE_MEGABYTES, MAX_FILE_ROWS } from '@/domain/transfer/fileProblem';
 import { usePickFile } from '@/hooks/usePickFile';
-import { refusalMessage, transfer } from '@/locales/transfer';
 
 import { PreviewCards } from './PreviewCards';
 import { QuestionCard } from './QuestionCard';
@@ -20,26 +19,27 @@ import { useImportPreview } from './useImportPreview';
 import { useImportWrite } from './useImportWrite';
 
 export function ImportFile({ file }: { file: HeldFile }): ReactElement {
-  const { format } = useLocale();
+  const { t } = useLocale();
   const { questions, answers, answer, waitingForAnswer, preview, error, retry } = useImportPreview(file);
   const write = useImportWrite();
   const pickFile = usePickFile();
 
   function footer(): ReactElement {
     const entries = preview?.entries;
-    if (error || entries?.length === 0) return <Button label={transfer.chooseAnother} onPress={pickFile} />;
+    if (error || entries?.length === 0)
+      return <Button label={t('transfer.chooseAnother')} onPress={pickFile} />;
     const waiting = write.busy
-      ? transfer.importing
+      ? t('transfer.importing')
       : waitingForAnswer
-        ? transfer.answerToContinue
-        : transfer.reading;
+        ? t('transfer.answerToContinue')
+        : t('transfer.reading');
     const ready = entries && !write.busy;
     return (
       <View style={styles.footer}>
-        {write.busy && <ProgressBar label={transfer.importing} done={write.done} />}
+        {write.busy && <ProgressBar label={t('transfer.importing')} done={write.done} />}
         <Button
           disabled={!ready}
-          label={ready ? transfer.confirm(format.number(entries.length)) : waiting}
+          label={ready ? t('transfer.confirm', { count: entries.length }) : waiting}
           onPress={() => write.run(entries ?? [])}
         />
       </View>
@@ -47,7 +47,7 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
   }
 
   return (
-    <Page header={<PageHeader title={transfer.import} />} footer={!retry && footer()}>
+    <Page header={<PageHeader title={t('transfer.import')} />} footer={!retry && footer()}>
       <RowGroup>
         <Row lead={<IconDisc icon="document-text" tint="blue" />} title={file.name} />
       </RowGroup>
@@ -55,8 +55,16 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
         <Notice
           icon="alert-circle"
           tint="coral"
-          title={transfer.refused}
-          detail={error instanceof FileRefusal ? refusalMessage(error, format) : transfer.pickFailed}
+          title={t('transfer.refused')}
+          detail={
+            error instanceof FileRefusal
+              ? t(`transfer.refusals.${error.problem}`, {
+                  line: error.line,
+                  megabytes: MAX_FILE_MEGABYTES,
+                  rows: MAX_FILE_ROWS,
+                })
+              : t('transfer.pickFailed')
+          }
         />
       )}
       {retry && <ReadFailure onRetry={retry} />}

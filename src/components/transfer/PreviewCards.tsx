@@ -10,7 +10,6 @@ import { useLocale } from '@/context/locale';
 import { dayOf } from '@/domain/days';
 import type { ImportPreview } from '@/domain/transfer/preview';
 import { useEntryText } from '@/hooks/useEntryText';
-import { transfer } from '@/locales/transfer';
 
 import { SkippedLines } from './SkippedLines';
 
@@ -21,13 +20,13 @@ export function PreviewCards({
 }: {
   preview: ImportPreview;
 }): ReactElement {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const textOf = useEntryText();
   const first = entries[0];
   const last = entries.at(-1);
   const leftOut = [
-    duplicates > 0 && transfer.duplicates(format.number(duplicates)),
-    blankRows > 0 && transfer.blankRows(format.number(blankRows)),
+    duplicates > 0 && t('transfer.duplicates', { count: duplicates }),
+    blankRows > 0 && t('transfer.blankRows', { count: blankRows }),
   ].filter((line) => line !== false);
 
   return (
@@ -35,7 +34,12 @@ export function PreviewCards({
       <Card hero role="status" style={styles.total}>
         <Amount
           size="hero"
-          parts={[{ value: format.number(entries.length), symbol: transfer.newEntries(entries.length) }]}
+          parts={[
+            {
+              value: format.number(entries.length),
+              symbol: t('transfer.newEntries', { count: entries.length }),
+            },
+          ]}
         />
         {first && last && (
           <Text weight="medium">
@@ -50,7 +54,7 @@ export function PreviewCards({
       </Card>
       {first && (
         <>
-          <SectionLabel title={transfer.firstRows} />
+          <SectionLabel title={t('transfer.firstRows')} />
           <RowGroup>
             {entries.slice(0, FIRST_ROWS).map((entry, index) => {
               const { when, values, note } = textOf(entry);

@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 
 import { TextCard } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
+import { useLocale } from '@/context/locale';
 import type { Question } from '@/domain/transfer/scan';
-import { UNIT_SYMBOLS } from '@/locales/metrics';
-import { transfer } from '@/locales/transfer';
 
 type Option = Question['options'][number];
-
-const TITLES = { ...UNIT_SYMBOLS, ...transfer.orders };
 
 interface Props {
   question: Question;
@@ -21,15 +18,17 @@ export function QuestionCard({
   answer,
   onAnswer,
 }: Props): ReactElement {
-  const title = transfer.questions[about];
+  const { t } = useLocale();
+  const titles = { ...t('units'), ...t('transfer.orders') };
+  const title = t(`transfer.questions.${about}`);
   return (
-    <TextCard title={title} detail={transfer.example(example)}>
+    <TextCard title={title} detail={t('transfer.example', { value: example })}>
       <Segmented
         label={title}
         options={options}
         value={answer}
         onChange={onAnswer}
-        titleOf={(option) => TITLES[option]}
+        titleOf={(option) => titles[option]}
       />
     </TextCard>
   );

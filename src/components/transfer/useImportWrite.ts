@@ -5,11 +5,10 @@ import type { EntryValues } from '@/domain/model';
 import { useAddEntries } from '@/hooks/data/entries';
 import type { Action } from '@/hooks/useAction';
 import { useSave } from '@/hooks/useSave';
-import { transfer } from '@/locales/transfer';
 
 /** Stores all the entries or none. `done` runs from 0 to 1. It reports by toast, as it outlasts a closed screen. */
 export function useImportWrite(): Action<[readonly EntryValues[]]> & { done: number } {
-  const { format } = useLocale();
+  const { t } = useLocale();
   const [done, setDone] = useState(0);
   const add = useAddEntries(setDone);
 
@@ -17,9 +16,9 @@ export function useImportWrite(): Action<[readonly EntryValues[]]> & { done: num
     async (entries: readonly EntryValues[]) => {
       setDone(0);
       await add(entries);
-      return transfer.imported(format.number(entries.length));
+      return t('transfer.imported', { count: entries.length });
     },
-    { failure: transfer.importFailed },
+    { failure: t('transfer.importFailed') },
   );
   return { ...action, done };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { common } from '@/locales/common';
 import logo from '@/theme/logo.json';
 import { TINTS } from '@/theme/palette';
 
@@ -26,11 +26,12 @@ export function Logo({ size }: { size: number }): ReactElement {
 }
 
 export function Wordmark(): ReactElement {
+  const { t } = useLocale();
   return (
     <View style={styles.wordmark}>
       <Logo size={30} />
       <Text heading={1} size="title" weight="bold" maxScale={1.2}>
-        {common.appName}
+        {t('common.appName')}
       </Text>
     </View>
   );

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { common } from '@/locales/common';
-import { faults } from '@/locales/faults';
+import { useLocale } from '@/context/locale';
 import type { Tint } from '@/theme/palette';
 
 import { Button } from './Button';
@@ -40,9 +39,10 @@ export function Notice({
 }
 
 export function ReadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useLocale();
   return (
-    <Notice icon="alert-circle" tint="coral" {...faults.read}>
-      <Button label={common.retry} onPress={onRetry} />
+    <Notice icon="alert-circle" tint="coral" {...t('faults.read')}>
+      <Button label={t('common.retry')} onPress={onRetry} />
     </Notice>
   );
 }

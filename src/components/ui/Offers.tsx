@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { common } from '@/locales/common';
+import { useLocale } from '@/context/locale';
 import { offers, toast } from '@/services/toast';
 
 import { IconButton, PillButton } from './Button';
@@ -9,6 +9,7 @@ import { ToastCard } from './ToastCard';
 
 /** Every Undo that is still open. */
 export function Offers(): ReactElement[] {
+  const { t } = useLocale();
   return useSyncExternalStore(offers.subscribe, offers.get).map(({ id, label, run, ...words }) => (
     <View key={id} style={styles.offer}>
       <ToastCard {...words}>
@@ -20,7 +21,7 @@ export function Offers(): ReactElement[] {
             run();
           }}
         />
-        <IconButton label={common.dismiss} icon="close" onPress={() => toast.withdraw(id)} />
+        <IconButton label={t('common.dismiss')} icon="close" onPress={() => toast.withdraw(id)} />
       </ToastCard>
     </View>
   ));

@@ -11,8 +11,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { common } from '@/locales/common';
 import { toast } from '@/services/toast';
 import { CARD_GAP, GUTTER, TOUCH_TARGET } from '@/theme/layout';
 
@@ -71,13 +71,14 @@ export function PageHeader({
   modal,
   children,
 }: PropsWithChildren<{ title: string; modal?: boolean }>): ReactElement {
+  const { t } = useLocale();
   const navigation = useNavigation();
   // A toast left over from the screen before would cover the buttons.
   useEffect(() => toast.hide(), []);
   return (
     <>
       <RoundButton
-        label={modal ? common.cancel : common.back}
+        label={modal ? t('common.cancel') : t('common.back')}
         icon={modal ? 'close' : 'chevron-back'}
         onPress={navigation.goBack}
       />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import type { BmiCategory } from '@/domain/bmi';
-import { CATEGORY_NAMES } from '@/locales/metrics';
 import { RADIUS } from '@/theme/layout';
 import { BMI_FILLS } from '@/theme/palette';
 
@@ -22,11 +22,12 @@ export function ChangePill({ text }: { text: string }): ReactElement {
 }
 
 export function CategoryPill({ category }: { category: BmiCategory }): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   return (
     <View style={[styles.category, { backgroundColor: palette.bmiWash[category] }]}>
       <Text size="small" weight="semibold" style={{ color: palette.bmiText[category] }}>
-        {CATEGORY_NAMES[category]}
+        {t(`categories.${category}`)}
       </Text>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { common } from '@/locales/common';
 import { RADIUS } from '@/theme/layout';
 
 interface Props {
@@ -13,11 +13,12 @@ interface Props {
 }
 
 export function Skeleton({ height, width, card }: Props): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   return (
     <View
       role="progressbar"
-      aria-label={common.loading}
+      aria-label={t('common.loading')}
       style={{
         height,
         width,

@@ -1,12 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
 import type { Profile } from '@/domain/model';
-import { settings } from '@/locales/settings';
 import type { Repository } from '@/services/database/repository';
-import { announceFailure } from '@/services/failure';
 import { attempt } from '@/services/report';
+
+import { useFailure } from '../useFailure';
 
 const KEY = ['profile'];
 
@@ -63,8 +64,10 @@ export function useUpdateProfile(): (setting: Setting) => Promise<void> {
 
 /** For a control that applies at once, and so reports a failure in a toast. */
 export function useChangeSetting(): (setting: Setting) => void {
+  const { t } = useLocale();
+  const { announceFailure } = useFailure();
   const update = useUpdateProfile();
-  return (setting) => void update(setting).catch((error) => announceFailure(settings.saveFailed, error));
+  return (setting) => void update(setting).catch((error) => announceFailure(t('settings.saveFailed'), error));
 }
 
 /** Erases the profile and all that goes with it. Gives false if a cache could not be emptied. */

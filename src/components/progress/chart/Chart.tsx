@@ -5,8 +5,6 @@ import { useLocale } from '@/context/locale';
 import type { Summary } from '@/domain/summary';
 import { valueAxis } from '@/domain/valueAxis';
 import { useFontScale } from '@/hooks/useFontScale';
-import { METRIC_NAMES } from '@/locales/metrics';
-import { progress as words } from '@/locales/progress';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { SIZES } from '@/theme/type';
 
@@ -18,7 +16,7 @@ import { Scrubber } from './Scrubber';
 
 export function Chart({ progress, summary }: { progress: Progress; summary: Summary }): ReactElement {
   const { metric, series, quantity } = progress;
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   // Inside the page's gutters and the card's; known without a layout pass, so the chart draws in one frame.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
   const fontSize = SIZES.caption.fontSize * Math.min(useFontScale(), 1.25);
@@ -29,16 +27,16 @@ export function Chart({ progress, summary }: { progress: Progress; summary: Summ
     return createPlot(width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 2, series.extent, axis);
   }, [fontSize, metric, quantity, series, width]);
 
-  const label = words.spoken(
-    METRIC_NAMES[metric].label,
-    format.dateRange(series.range),
-    series.points.length,
-    quantity.text(summary.start),
-    quantity.text(summary.latest),
-    quantity.change(summary.start, summary.latest),
-    quantity.text(summary.min),
-    quantity.text(summary.max),
-  );
+  const label = t('progress.spoken', {
+    metric: t(`metrics.${metric}`),
+    dates: format.dateRange(series.range),
+    points: t('progress.pointCount', { count: series.points.length }),
+    start: quantity.text(summary.start),
+    latest: quantity.text(summary.latest),
+    change: quantity.change(summary.start, summary.latest),
+    min: quantity.text(summary.min),
+    max: quantity.text(summary.max),
+  });
 
   return (
     <View>

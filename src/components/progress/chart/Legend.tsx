@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, type LineProps } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { isActivity, METRICS } from '@/domain/metrics';
-import { progress as words } from '@/locales/progress';
 import { BMI_FILLS, TINTS } from '@/theme/palette';
 
 import type { Progress } from '../useProgress';
@@ -30,21 +30,27 @@ export function Legend({
 }: {
   progress: Progress;
 }): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const { extra, healthyBand } = METRICS[metric];
   return (
     <View aria-hidden={!summary} style={[styles.legend, !summary && styles.unseen]}>
       <Key
-        name={words.pointName(series.grain, isActivity(metric))}
+        name={t(`progress.points.${isActivity(metric) ? 'sum' : 'mean'}.${series.grain}`)}
         stroke={TINTS[METRICS[metric].tint]}
         strokeWidth={2.5}
       />
       {extra === 'trend' && (
-        <Key name={words.trendKey} stroke={palette.muted} strokeWidth={1.5} strokeDasharray={TREND_DASH} />
+        <Key
+          name={t('progress.trendKey')}
+          stroke={palette.muted}
+          strokeWidth={1.5}
+          strokeDasharray={TREND_DASH}
+        />
       )}
       {healthyBand && (
         <Key
-          name={words.healthyBand(quantity.range(healthyBand))}
+          name={t('progress.healthyBand', { range: quantity.range(healthyBand) })}
           stroke={BMI_FILLS.healthy}
           strokeOpacity={0.3}
           strokeWidth={10}

@@ -7,8 +7,6 @@ import { usePalette } from '@/context/theme';
 import { isActivity, METRICS } from '@/domain/metrics';
 import type { Point } from '@/domain/series';
 import { toUnit } from '@/domain/units';
-import { common } from '@/locales/common';
-import { progress as words } from '@/locales/progress';
 import { RADIUS } from '@/theme/layout';
 import { TINTS } from '@/theme/palette';
 
@@ -25,13 +23,13 @@ interface Props {
 
 export function Readout({ progress: { metric, series, quantity }, plot, point }: Props): ReactElement {
   const palette = usePalette();
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const x = plot.x(point.at);
   const when = series.grain === 'month' ? format.monthYear(point.from) : format.dateRange(point);
   const qualifier = point.soFar
-    ? common.soFar
+    ? t('common.soFar')
     : isActivity(metric) && series.grain !== 'day'
-      ? words.perDay
+      ? t('progress.perDay')
       : '';
 
   return (
@@ -65,7 +63,7 @@ export function Readout({ progress: { metric, series, quantity }, plot, point }:
           </Text>
           {METRICS[metric].extra === 'trend' && (
             <Text size="caption" tone="onInk" tabular maxScale={1.3}>
-              {words.trendOf(quantity.text(point.trend))}
+              {t('progress.trendOf', { value: quantity.text(point.trend) })}
             </Text>
           )}
         </View>

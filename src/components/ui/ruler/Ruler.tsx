@@ -3,11 +3,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { clamp, round } from '@/domain/rounding';
 import { fromUnit, toUnit } from '@/domain/units';
 import type { Measure } from '@/hooks/useQuantity';
-import { editor } from '@/locales/editor';
 import { haptics } from '@/services/haptics';
 import { COLUMN_WIDTH } from '@/theme/layout';
 import { TINTS } from '@/theme/palette';
@@ -37,6 +37,7 @@ const ENDS = [
 const NEEDLE_RISE = 10;
 
 export function Ruler({ measure, value, idle, onChange }: Props): ReactElement {
+  const { t } = useLocale();
   const palette = usePalette();
   const { unit, limits } = measure;
   const { ticksPerUnit, labelEvery, markEvery } = scaleOf(unit);
@@ -66,8 +67,8 @@ export function Ruler({ measure, value, idle, onChange }: Props): ReactElement {
       <View
         accessible
         accessibilityRole="adjustable"
-        aria-label={editor.ruler(measure.name)}
-        aria-valuetext={idle ? editor.rulerIdle(spoken) : spoken}
+        aria-label={t('editor.ruler', { name: measure.name })}
+        aria-valuetext={idle ? t('editor.rulerIdle', { value: spoken }) : spoken}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           moveTo(tick + (nativeEvent.actionName === 'increment' ? 1 : -1))

@@ -1,0 +1,5 @@
+import { createNumberFormat } from '@/locales/numberFormat';
+import { createTranslate } from '@/locales/translate';
+
+export const format = createNumberFormat({ decimal: '.', grouping: ',' });
+export const t = createTranslate(format);
