@@ -1,7 +1,6 @@
 import { classifyBmi, exactBmi, HEALTHY_BMI, type BmiCategory } from './bmi';
 import type { HealthMetric } from './health';
-import type { BodyField, Bounds } from './model';
-import type { Units } from './unitChoice';
+import type { BodyField, Bounds, Units } from './model';
 import type { Unit } from './units';
 
 export const BODY_METRICS = ['weight', 'bmi', 'waist'] as const;

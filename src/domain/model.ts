@@ -1,6 +1,15 @@
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
+export const UNIT_OPTIONS = {
+  weight: ['kg', 'lb'],
+  waist: ['cm', 'in'],
+  height: ['cm', 'ft'],
+  distance: ['km', 'mi'],
+} as const;
+/** The unit that each kind of quantity is shown and typed in. */
+export type Units = { [Kind in keyof typeof UNIT_OPTIONS]: (typeof UNIT_OPTIONS)[Kind][number] };
+
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
@@ -11,6 +20,8 @@ export interface Profile {
   id: 'me';
   heightCm: number;
   unitSystem: UnitSystem;
+  /** Units that were set alone, over the system's. */
+  ownUnits: Partial<Units>;
   theme: ThemeChoice;
   disclaimerAcceptedAt: Instant;
   healthConnected: boolean;

@@ -19,6 +19,7 @@ import { HeightScreen } from '@/screens/HeightScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { UnitsScreen } from '@/screens/UnitsScreen';
 import { checkClock } from '@/services/clock';
 import { SCREEN_MS } from '@/theme/layout';
 
@@ -77,6 +78,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Editor" component={EditorScreen} options={modal} />
             <Stack.Screen name="Height" component={HeightScreen} options={modal} />
+            <Stack.Screen name="Units" component={UnitsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />

@@ -14,6 +14,7 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: EditorParams;
+  Units: undefined;
   Height: undefined;
   Import: undefined;
   AboutBmi: undefined;

@@ -7,7 +7,12 @@ import { daysAgo, profile, TODAY } from '../support/records';
 import { connectSqlJs, openSqlite } from '../support/sqlite';
 
 const VERSION_1 = readFileSync('test/fixtures/databases/v1.db');
-const HELD_IN_VERSION_1 = require('../fixtures/databases/v1.json');
+const held = require('../fixtures/databases/v1.json');
+/** With the empty value of each field that has come since. */
+const HELD_IN_VERSION_1 = {
+  profile: profile(held.profile),
+  entries: held.entries.map((row) => daysAgo(0, null, row)),
+};
 
 const contents = async (repository) => ({
   profile: await repository.getProfile(),

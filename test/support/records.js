@@ -8,6 +8,7 @@ export const profile = (changes) => ({
   id: 'me',
   heightCm: 175,
   unitSystem: 'metric',
+  ownUnits: {},
   theme: 'system',
   healthConnected: false,
   disclaimerAcceptedAt: LONG_AGO,

@@ -7,6 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { UNIT_SYSTEMS } from '@/domain/model';
+import { UNIT_KINDS, unitsOf } from '@/domain/unitChoice';
 import { useChangeSetting } from '@/hooks/data/profile';
 import { useStacked } from '@/hooks/useFontScale';
 import { useMeasure } from '@/hooks/useQuantity';
@@ -15,7 +16,8 @@ export function BodySettings(): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
   const height = useMeasure('heightCm');
-  const { heightCm, unitSystem } = useProfile();
+  const profile = useProfile();
+  const { heightCm, unitSystem } = profile;
   const change = useChangeSetting();
   const stacked = useStacked();
   return (
@@ -26,10 +28,16 @@ export function BodySettings(): ReactElement {
           options={UNIT_SYSTEMS}
           value={unitSystem}
           titleOf={(system) => t(`systems.${system}.label`)}
-          onChange={(system) => change({ unitSystem: system })}
+          onChange={(system) => change({ unitSystem: system, ownUnits: {} })}
           style={{ width: stacked ? '100%' : 164 }}
         />
       </Row>
+      <RowButton
+        lead={<IconTile name="options" />}
+        title={t('settings.eachUnit')}
+        value={UNIT_KINDS.map((kind) => t(`units.${unitsOf(profile)[kind]}`)).join(', ')}
+        onPress={() => navigation.navigate('Units')}
+      />
       <RowButton
         lead={<IconTile name="resize" />}
         title={height.name}

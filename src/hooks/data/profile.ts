@@ -11,7 +11,9 @@ import { useFailure } from '../useFailure';
 
 const KEY = ['profile'];
 
-type Setting = Partial<Omit<Profile, 'id' | 'disclaimerAcceptedAt' | 'createdAt' | 'updatedAt'>>;
+type Fields = Partial<Omit<Profile, 'id' | 'disclaimerAcceptedAt' | 'createdAt' | 'updatedAt'>>;
+/** New values, or how to get them from what is stored by then. */
+type Setting = Fields | ((stored: Profile) => Fields);
 type FirstProfile = Pick<Profile, 'heightCm' | 'unitSystem' | 'healthConnected' | 'disclaimerAcceptedAt'>;
 
 export function profileQuery(repository: Repository): {
@@ -51,7 +53,8 @@ export function useCreateProfile(): (first: FirstProfile) => Promise<void> {
   return (first) => {
     const now = new Date().toISOString();
     return change(
-      (stored) => stored ?? { ...first, id: 'me', theme: 'system', createdAt: now, updatedAt: now },
+      (stored) =>
+        stored ?? { ...first, id: 'me', ownUnits: {}, theme: 'system', createdAt: now, updatedAt: now },
     );
   };
 }
@@ -59,7 +62,14 @@ export function useCreateProfile(): (first: FirstProfile) => Promise<void> {
 export function useUpdateProfile(): (setting: Setting) => Promise<void> {
   const change = useProfileChange();
   return (setting) =>
-    change((stored) => stored && { ...stored, ...setting, updatedAt: new Date().toISOString() });
+    change(
+      (stored) =>
+        stored && {
+          ...stored,
+          ...(typeof setting === 'function' ? setting(stored) : setting),
+          updatedAt: new Date().toISOString(),
+        },
+    );
 }
 
 /** For a control that applies at once, and so reports a failure in a toast. */

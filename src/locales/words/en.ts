@@ -62,6 +62,16 @@ export const en = {
     bpm: 'bpm',
   },
   categories: { under: 'Underweight', healthy: 'Healthy', over: 'Overweight', obese: 'Obesity' },
+  unitNames: {
+    kg: 'Kilograms',
+    lb: 'Pounds',
+    st: 'Stones and pounds',
+    cm: 'Centimetres',
+    in: 'Inches',
+    ft: 'Feet and inches',
+    km: 'Kilometres',
+    mi: 'Miles',
+  },
   systems: {
     metric: { label: 'Metric', units: 'kg, cm, km' },
     imperial: { label: 'Imperial', units: 'lb, ft, mi' },
@@ -293,6 +303,14 @@ export const en = {
   settings: {
     body: 'Body',
     units: 'Units',
+    eachUnit: 'Each unit',
+    unitKinds: {
+      weight: 'Weight unit',
+      waist: 'Waist unit',
+      height: 'Height unit',
+      distance: 'Distance unit',
+    },
+    unitsEffect: 'Units change how values are shown and typed. What you have logged stays as it is.',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     yourData: 'Your data',

@@ -1,10 +1,11 @@
 import initial from '../../../drizzle/0000_initial.sql';
 import mendIndexes from '../../../drizzle/0001_mend_indexes.sql';
+import ownUnits from '../../../drizzle/0002_own_units.sql';
 import { inTransaction, type Connection } from './connection';
 import { StorageError } from './repository';
 
 /** drizzle-kit's files, in order. A database's `user_version` counts those that it has had. */
-export const MIGRATIONS: readonly string[] = [initial, mendIndexes];
+export const MIGRATIONS: readonly string[] = [initial, mendIndexes, ownUnits];
 
 export async function migrate(connection: Connection, migrations: readonly string[]): Promise<void> {
   const [row] = await connection.query('pragma user_version', []);
@@ -18,8 +19,6 @@ export async function migrate(connection: Connection, migrations: readonly strin
         connection.exec(`${script}\n;pragma user_version = ${index + 1}`),
       );
     } catch (error) {
-      // The repair changes no table's shape, so it can wait for a launch with room for it.
-      if (script === mendIndexes && index === migrations.length - 1) return;
       throw new StorageError('migration', error);
     }
   }
