@@ -13,6 +13,7 @@ export function sampleProfile(now: Date): Profile {
     id: 'me',
     heightCm: 175,
     unitSystem: 'metric',
+    ownUnits: {},
     theme: 'system',
     healthConnected: true,
     disclaimerAcceptedAt: at,

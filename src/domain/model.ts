@@ -2,7 +2,7 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const UNIT_OPTIONS = {
-  weight: ['kg', 'lb'],
+  weight: ['kg', 'lb', 'st'],
   waist: ['cm', 'in'],
   height: ['cm', 'ft'],
   distance: ['km', 'mi'],

@@ -13,6 +13,7 @@ interface UnitTraits {
 const TRAITS = {
   kg: { shown: 1, stored: 1, steps: 10 },
   lb: { shown: 2.20462, stored: 1, steps: 10 },
+  st: { shown: 2.20462, stored: 1, steps: 10, minor: { unit: 'lb', per: 14 } },
   cm: { shown: 1, stored: 1, steps: 10 },
   in: { shown: 1, stored: 2.54, steps: 10 },
   ft: { shown: 1, stored: 2.54, steps: 2, minor: { unit: 'in', per: 12 } },

@@ -2,7 +2,7 @@ import { isActivity, METRICS, type Metric } from './metrics';
 import type { Bounds } from './model';
 import { round } from './rounding';
 import type { Point } from './series';
-import { decimalsOf, toUnit, type Unit } from './units';
+import { decimalsOf, toUnit, UNITS, type Unit } from './units';
 
 export interface ValueAxis extends Bounds {
   ticks: number[];
@@ -15,10 +15,11 @@ export function boundsOf(values: readonly number[]): Bounds {
   return { min: Math.min(...values), max: Math.max(...values) };
 }
 
-/** The tightest axis around the bounds whose step is 1, 2 or 5 times a power of ten. */
-function withRoundTicks({ min, max }: Bounds, finestStep: number): ValueAxis {
-  for (let power = finestStep; ; power *= 10) {
-    for (const step of [power, power * 2, power * 5]) {
+/** The tightest axis around the bounds whose step is 1, 2 or 5 times a power of ten, or from 5 lb on, of stones. */
+function withRoundTicks({ min, max }: Bounds, unit: Unit): ValueAxis {
+  const per = UNITS[unit].minor?.per ?? 10;
+  for (let power = 10 ** -decimalsOf(unit); ; power *= 10) {
+    for (const step of [power, power * 2, power * 5].map((size) => (size < 5 ? size : (size * per) / 10))) {
       const first = Math.floor(round(min / step, 6));
       const last = Math.ceil(round(max / step, 6));
       if (last - first > MOST_INTERVALS) continue;
@@ -38,11 +39,11 @@ export function valueAxis(metric: Metric, points: readonly Point[], unit: Unit):
   const finest = 10 ** -decimalsOf(unit);
   const values = points.map((point) => toUnit(point.value, unit));
   if (isActivity(metric)) {
-    return withRoundTicks({ min: 0, max: Math.max(finest * 4, ...values) }, finest);
+    return withRoundTicks({ min: 0, max: Math.max(finest * 4, ...values) }, unit);
   }
   if (extra === 'trend') values.push(...points.map((point) => toUnit(point.trend, unit)));
   if (healthyBand) values.push(nearestEdge(healthyBand, boundsOf(values)));
   const { min, max } = boundsOf(values);
   const margin = Math.max((max - min) * MARGIN, (finest * 10 - (max - min)) / 2);
-  return withRoundTicks({ min: Math.max(0, min - margin), max: max + margin }, finest);
+  return withRoundTicks({ min: Math.max(0, min - margin), max: max + margin }, unit);
 }

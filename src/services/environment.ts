@@ -7,7 +7,7 @@ import { deviceHealthStore } from './health/device';
 import type { HealthStore } from './health/store';
 import { createPreferences, type Preferences } from './preferences';
 
-/** All that the app reaches outside itself, handed in at the root. */
+/** What the demo and the tests replace, handed in at the root. */
 export interface Environment {
   openRepository(): Promise<Repository>;
   health: HealthStore | null;

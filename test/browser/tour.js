@@ -115,6 +115,28 @@ async function everyday(app, stop) {
   await stop('undo-in-editor', 'Undo');
 }
 
+async function inStones(app, stop) {
+  await app.openDemo();
+  await app.tab('Settings');
+  await app.press('Each unit');
+  await app.choose('st');
+  await stop('each-unit', 'Stones and pounds');
+  await app.press('Back');
+  await app.press('Add measurement');
+  await stop('stones-editor-new', 'Save');
+  await app.field('Stones').fill('20');
+  await app.field('Pounds').fill('10.8');
+  await stop('stones-editor');
+  await app.press('Save');
+  await app.answer('Save anyway');
+  for (const tab of ['Progress', 'History', 'Today']) {
+    await app.tab(tab);
+    await stop(`stones-${tab.toLowerCase()}`, '20 st 10.8 lb');
+  }
+  await app.press('About BMI');
+  await stop('stones-about-bmi', 'The bands are for adults');
+}
+
 /** Makes the page's SQLite worker refuse every statement, or never answer. */
 function breakDatabase(how) {
   const post = Worker.prototype.postMessage;
@@ -167,7 +189,7 @@ exports.tour = async (newContext, visit) => {
     await app.page.waitForTimeout(500);
     await visit(name, app.page);
   };
-  for (const part of [firstRun, everyday, troubles]) {
+  for (const part of [firstRun, everyday, inStones, troubles]) {
     const context = await newContext();
     const app = drive(await context.newPage());
     await part(app, stopOn(app));

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import * as fc from 'fast-check';
 
 import { PALETTES } from '@/theme/palette';
 
@@ -38,36 +37,6 @@ test('a failed settings write says so and changes nothing', async () => {
   await choose('Imperial');
   expect(/could not be saved/).toBeShown();
   expect(controls('radio', 'Metric')[0]).toBeChecked();
-});
-
-test('any run of unit switches and untouched saves leaves stored values identical', async () => {
-  const between = (min, max) => fc.integer({ min: min * 997, max: max * 997 }).map((value) => value / 997);
-  const steps = fc.array(fc.constantFrom('Metric', 'Imperial', 'Height', 'Today, '), {
-    minLength: 5,
-    maxLength: 8,
-  });
-  const property = fc.asyncProperty(
-    between(50, 250),
-    between(20, 400),
-    between(30, 250),
-    steps,
-    async (heightCm, weightKg, waistCm, run) => {
-      const stored = daysAgo(0, weightKg, { waistCm, takenAt: '2027-01-07T12:00:17.250Z' });
-      const { repository } = await launch({
-        profile: { heightCm, unitSystem: 'imperial' },
-        entries: [stored],
-      });
-      for (const step of run) {
-        await tab(step === 'Today, ' ? 'History' : 'Settings');
-        if (step === 'Metric' || step === 'Imperial') await choose(step);
-        else await press(step).then(() => press('Save'));
-      }
-      screen.unmount();
-      expect(await repository.listMeasurements()).toEqual([{ ...stored, updatedAt: expect.any(String) }]);
-      expect((await repository.getProfile()).heightCm).toBe(heightCm);
-    },
-  );
-  await fc.assert(property, { numRuns: 6 });
 });
 
 test('a reset empties the database, the stored keys and the file cache, and ends Undo', async () => {

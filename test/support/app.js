@@ -101,6 +101,14 @@ export async function log(fields) {
   await press('Save');
 }
 
+/** From Settings. */
+export async function setUnits(units) {
+  await press('Each unit');
+  for (const [kind, unit] of Object.entries(units))
+    await activate('radio', unit, within(screen.getByLabelText(`${kind} unit`)));
+  await press('Back');
+}
+
 export function pickFile(content, name = 'weights.csv') {
   phone.picks = { name, content };
   return press(/^(Import measurements|Choose another)/);

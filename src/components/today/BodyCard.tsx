@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { CardButton } from '@/components/ui/Card';
@@ -19,6 +19,7 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
   const open = useOpen();
   const { t, format, today } = useLocale();
   const quantity = useQuantity(metric);
+  const narrow = useWindowDimensions().width < 375;
   const { tint } = METRICS[metric];
   const label = t(`metrics.${metric}`);
   const { newest, previous, days } = recent;
@@ -52,7 +53,10 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
       </View>
       {newest ? (
         <View style={styles.reading}>
-          <Amount size="heading" parts={quantity.parts(newest.value)} />
+          <Amount
+            size={narrow && quantity.symbols.length > 1 ? 'title' : 'heading'}
+            parts={quantity.parts(newest.value)}
+          />
           <View style={styles.line}>
             <ChangePill text={change ?? t('today.firstEntry')} />
             <Sparkline days={days} color={TINTS[tint]} />
