@@ -35,11 +35,11 @@
         outline: 2px solid #5271ff;
         outline-offset: -2px;
       }
-      input[inputmode],
+      input:not([type='datetime-local'], [type='date'], [type='time']),
       textarea {
         caret-color: #ff6b6b;
       }
-      input[inputmode]:focus-visible,
+      input:not([type='datetime-local'], [type='date'], [type='time']):focus-visible,
       textarea:focus-visible {
         outline: none;
       }

@@ -38,6 +38,10 @@ export function firstOfMonth(day: Day): Day {
   return day - new Date(day * UTC_DAY_MS).getUTCDate() + 1;
 }
 
+export function yearOf(day: Day): number {
+  return new Date(day * UTC_DAY_MS).getUTCFullYear();
+}
+
 export function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

@@ -39,12 +39,12 @@ function without(rows: Stretch['rows'], ids: readonly string[]): HistoryEntry[] 
 }
 
 /** Adds the page that follows one end. A page short of `pageSize` is the last that way. */
-export function extended(
-  stretch: Stretch,
+export function extended<Held extends Stretch>(
+  stretch: Held,
   direction: Direction,
   page: readonly ComparedEntry[],
   pageSize: number,
-): Stretch {
+): Held {
   const added = page.map(toRow);
   const kept = without(
     stretch.rows,
@@ -69,11 +69,11 @@ export function touchedBy({ rows }: Stretch, places: readonly EntryCursor[]): st
 }
 
 /** Puts what the database now holds for these ids in place of their rows. */
-export function refreshed(
-  stretch: Stretch,
+export function refreshed<Held extends Stretch>(
+  stretch: Held,
   ids: readonly string[],
   fresh: readonly ComparedEntry[],
-): Stretch {
+): Held {
   const { newer, older } = stretch;
   const rows = without(stretch.rows, ids);
   for (const row of fresh.map(toRow)) {

@@ -20,7 +20,7 @@ interface MetricTraits {
   healthyBand?: Bounds;
   categoryOf?(value: number): BmiCategory;
   /** What Progress adds for this metric alone. */
-  extra?: 'trend' | 'healthyRange' | 'ratio';
+  extra?: 'healthyRange' | 'ratio';
 }
 
 /** The nine metrics, as Today and Progress both read them. */
@@ -31,7 +31,6 @@ export const METRICS: Record<Metric, MetricTraits> = {
     icon: 'scale',
     tint: 'indigo',
     field: 'weightKg',
-    extra: 'trend',
   },
   bmi: {
     group: 'body',
@@ -59,6 +58,11 @@ export const METRICS: Record<Metric, MetricTraits> = {
   restingHR: { group: 'heart', unit: () => 'bpm', icon: 'bed', tint: 'coral' },
   walkingHRAvg: { group: 'heart', unit: () => 'bpm', icon: 'pulse', tint: 'coral' },
 };
+
+/** A metric's value, from that of its stored field. */
+export function metricValue(metric: Metric, stored: number, heightCm: number): number {
+  return METRICS[metric].derive?.(stored, heightCm) ?? stored;
+}
 
 export function isHealthMetric(metric: Metric): metric is HealthMetric {
   return METRICS[metric].group !== 'body';

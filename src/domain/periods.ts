@@ -17,22 +17,40 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 const MOST_POINTS = 120;
 
-/** Every period ends today. All starts on the first day with data, and is at least a week long. */
-export function periodRange(period: Period, today: Day, firstDay: Day = today): DayRange {
-  switch (period) {
-    case '7D':
-      return lastDays(7, today);
-    case '30D':
-      return lastDays(30, today);
-    case '3M':
-    case '1Y':
-      return { from: dayOf(subMonths(noonOf(today), period === '3M' ? 3 : 12)) + 1, to: today };
-    case 'All':
-      return lastDays(Math.max(7, today - firstDay + 1), today);
-  }
+/**
+ * What Progress looks at: a period or a calendar month, so many whole ones `back` from the one that ends on `anchor`.
+ * With no anchor it follows today.
+ */
+export interface Timeframe {
+  period: Period | 'month';
+  anchor?: Day;
+  back?: number;
 }
 
-export function grainOf(period: Period, { from, to }: DayRange): Grain {
+function endOf({ period, anchor, back = 0 }: Timeframe, today: Day): Day {
+  const end = anchor ?? today;
+  if (period === 'All') return today;
+  if (period === '7D' || period === '30D') return end - back * (period === '7D' ? 7 : 30);
+  const moved = subMonths(noonOf(end), back * { month: 1, '3M': 3, '1Y': 12 }[period]);
+  return dayOf(period === 'month' ? endOfMonth(moved) : moved);
+}
+
+/** Moves by whole periods, earlier for a positive number. One that reaches today follows today again. */
+export function shifted(frame: Timeframe, by: number, today: Day): Timeframe {
+  const next = { ...frame, back: (frame.back ?? 0) + by };
+  return endOf(next, today) < today ? next : { period: frame.period };
+}
+
+/** Never past today. All starts on the first day with data, and is at least a week long. */
+export function rangeOf(frame: Timeframe, today: Day, firstDay: Day = today): DayRange {
+  if (frame.period === 'All') return lastDays(Math.max(7, today - firstDay + 1), today);
+  return {
+    from: endOf({ ...frame, back: (frame.back ?? 0) + 1 }, today) + 1,
+    to: Math.min(endOf(frame, today), today),
+  };
+}
+
+export function grainOf(period: Timeframe['period'], { from, to }: DayRange): Grain {
   if (period !== 'All') return period === '1Y' ? 'week' : 'day';
   const days = to - from + 1;
   if (days <= MOST_POINTS) return 'day';

@@ -28,3 +28,5 @@ export function healthReadings(samples: readonly HealthSample[]): Readings {
     newest: last ? toReading(last) : null,
   };
 }
+
+export const NO_READINGS: Readings = { days: [], newest: null };

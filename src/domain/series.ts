@@ -1,39 +1,43 @@
 import { isWithin, type Day, type DayRange, type DayValue } from './days';
-import { isActivity, type Metric } from './metrics';
-import { grainOf, periodRange, slotsOf, type Grain, type Period, type Weekday } from './periods';
+import { isActivity, isHealthMetric, type Metric } from './metrics';
+import { slotsOf, type Grain, type Weekday } from './periods';
 import { rateOf, type Rate } from './rate';
-import { mean, withTrend, type TrendedDay } from './trend';
+import { mean, trendLine } from './trend';
 
 /** A day, week or month with data. `from` and `to` are the part of it inside the period. */
 export interface Point extends DayRange {
   /** Where it is drawn: a line's point at the mean date of its values, a bar in the middle of its slot. */
   at: number;
   value: number;
-  trend: number;
+  /** Null where the line joins the points. */
+  trend: number | null;
   /** Today's activity sum, which is still growing. */
   soFar: boolean;
 }
 
 export interface Series {
   range: DayRange;
-  /** The days that the plot spans: the range, widened to whole slots for bars. */
+  /** The days that the plot spans: the range, widened to whole slots. */
   extent: DayRange;
   grain: Grain;
+  spans: DayRange[];
   /** One for each day, week or month; null where there is no data. */
   slots: (Point | null)[];
   points: Point[];
+  trended: boolean;
   rate: Rate;
   /** From the first to the last day in the figures. */
   covered: DayRange | null;
 }
 
 export interface Calendar {
+  /** The day whose sums are still growing. */
   today: Day;
   firstWeekday: Weekday;
 }
 
 /** With the first and the last day that it is over. */
-interface Average extends DayRange {
+export interface Average extends DayRange {
   value: number;
 }
 
@@ -50,7 +54,7 @@ export function dailyAverage(
   return first && last ? { from: first.day, to: last.day, value: mean(counted, ({ value }) => value) } : null;
 }
 
-function groupBySlot(days: readonly TrendedDay[], slots: readonly DayRange[]): [DayRange, TrendedDay[]][] {
+function groupBySlot(days: readonly DayValue[], slots: readonly DayRange[]): [DayRange, DayValue[]][] {
   let end = 0;
   return slots.map((slot) => {
     const start = end;
@@ -59,21 +63,17 @@ function groupBySlot(days: readonly TrendedDay[], slots: readonly DayRange[]): [
   });
 }
 
-/**
- * The one path from daily values to chart points, for every metric. The trend runs over all the days given,
- * so a day's trend reads the same in every period.
- */
+/** The one path from daily values to chart points, for every metric. `allDays` reach beyond the range for the trend. */
 export function buildSeries(
   metric: Metric,
   allDays: readonly DayValue[],
-  period: Period,
+  range: DayRange,
+  grain: Grain,
   { today, firstWeekday }: Calendar,
 ): Series {
-  const range = periodRange(period, today, allDays[0]?.day);
-  const grain = grainOf(period, range);
   const spans = slotsOf(range, grain, firstWeekday);
-  const days = withTrend(allDays).filter(({ day }) => isWithin(day, range));
-  const bars = isActivity(metric);
+  const days = allDays.filter(({ day }) => isWithin(day, range));
+  const trend = grain === 'day' && !isHealthMetric(metric) ? trendLine(allDays, range) : null;
 
   const slots = groupBySlot(days, spans).map(([slot, members]): Point | null => {
     const last = members.at(-1);
@@ -82,27 +82,22 @@ export function buildSeries(
     return {
       from: Math.max(slot.from, range.from),
       to: Math.min(slot.to, range.to),
-      at: bars ? (slot.from + slot.to) / 2 : mean(members, ({ day }) => day),
+      at: isActivity(metric) ? (slot.from + slot.to) / 2 : mean(members, ({ day }) => day),
       value: average?.value ?? last.value,
-      trend: last.trend,
+      trend: trend?.find(({ day }) => day === last.day)?.value ?? null,
       soFar: average === null,
     };
   });
 
   return {
     range,
-    extent: bars ? { from: spans[0]?.from ?? range.from, to: spans.at(-1)?.to ?? range.to } : range,
+    extent: { from: spans[0]?.from ?? range.from, to: spans.at(-1)?.to ?? range.to },
+    spans,
+    trended: trend !== null,
     grain,
     slots,
     points: slots.filter((point) => point !== null),
     rate: rateOf(days, range),
     covered: dailyAverage(metric, days, range, today),
   };
-}
-
-export function nearestPoint(points: readonly Point[], at: number): Point | null {
-  return points.reduce<Point | null>(
-    (best, point) => (best && Math.abs(best.at - at) <= Math.abs(point.at - at) ? best : point),
-    null,
-  );
 }

@@ -56,7 +56,7 @@ export function noteLength(note: string): number {
   return Array.from(note).length;
 }
 
-/** A note as stored: one kind of line end, no NUL (SQLite ends text there), no outer spaces, null when blank. */
+/** A note as stored: one kind of line end and of accent, no NUL (SQLite ends text there), no outer spaces, null when blank. */
 export function cleanNote(text: string): string | null {
-  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim() || null;
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '').normalize().trim() || null;
 }

@@ -35,13 +35,13 @@ function nearestEdge(band: Bounds, { min, max }: Bounds): number {
 
 /** Bars start at zero. A line's axis fits what is drawn, and is never so tight that noise looks like a cliff. */
 export function valueAxis(metric: Metric, points: readonly Point[], unit: Unit): ValueAxis {
-  const { extra, healthyBand } = METRICS[metric];
+  const { healthyBand } = METRICS[metric];
   const finest = 10 ** -decimalsOf(unit);
   const values = points.map((point) => toUnit(point.value, unit));
   if (isActivity(metric)) {
     return withRoundTicks({ min: 0, max: Math.max(finest * 4, ...values) }, unit);
   }
-  if (extra === 'trend') values.push(...points.map((point) => toUnit(point.trend, unit)));
+  values.push(...points.map((point) => toUnit(point.trend ?? point.value, unit)));
   if (healthyBand) values.push(nearestEdge(healthyBand, boundsOf(values)));
   const { min, max } = boundsOf(values);
   const margin = Math.max((max - min) * MARGIN, (finest * 10 - (max - min)) / 2);

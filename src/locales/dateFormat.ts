@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import type { DateStyle } from '@/domain/dateAxis';
-import { dayOf, noonOf, type Day, type DayRange } from '@/domain/days';
+import { dayOf, firstOfMonth, noonOf, type Day, type DayRange } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 
 import type { Conventions } from './conventions';
@@ -55,8 +55,12 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
     monthHeading: as(t('dates.monthHeading')),
     weekdayDate,
     dateRange({ from, to }) {
-      const last = isRecent(from) ? date(to) : fullDate(to);
-      return from === to ? last : `${year(from) === year(to) ? date(from) : pastDate(from)} – ${last}`;
+      const withYear = !isRecent(from);
+      const last = withYear ? fullDate(to) : date(to);
+      if (from === to) return last;
+      if (firstOfMonth(from) === firstOfMonth(to))
+        return as((withYear ? order.daysOfYear : order.days).replace('#', as('d')(from)))(to);
+      return `${year(from) === year(to) ? date(from) : pastDate(from)} – ${last}`;
     },
     moment: (instant) =>
       t('dates.moment', {

@@ -1,5 +1,15 @@
 import type { Bounds } from '@/domain/model';
-import { decimalsOf, shown, shownChange, shownParts, toUnit, UNITS, type Unit } from '@/domain/units';
+import {
+  decimalsOf,
+  fromUnit,
+  shown,
+  shownChange,
+  shownParts,
+  toUnit,
+  UNITS,
+  type Unit,
+} from '@/domain/units';
+import type { ValueAxis } from '@/domain/valueAxis';
 
 import type { NumberFormat } from './numberFormat';
 import type { Translate } from './translate';
@@ -36,6 +46,13 @@ export function joinParts(parts: readonly Part[]): string {
     .flatMap(({ value, symbol }) => [value, symbol])
     .filter(Boolean)
     .join(' ');
+}
+
+/** A tick of an axis, with a decimal if any of the others needs one. */
+export function tickLabel(tick: number, { ticks }: ValueAxis, quantity: Quantity): string {
+  const value = fromUnit(tick, quantity.unit);
+  const [first, second] = quantity.parts(value);
+  return !first || second || ticks.every(Number.isInteger) ? quantity.tick(value) : first.value;
 }
 
 /** `trimmed` leaves out a decimal that is zero. */

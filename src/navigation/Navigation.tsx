@@ -13,10 +13,12 @@ import { Travel } from '@/components/shell/Travel';
 import { useProfileIfAny } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
+import { DayScreen } from '@/screens/DayScreen';
 import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { HeightScreen } from '@/screens/HeightScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
+import { MonthScreen } from '@/screens/MonthScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { UnitsScreen } from '@/screens/UnitsScreen';
@@ -78,6 +80,8 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Editor" component={EditorScreen} options={modal} />
             <Stack.Screen name="Height" component={HeightScreen} options={modal} />
+            <Stack.Screen name="Month" component={MonthScreen} options={modal} />
+            <Stack.Screen name="Day" component={DayScreen} />
             <Stack.Screen name="Units" component={UnitsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />

@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Metric } from '@/domain/metrics';
+import type { ProgressParams } from '@/components/progress/useProgressView';
+import type { Day } from '@/domain/days';
 import type { EditorParams } from '@/screens/EditorScreen';
+import type { MonthParams } from '@/screens/MonthScreen';
 
 export type TabRoutes = {
   Today: undefined;
-  Progress: { metric: Metric } | undefined;
-  History: undefined;
+  Progress: ProgressParams | undefined;
+  History: { month: Day } | undefined;
   Settings: { show: 'health' } | undefined;
 };
 
@@ -14,6 +16,8 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: EditorParams;
+  Month: MonthParams;
+  Day: { day: Day };
   Units: undefined;
   Height: undefined;
   Import: undefined;

@@ -1,46 +1,64 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActivityFacts } from '@/components/progress/ActivityFacts';
 import { BodyFacts } from '@/components/progress/BodyFacts';
 import { Chart } from '@/components/progress/chart/Chart';
+import { CHART_HEIGHT } from '@/components/progress/chart/layout';
 import { Legend } from '@/components/progress/chart/Legend';
 import { Headline } from '@/components/progress/Headline';
-import { MetricPicker } from '@/components/progress/MetricPicker';
 import { NoChart } from '@/components/progress/NoChart';
+import { Pager } from '@/components/progress/Pager';
 import { SummaryCard } from '@/components/progress/SummaryCard';
+import { TrendChanges } from '@/components/progress/TrendChanges';
 import { useProgress } from '@/components/progress/useProgress';
+import { useProgressView, type ProgressParams } from '@/components/progress/useProgressView';
 import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
 import { InSight } from '@/components/ui/InSight';
 import { ReadFailure } from '@/components/ui/Notice';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Segmented } from '@/components/ui/Segmented';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { TabPage, TabTitle } from '@/components/ui/TabPage';
 import { useLocale } from '@/context/locale';
-import { BODY_METRICS, isHealthMetric, METRICS, type Metric } from '@/domain/metrics';
-import { FIXED_PERIODS, PERIODS, type Period } from '@/domain/periods';
-import { useHealthLink } from '@/hooks/data/health';
-import { useOpen } from '@/hooks/useOpen';
+import { METRICS } from '@/domain/metrics';
+import { periodsOf } from '@/domain/progress';
 
-export function ProgressScreen({ route }: { route: { params?: { metric: Metric } } }): ReactElement {
+export function ProgressScreen({ route }: { route: { params?: ProgressParams } }): ReactElement {
   const { t } = useLocale();
-  const open = useOpen();
-  const link = useHealthLink();
-  const [chosen, setChosen] = useState<Period>('30D');
-  const metric = route.params?.metric ?? 'weight';
-  const fromStore = isHealthMetric(metric);
-  const period = fromStore && chosen === 'All' ? '1Y' : chosen;
-  const { progress, retry, retryHealth } = useProgress(metric, period);
+  const view = useProgressView(route.params);
+  const { progress, hasEarlier, retry, retryHealth } = useProgress(view.metric, view.frame);
+  const { summary } = progress;
+  const { field } = METRICS[progress.metric];
+  const period = view.frame.period === 'month' ? undefined : view.frame.period;
+
+  function chart(): ReactElement {
+    if (summary)
+      return (
+        <>
+          <Chart progress={progress} summary={summary} onZoom={view.setFrame} />
+          <Legend progress={progress} />
+        </>
+      );
+    return progress.absence === 'loading' ? (
+      <Skeleton height={CHART_HEIGHT} />
+    ) : (
+      <NoChart progress={progress} onPeriod={view.setPeriod} />
+    );
+  }
 
   return (
     <TabPage>
       <InSight cue={route.params}>
         <TabTitle title={t('common.tabs.Progress')} />
       </InSight>
-      <MetricPicker
-        metrics={[...BODY_METRICS, ...(link?.store.metrics ?? [])]}
-        value={metric}
-        onChange={open.progress}
+      <Chips
+        label={t('progress.metric')}
+        options={view.metrics}
+        value={view.metric}
+        titleOf={(metric) => t(`metrics.${metric}`)}
+        onChange={view.setMetric}
       />
       {retry ? (
         <ReadFailure onRetry={retry} />
@@ -49,26 +67,23 @@ export function ProgressScreen({ route }: { route: { params?: { metric: Metric }
           <Card style={styles.chart}>
             <Segmented
               label={t('progress.period')}
-              options={fromStore ? FIXED_PERIODS : PERIODS}
+              options={periodsOf(view.metric)}
               value={period}
-              onChange={setChosen}
-              titleOf={String}
-              spokenOf={(option) => `${option}, ${t(`progress.periods.${option}`)}`}
+              onChange={view.setPeriod}
+              titleOf={(option) => t(`progress.periodChips.${option}`)}
+              spokenOf={(option) =>
+                `${t(`progress.periodChips.${option}`)}, ${t(`progress.periods.${option}`)}`
+              }
             />
-            <Headline progress={progress} />
-            {progress.summary ? (
-              <Chart progress={progress} summary={progress.summary} />
-            ) : (
-              <NoChart progress={progress} />
-            )}
-            <Legend progress={progress} />
+            <Pager view={view} range={progress.series.range} hasEarlier={hasEarlier} />
+            <Headline progress={progress} onToday={() => view.setFrame({ period: period ?? '30D' })} />
+            {chart()}
           </Card>
           {retryHealth && <RetryRow title={t('health.notUpdated')} onRetry={retryHealth} />}
-          <SummaryCard progress={progress} />
-          {!fromStore && <BodyFacts progress={progress} />}
-          {METRICS[metric].extra === 'trend' && link?.status === 'connected' && (
-            <ActivityFacts range={progress.series.range} />
-          )}
+          {summary && <SummaryCard progress={progress} summary={summary} />}
+          {summary && <ActivityFacts progress={progress} />}
+          {field && progress.newest && <BodyFacts progress={progress} />}
+          {field && <TrendChanges progress={progress} field={field} />}
         </>
       )}
     </TabPage>

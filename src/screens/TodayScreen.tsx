@@ -11,7 +11,7 @@ import { ReadFailure } from '@/components/ui/Notice';
 import { CardRow } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabPage } from '@/components/ui/TabPage';
-import { useOverview } from '@/hooks/data/entries';
+import { useOverview } from '@/hooks/data/readings';
 
 export function TodayScreen(): ReactElement {
   const { data, isError, refetch } = useOverview();

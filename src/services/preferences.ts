@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Profile } from '@/domain/model';
 
-const NAMES = ['lastExport', 'healthHidden'] as const;
+const NAMES = ['lastExport', 'healthHidden', 'metric', 'period', 'companion'] as const;
 
 /** An empty text is the same as none. */
 export type Remembered = Partial<Record<(typeof NAMES)[number], string>>;

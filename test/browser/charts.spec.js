@@ -76,6 +76,7 @@ test('date labels never collide at 320 wide', async ({ app, page }) => {
   await page.getByRole('img', { name: 'Weight chart' }).waitFor();
   for (const period of ['7D', '30D', '3M', '1Y', 'All']) {
     await app.choose(period);
+    await app.pause();
     const labels = await boxes(page.getByTestId('date-label'));
     expect(labels.length).toBeGreaterThan(2);
     expect(Math.min(...labels.slice(1).map(({ left }, index) => left - labels[index].right))).toBeGreaterThan(

@@ -50,7 +50,7 @@ function clippedWords() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const holder = node.parentElement;
-    const scrollsSideways = holder.closest('[role=slider], [role=radiogroup][aria-label=Metric]');
+    const scrollsSideways = holder.closest('[role=slider], [data-testid=chips]');
     const seen = holder.checkVisibility({ opacityProperty: true, visibilityProperty: true });
     if (!seen || scrollsSideways || getComputedStyle(holder).textOverflow === 'ellipsis') continue;
     for (const { 0: word, index } of node.data.matchAll(/[\w.,]+/g)) {

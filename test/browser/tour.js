@@ -81,6 +81,14 @@ async function everyday(app, stop) {
     await app.page.getByRole('img', { name: `${metric} chart` }).waitFor();
     await stop(`progress-${metric.toLowerCase().replace(' ', '-')}`);
   }
+  await app.choose('Weight');
+  await app.press('Earlier');
+  await app.text('Back to today').waitFor();
+  await app.page.getByRole('img', { name: 'Weight chart' }).press('ArrowLeft');
+  await stop('progress-earlier');
+  await app.press('Go to month');
+  await stop('months', 'Jan');
+  await app.press('Cancel');
   await app.tab('Settings');
   await stop('settings', 'Units');
   for (const [row, back] of [
@@ -100,6 +108,11 @@ async function everyday(app, stop) {
   await app.tab('History');
   await app.button('Today, ').waitFor();
   await stop('history');
+  await app.field('Search notes').fill('holiday');
+  await stop('history-search', 'holiday');
+  await app.field('Search notes').fill('marathon');
+  await stop('history-not-found', 'Nothing found');
+  await app.press('Clear the search');
   await app.press('Today, ');
   await stop('editor-edit', 'Edit measurement');
   await app.press('Cancel');
@@ -135,6 +148,11 @@ async function inStones(app, stop) {
   }
   await app.press('About BMI');
   await stop('stones-about-bmi', 'The bands are for adults');
+  await app.press('Back');
+  await app.tab('Progress');
+  for (const key of ['ArrowLeft', 'Enter'])
+    await app.page.getByRole('img', { name: 'Weight chart' }).press(key);
+  await stop('day', '20 st 10.8 lb');
 }
 
 /** Makes the page's SQLite worker refuse every statement, or never answer. */
@@ -174,7 +192,7 @@ async function troubles(app, stop) {
   await page.getByRole('tablist').locator('[style*="translateX(100%)"]').waitFor();
   // With the tab indicator's spring at rest, only the trend calls it.
   await page.evaluate(() => void (Math.exp = undefined));
-  await app.choose('1Y');
+  await app.choose('3M');
   await stop('crash', 'Something went wrong');
 
   await page.addInitScript(breakDatabase, 'fail');

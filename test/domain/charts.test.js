@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { dateAxis } from '@/domain/dateAxis';
 import { lastDays } from '@/domain/days';
 import { rateOf } from '@/domain/rate';
-import { withTrend } from '@/domain/trend';
+import { trendLine, trendOn } from '@/domain/trend';
 import { valueAxis } from '@/domain/valueAxis';
 import { createDateFormat } from '@/locales/dateFormat';
 
@@ -18,11 +18,33 @@ const axisOf = (metric, unit, values) =>
     unit,
   );
 
-test('80 kg, then 78 kg a week later, gives a trend of 78.7', () => {
-  expect(withTrend(days({ 0: 80, 7: 78 })).map(({ trend }) => trend)).toEqual([
-    80,
-    expect.closeTo(78.736, 3),
+const sixtyDays = (valueOn) => Array.from({ length: 60 }, (_, day) => ({ day, value: valueOn(59 - day) }));
+
+test('the trend does not trail a steady fall, and one odd day moves it little', () => {
+  expect(
+    trendOn(
+      sixtyDays((age) => 85 + age / 10),
+      59,
+    ),
+  ).toBeCloseTo(85, 1);
+  expect(
+    trendOn(
+      sixtyDays((age) => (age ? 80 : 82)),
+      59,
+    ),
+  ).toBeCloseTo(80.4, 1);
+});
+
+test('the trend looks 42 days each way, and has a line of its own from five days in reach', () => {
+  expect([-43, -42, 42, 43].map((day) => trendOn(days({ 0: 80 }), day))).toEqual([
+    null,
+    expect.closeTo(80),
+    expect.closeTo(80),
+    null,
   ]);
+  const four = { 0: 80, 10: 79, 20: 78, 30: 77 };
+  expect(trendLine(days({ ...four, 80: 70 }), { from: 0, to: 90 })).toBeNull();
+  expect(trendLine(days({ ...four, 40: 76 }), { from: 25, to: 90 })).toHaveLength(2);
 });
 
 test('the rate is the least-squares slope, from three points spanning seven days', () => {

@@ -1,7 +1,7 @@
 import { dayOf, daysIn, fromIsoDate, startOf, toIsoDate } from '@/domain/days';
 import { pickedMoment } from '@/domain/moments';
-import { periodRange, PERIODS } from '@/domain/periods';
-import { buildSeries } from '@/domain/series';
+import { rangeOf, shifted } from '@/domain/periods';
+import { modelProgress } from '@/domain/progress';
 import { summarize } from '@/domain/summary';
 
 import { TODAY } from '../support/records';
@@ -9,8 +9,16 @@ import { inEveryZone } from '../support/zones';
 
 const valuesOn = (values) =>
   Object.entries(values).map(([date, value]) => ({ day: fromIsoDate(date), value }));
+const periodRange = (period, today) => rangeOf({ period }, today);
+const modelOf = (metric, days, frame, calendar) =>
+  modelProgress({ metric, frame, readings: { days, newest: days.at(-1) } }, 175, {
+    today: TODAY,
+    firstWeekday: 1,
+    ...calendar,
+  });
+const buildSeries = (metric, days, period, calendar) => modelOf(metric, days, { period }, calendar).series;
 const seriesOf = (metric, values, period, firstWeekday = 1) =>
-  buildSeries(metric, valuesOn(values), period, { today: TODAY, firstWeekday });
+  buildSeries(metric, valuesOn(values), period, { firstWeekday });
 
 inEveryZone(() => {
   test('a day is the device’s calendar day', () => {
@@ -61,10 +69,9 @@ inEveryZone(() => {
 
   test('today’s sum stays out of all six figures, and of a week’s mean', () => {
     const steps = { '2027-01-04': 8000, '2027-01-06': 10000, '2027-01-07': 300 };
-    expect(summarize(seriesOf('steps', steps, '7D').points, 'steps')).toEqual({
+    expect(summarize(seriesOf('steps', steps, '7D').points)).toEqual({
       start: 8000,
       latest: 10000,
-      change: 2000,
       min: 8000,
       max: 10000,
       average: 9000,
@@ -80,15 +87,45 @@ inEveryZone(() => {
   test('a missing day is missing, not zero', () => {
     const { slots, points } = seriesOf('steps', { '2027-01-02': 6000, '2027-01-05': 8000 }, '7D');
     expect(slots.map((point) => point?.value ?? null)).toEqual([null, 6000, null, null, 8000, null, null]);
-    expect(summarize(points, 'steps').average).toBe(7000);
+    expect(summarize(points).average).toBe(7000);
   });
 
-  test('a day’s trend is the same in every period, and a week plots its last', () => {
-    const weights = { '2024-05-01': 95, '2026-12-20': 84, '2027-01-04': 80, '2027-01-06': 78 };
-    expect(
-      new Set(PERIODS.map((period) => seriesOf('weight', weights, period).points.at(-1).trend)).size,
-    ).toBe(1);
+  test('a day’s trend is the same in every period of days, and weeks have none', () => {
+    const weights = {
+      '2026-12-01': 85,
+      '2026-12-08': 83,
+      '2026-12-20': 84,
+      '2027-01-04': 80,
+      '2027-01-06': 78,
+    };
+    const [week, ...others] = ['7D', '30D', '3M', '1Y'].map(
+      (period) => seriesOf('weight', weights, period).points.at(-1).trend,
+    );
+    expect([week, ...others]).toEqual([expect.any(Number), week, week, null]);
   });
+
+  test('the last day of an earlier period is finished, not still growing', () => {
+    const steps = valuesOn({ '2026-12-30': 8000, '2026-12-31': 2000 });
+    expect(modelOf('steps', steps, { period: '7D', back: 1 }).summary).toMatchObject({
+      latest: 2000,
+      average: 5000,
+    });
+  });
+
+  test.each(['7D', '30D', '3M', '1Y', 'month'])(
+    'pages of %s meet with no gap, and lead back to today',
+    (period) => {
+      for (const today of ['2027-01-07', '2027-05-31', '2028-02-29'].map(fromIsoDate)) {
+        let frame = { period };
+        for (let page = 0; page < 14; page += 1) {
+          const { from } = rangeOf(frame, today);
+          frame = shifted(frame, 1, today);
+          expect(rangeOf(frame, today).to).toBe(from - 1);
+        }
+        expect(shifted(frame, -14, today)).toEqual({ period });
+      }
+    },
+  );
 
   test.each([
     [120, 'day'],

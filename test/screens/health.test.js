@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createFakeHealthStore } from '../../dev/fakeHealthStore';
@@ -87,7 +88,7 @@ test('a provider that needs installing says so and leads there', async () => {
 test('a connected profile whose provider is gone counts as not connected on Progress too', async () => {
   await connected(createFakeHealthStore('outdated'), [daysAgo(3, 71), daysAgo(0, 70)]);
   await tab('Progress');
-  expect(names('group', 'Steps')).toEqual([]);
+  expect('Activity in this period').not.toBeShown();
 });
 
 test('when nothing is granted it stays unconnected, reads nothing, and offers the system page', async () => {
@@ -155,7 +156,7 @@ test('a late answer never lands on another metric or period', async () => {
   await choose('3M');
   await choose('Distance');
   await settle(3500);
-  expect(names('group', 'Latest')).toEqual(['Latest No data']);
+  expect(names('group', 'Latest')).toEqual([]);
   await settle(4000);
   expect(names('img', 'Distance chart, 8 Oct')).toHaveLength(1);
 });
@@ -167,7 +168,7 @@ test('reads again on focus and in the foreground, and merges reads that overlap'
   );
   const stepReads = () => readDaily.mock.calls.filter(([metric]) => metric === 'steps').length;
   await connected({ ...store, readDaily });
-  await tab('Progress');
+  await press('Steps');
   await returnToForeground();
   expect(stepReads()).toBe(1);
   await settle(2000);
@@ -180,8 +181,19 @@ test('reads again on focus and in the foreground, and merges reads that overlap'
 });
 
 test('today’s sum stays out of every figure, on its chart and under the weight’s', async () => {
-  library.hold({ days: { steps: { '2027-01-04': 8000, '2027-01-06': 10000, '2027-01-07': 300 } } });
-  await connected(realStore);
+  library.hold({
+    days: {
+      steps: {
+        '2027-01-04': 8000,
+        '2027-01-06': 10000,
+        '2027-01-07': 300,
+        '2026-12-01': 7000,
+        '2026-01-01': 1,
+      },
+      restingHR: { '2027-01-06': 58 },
+    },
+  });
+  await connected(realStore, [daysAgo(1, 70), daysAgo(3, 71)]);
   await press('Steps');
   expect(names('group', '(Latest|Change|Min|Average)')).toEqual([
     'Latest day 10,000',
@@ -192,7 +204,17 @@ test('today’s sum stays out of every figure, on its chart and under the weight
   expect('300 so far').toBeShown();
   expect(names('radio', 'All')).toEqual([]);
   await choose('Weight');
-  expect(names('group', '(Steps|Resting)')).toEqual(['Steps 9,000, 4 Jan – 6 Jan', 'Resting HR No data']);
+  expect(names('group', '(This period|Period before)')).toEqual([
+    'This period, 9,000, 4 – 6 Jan',
+    'Period before, 7,000, 1 Dec',
+  ]);
+  await choose('With resting HR');
+  fireEvent(screen.getByRole('img'), 'accessibilityAction', { nativeEvent: { actionName: 'next' } });
+  expect('70.0 kg · 58 bpm').toBeShown();
+  await tab('Today');
+  await press('Steps');
+  await press('Earlier');
+  expect('Steps · 1 Dec').toBeShown();
 });
 
 test('no health value reaches SQLite, AsyncStorage or an export', async () => {

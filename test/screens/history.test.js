@@ -113,3 +113,26 @@ test('swiping a row closes the one that was open', async () => {
   for (const entry of entries) await swipe(entry);
   expect(controls('button', 'Delete')).toHaveLength(1);
 });
+
+test('a search counts what it finds, compares with the whole history, and outlasts an edit and a delete', async () => {
+  await openHistory([
+    daysAgo(9, 82, { note: 'CAFE' }),
+    daysAgo(2, 80),
+    daysAgo(1, 79),
+    daysAgo(0, 78, { note: 'Café' }),
+  ]);
+  fill('Search notes', ' cafe');
+  await settle();
+  expect('2 entries').toBeShown();
+  expect(rows()[0]).toMatch(/change −1.0 kg, Café$/);
+  await press('Tue 29 Dec, 07');
+  fill('Note', 'Tea');
+  await press('Save');
+  expect('1 entry').toBeShown();
+  expect(rows()).toHaveLength(1);
+  await deleteByScreenReader();
+  await answer('Delete');
+  expect('No note contains “cafe”.').toBeShown();
+  await press('Clear the search');
+  expect(rows()).toHaveLength(3);
+});

@@ -75,11 +75,11 @@ test('a card opens Progress on its metric', async () => {
   }
 });
 
-test('a ring opens its day’s latest entry, or a new one at noon; today’s always adds', async () => {
+test('a ring opens its day’s entries, or a new one at noon; today’s always adds', async () => {
   const { repository } = await launch({ entries: [daysAgo(2, 80), daysAgo(2, 79), daysAgo(0, 78)] });
   await press('Tue 5 Jan, logged');
-  expect(field('Weight').props.value).toBe('79.0');
-  await press('Cancel');
+  expect(rows()).toEqual([expect.stringContaining('79.0 kg'), expect.stringContaining('80.0 kg')]);
+  await press('Back');
   await press('Thu 7 Jan, logged');
   expect(field('Weight').props.value).toBe('');
   await press('Cancel');

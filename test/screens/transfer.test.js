@@ -64,7 +64,7 @@ test('import asks what the file leaves open, previews, stores, and adds nothing 
     await choose('Day first');
   };
   await preview();
-  for (const text of ['2 Mar – 4 Mar 2026', '81.5 kg', 'Line 4', 'Weight must be in the range 20–400 kg.'])
+  for (const text of ['2 – 4 Mar 2026', '81.5 kg', 'Line 4', 'Weight must be in the range 20–400 kg.'])
     expect(text).toBeShown();
   await press('Import 2 entries');
   expect(rows()).toEqual([

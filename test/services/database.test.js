@@ -90,7 +90,9 @@ test('no read scans the table or sorts it whole', async () => {
   const query = jest.spyOn(connection, 'query');
   await repository.listMeasurements({ having: 'waistCm', before: added[0], limit: 1 });
   await repository.listCompared({ before: added[0], limit: 60 });
-  await repository.dailyMeans('waistCm', { to: TODAY });
+  await repository.dailyMeans('waistCm', { from: await repository.firstDay('waistCm'), to: TODAY });
+  await repository.listMeasurements({ search: 'a', limit: 60 });
+  await repository.countMeasurements({ search: 'a' });
   const plans = await Promise.all(
     [...query.mock.calls].map(async ([sql, values]) =>
       String(await connection.query(`explain query plan ${sql}`, values)),
@@ -100,6 +102,7 @@ test('no read scans the table or sorts it whole', async () => {
     'measurement_waist',
     'measurement_takenAt',
     ...Array(3).fill('measurement_waist'),
+    ...Array(2).fill('measurement_note'),
   ]);
   expect(plans.join()).not.toContain('B-TREE FOR ORDER BY');
 });

@@ -86,6 +86,27 @@ describe.each([
     expect(await weights()).toEqual([70]);
   });
 
+  test.each([
+    ['cafe', ['Café']],
+    ['CAFÉ', ['Café']],
+    ['cafe\u0301', ['Café']],
+    ['отпуск', ['Отпуск']],
+    ['lodz', ['Łódź']],
+    ['旅行', ['家族旅行 🙂']],
+    ['🙂', ['家族旅行 🙂']],
+    ['%', ['100%']],
+    ['_', ['a_b']],
+    ['*', ['[x]*?^']],
+    ['[X]*?^', ['[x]*?^']],
+    ['?', ['[x]*?^']],
+    ["' or 1=1 --", []],
+  ])('a search for %s finds %j', async (search, found) => {
+    const notes = ['Café', 'Отпуск', 'Łódź', '家族旅行 🙂', '100%', 'a_b', '[x]*?^', null];
+    await repository.addMeasurements([notes.map((note, age) => daysAgo(age, 70, { note }))]);
+    expect((await repository.listMeasurements({ search })).map(({ note }) => note)).toEqual(found);
+    expect(await repository.countMeasurements({ search })).toBe(found.length);
+  });
+
   test('clears both tables', async () => {
     await repository.saveProfile(profile());
     await repository.saveMeasurement(daysAgo(0, 70));
@@ -93,7 +114,7 @@ describe.each([
     expect([
       await repository.getProfile(),
       await weights(),
-      await repository.dailyMeans('weightKg', { to: TODAY }),
+      await repository.dailyMeans('weightKg', { from: TODAY - 400, to: TODAY }),
     ]).toEqual([null, [], []]);
   });
 
@@ -103,7 +124,7 @@ describe.each([
       await repository.addMeasurements([
         year.flatMap((day) => [entry(startOf(day), day), entry(startOf(day + 1) - 1, day + 1)]),
       ]);
-      expect(await repository.dailyMeans('weightKg', { to: TODAY })).toEqual(
+      expect(await repository.dailyMeans('weightKg', { from: TODAY - 400, to: TODAY })).toEqual(
         year.map((day) => ({ day, value: day + 0.5 })),
       );
     });

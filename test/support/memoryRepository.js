@@ -1,4 +1,5 @@
 import { dayOf, isWithin } from '@/domain/days';
+import { findInNote } from '@/domain/search';
 
 const place = ({ takenAt, createdAt, id }) => takenAt + createdAt + id;
 
@@ -7,10 +8,11 @@ export function createMemoryRepository() {
   let profile = null;
   let entries = new Map();
 
-  const list = ({ having, days, before, after, ids, limit = Infinity } = {}) =>
+  const list = ({ having, search, days, before, after, ids, limit = Infinity } = {}) =>
     [...entries.values()]
       .filter((entry) => !having || entry[having] !== null)
       .filter((entry) => isWithin(dayOf(entry.takenAt), { from: -Infinity, to: Infinity, ...days }))
+      .filter((entry) => !search || findInNote(entry.note ?? '', search))
       .filter((entry) => !ids || ids.includes(entry.id))
       .filter((entry) => !after || place(entry) > place(after))
       .filter((entry) => !before || place(entry) < place(before))
@@ -22,7 +24,11 @@ export function createMemoryRepository() {
     getProfile: async () => profile && { ...profile },
     saveProfile: async (next) => void (profile = { ...next }),
     listMeasurements: async (filter) => list(filter),
-    countMeasurements: async () => entries.size,
+    countMeasurements: async (filter) => list(filter).length,
+    firstDay: async (having) =>
+      list({ having })
+        .map(({ takenAt }) => dayOf(takenAt))
+        .at(-1),
     saveMeasurement: async (entry) => void entries.set(entry.id, { ...entry }),
     mapMeasurements: async (map) => (entries.size > 0 ? [map(list())] : []),
     listCompared: async (filter) =>

@@ -4,7 +4,8 @@ import { CornerButton, PillButton } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
 import { useLocale } from '@/context/locale';
 import type { EntryCursor } from '@/domain/model';
-import { useEntryBefore, useOverview } from '@/hooks/data/entries';
+import { useEntryBefore } from '@/hooks/data/entries';
+import { useOverview } from '@/hooks/data/readings';
 
 import { BmiPreview } from './BmiPreview';
 import type { AmountField } from './fields';

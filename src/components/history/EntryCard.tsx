@@ -16,13 +16,16 @@ import { leadingField, type HistoryEntry } from '@/domain/history';
 import { useEntryText } from '@/hooks/useEntryText';
 import { useQuantity } from '@/hooks/useQuantity';
 
+import { NoteLine } from './NoteLine';
+
 interface Props {
   item: HistoryEntry;
+  search?: string;
   onPress: () => void;
   onDelete: () => void;
 }
 
-export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Props): ReactElement {
+export function EntryCard({ item: { entry, previous }, search, onPress, onDelete }: Props): ReactElement {
   const { t, format, today: currentDay } = useLocale();
   const { heightCm } = useProfile();
   const textOf = useEntryText();
@@ -85,11 +88,7 @@ export function EntryCard({ item: { entry, previous }, onPress, onDelete }: Prop
           </Text>
         </View>
       ) : null}
-      {note ? (
-        <Text size="small" tone="muted" numberOfLines={1}>
-          {note}
-        </Text>
-      ) : null}
+      {entry.note ? <NoteLine note={entry.note} search={search} /> : null}
     </CardButton>
   );
 }

@@ -1,14 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/Section';
-import { TabTitle } from '@/components/ui/TabPage';
 import { useLocale } from '@/context/locale';
 import type { Day } from '@/domain/days';
-import type { Direction, HistoryItem } from '@/domain/history';
-import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import type { HistoryItem } from '@/domain/history';
+import type { History } from '@/hooks/data/history';
 import { GUTTER } from '@/theme/layout';
 
 import { OrderedCell } from './OrderedCell';
@@ -23,37 +22,39 @@ function MonthHeader({ day }: { day: Day }): ReactElement {
   );
 }
 
-const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
-  item.kind === 'month' ? <MonthHeader day={item.month} /> : <SwipeRow item={item} />;
-
+/** `clearance` is the room under the last row. */
 export function HistoryList({
-  items,
-  onNearEnd,
+  history: { items, view, loadMore },
+  clearance,
 }: {
-  items: HistoryItem[];
-  onNearEnd: (direction: Direction) => void;
+  history: History;
+  clearance: number;
 }): ReactElement {
-  const { t } = useLocale();
-  const { clearance } = useTabBarSpace();
   const list = useRef<FlashListRef<HistoryItem>>(null);
+  const search = view?.search;
   useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
     <FlashList
       ref={list}
       testID="history-list"
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) =>
+        item.kind === 'month' ? <MonthHeader day={item.month} /> : <SwipeRow item={item} search={search} />
+      }
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       CellRendererComponent={OrderedCell}
-      onStartReached={() => onNearEnd('newer')}
+      onStartReached={() => loadMore('newer')}
       onStartReachedThreshold={2}
-      onEndReached={() => onNearEnd('older')}
+      onEndReached={() => loadMore('older')}
       onEndReachedThreshold={2}
-      // Anchored to its old top row, the list would hide a new month's first entry above itself.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // A list that starts in the past holds its place as rows load above. From the top, that would hide a new entry.
+      maintainVisibleContentPosition={{ disabled: view?.start === undefined }}
+      keyboardShouldPersistTaps="handled"
+      // A browser takes every scroll for a drag, a new search's too.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       showsVerticalScrollIndicator={false}
-      ListHeaderComponent={<TabTitle title={t('common.tabs.History')} />}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
     />
   );

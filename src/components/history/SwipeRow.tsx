@@ -17,7 +17,7 @@ import { DESTRUCTIVE } from '@/theme/palette';
 import { EntryCard } from './EntryCard';
 import { SWIPE_WIDTH, useSwipe } from './useSwipe';
 
-export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
+export function SwipeRow({ item, search }: { item: HistoryEntry; search?: string }): ReactElement {
   const { t } = useLocale();
   const { announceFailure } = useFailure();
   const open = useOpen();
@@ -48,7 +48,7 @@ export function SwipeRow({ item }: { item: HistoryEntry }): ReactElement {
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={slide}>
-          <EntryCard item={item} onPress={press} onDelete={askToDelete} />
+          <EntryCard item={item} search={search} onPress={press} onDelete={askToDelete} />
         </Animated.View>
       </GestureDetector>
     </View>

@@ -1,57 +1,63 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { MetricDisc } from '@/components/ui/Icon';
-import { RetryRow } from '@/components/ui/RetryRow';
-import { RowGroup } from '@/components/ui/Row';
-import { Footnote, SectionTitle } from '@/components/ui/Section';
+import { Amount } from '@/components/ui/Amount';
+import { TextCard } from '@/components/ui/Notice';
+import { CardRow } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import type { DayRange } from '@/domain/days';
-import type { HealthMetric } from '@/domain/health';
-import { dailyAverage } from '@/domain/series';
-import { useHealthReadings, type ReadingsState } from '@/hooks/data/health';
+import { COMPANIONS } from '@/domain/progress';
+import type { Average } from '@/domain/series';
+import { useRemember } from '@/hooks/data/preferences';
 import { useQuantity } from '@/hooks/useQuantity';
 
-import { Fact } from './Fact';
+import type { Progress } from './useProgress';
 
-const SHOWN = ['steps', 'activeEnergy', 'restingHR'] as const;
-
-function Average({
-  metric,
-  range,
-  state = 'loading',
+/** Chooses what is drawn under the chart, and sets its average beside that of the period before. */
+export function ActivityFacts({
+  progress: { companion, companionAbsence, frame },
 }: {
-  metric: HealthMetric;
-  range: DayRange;
-  state?: ReadingsState;
-}): ReactElement {
-  const { t, format, today } = useLocale();
-  const quantity = useQuantity(metric);
-  const missing = typeof state === 'string';
-  const average = missing ? null : dailyAverage(metric, state.days, range, today);
-  return (
-    <Fact
-      lead={<MetricDisc metric={metric} />}
-      title={t(`metrics.${metric}`)}
-      caption={average ? format.dateRange(average) : undefined}
-      value={average && quantity.text(average.value)}
-      absence={missing ? t(`health.states.${state}`) : undefined}
-    />
-  );
-}
+  progress: Progress;
+}): ReactElement | null {
+  const { t, format } = useLocale();
+  const remember = useRemember();
+  const quantity = useQuantity(companion?.metric ?? 'steps');
+  if (!companion) return null;
 
-export function ActivityFacts({ range }: { range: DayRange }): ReactElement {
-  const { t } = useLocale();
-  const { states, retry } = useHealthReadings(SHOWN, range.from);
+  function figure(title: string, average: Average | null): ReactElement {
+    const detail = average ? format.dateRange(average) : t(`health.states.${companionAbsence ?? 'noData'}`);
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={[title, average && quantity.text(average.value), detail].filter(Boolean).join(', ')}
+      >
+        <Text size="caption" tone="muted">
+          {title}
+        </Text>
+        {average && <Amount size="title" parts={quantity.parts(average.value)} />}
+        <Text size="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <>
-      <SectionTitle title={t('progress.activity')} />
-      {retry && <RetryRow title={t('health.notUpdated')} onRetry={retry} />}
-      <RowGroup>
-        {SHOWN.map((metric, index) => (
-          <Average key={metric} metric={metric} range={range} state={states[index]} />
-        ))}
-      </RowGroup>
-      <Footnote text={t('progress.activityCaption')} />
-    </>
+    <TextCard title={t('progress.activity')} detail={t('progress.activityCaption')}>
+      <Segmented
+        label={t('progress.activity')}
+        options={COMPANIONS}
+        value={companion.metric}
+        titleOf={(metric) => t(`progress.companions.${metric}.title`)}
+        spokenOf={(metric) => t(`progress.companions.${metric}.label`)}
+        onChange={(metric) => void remember({ companion: metric })}
+      />
+      <CardRow>
+        {figure(t('progress.thisPeriod'), companion.average)}
+        {frame.period !== 'All' && figure(t('progress.periodBefore'), companion.before)}
+      </CardRow>
+    </TextCard>
   );
 }

@@ -18,12 +18,12 @@ export function BodyFacts({
   const { t, format } = useLocale();
   const { heightCm } = useProfile();
   const healthy = useHealthyRange();
-  const last = series.points.at(-1);
+  const trend = series.points.at(-1)?.trend;
   const { extra } = METRICS[metric];
   const { rate } = series;
   return (
     <RowGroup>
-      {extra === 'trend' && <Fact title={t('progress.trend')} value={last && quantity.text(last.trend)} />}
+      {trend ? <Fact title={t('progress.trend')} value={quantity.text(trend)} /> : null}
       {extra === 'healthyRange' && <Fact {...healthy} />}
       {extra === 'ratio' && (
         <Fact

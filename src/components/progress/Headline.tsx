@@ -1,53 +1,52 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
+import { PillButton } from '@/components/ui/Button';
 import { CategoryPill } from '@/components/ui/Pill';
 import { Spread } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
-import { METRICS } from '@/domain/metrics';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useReadingNote } from '@/hooks/useReadingNote';
+import { isActivity, METRICS } from '@/domain/metrics';
 
 import type { Progress } from './useProgress';
 
-const HALF_A_CHARACTER = 3.6;
-const MAX_SCALE = 1.5;
-
 export function Headline({
   progress: { metric, newest, series, quantity },
+  onToday,
 }: {
   progress: Progress;
+  onToday: () => void;
 }): ReactElement {
-  const { t, format } = useLocale();
-  const note = useReadingNote(metric, newest);
+  const { t, format, today } = useLocale();
   const category = newest && METRICS[metric].categoryOf?.(newest.value);
-  const scale = Math.min(useFontScale(), MAX_SCALE);
-  // Short of room, the dates break at their dash beside the number before they move under it.
-  const dates = format.dateRange(series.range).replace(/([^–]) /g, '$1\u00a0');
+  const isToday = newest?.day === today;
   return (
-    <Spread>
-      {newest ? (
-        <Amount size="large" parts={quantity.parts(newest.value)} note={note} />
-      ) : (
-        <Text size="large" weight="bold" tone="muted">
-          {t('common.noValue')}
+    <Spread style={styles.headline}>
+      <View style={styles.shrink}>
+        <Text size="caption" tone="muted">
+          {[t(`metrics.${metric}`), newest && (isToday ? t('dates.today') : format.pastDate(newest.day))]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
-      )}
-      {category && <CategoryPill category={category} />}
-      <Text
-        size="caption"
-        tone="muted"
-        maxScale={MAX_SCALE}
-        style={[styles.dates, { flexBasis: dates.length * HALF_A_CHARACTER * scale }]}
-      >
-        {dates}
-      </Text>
+        {newest && (
+          <Spread style={styles.reading}>
+            <Amount
+              size="large"
+              parts={quantity.parts(newest.value)}
+              note={isToday && isActivity(metric) ? t('common.soFar') : undefined}
+            />
+            {category && <CategoryPill category={category} />}
+          </Spread>
+        )}
+      </View>
+      {series.range.to < today && <PillButton label={t('common.backToToday')} onPress={onToday} />}
     </Spread>
   );
 }
 
 const styles = StyleSheet.create({
-  dates: { flexGrow: 1, textAlign: 'right' },
+  headline: { minHeight: 58 },
+  shrink: { flexShrink: 1 },
+  reading: { justifyContent: 'flex-start' },
 });

@@ -4,28 +4,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/Button';
 import { MetricDisc } from '@/components/ui/Icon';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
 import { isHealthMetric } from '@/domain/metrics';
+import { rangeOf, type Period } from '@/domain/periods';
+import { shortestCharted } from '@/domain/progress';
+import { readingsIn, useHealthReadings } from '@/hooks/data/health';
+import { useBodySource } from '@/hooks/data/readings';
 import { useOpen } from '@/hooks/useOpen';
 import { RADIUS } from '@/theme/layout';
 
-import { CHART_HEIGHT } from './chart/plot';
+import { CHART_HEIGHT } from './chart/layout';
 import type { Progress } from './useProgress';
 
+interface Props {
+  progress: Progress;
+  onPeriod: (period: Period) => void;
+}
+
 /** Stands in the chart's place, at the chart's height. */
-export function NoChart({ progress: { metric, series, absence } }: { progress: Progress }): ReactElement {
-  const { t } = useLocale();
+export function NoChart({ progress: { metric, series, absence }, onPeriod }: Props): ReactElement {
+  const calendar = useLocale();
+  const { t, today } = calendar;
   const palette = usePalette();
   const navigation = useNavigation();
   const open = useOpen();
   const provider = useServices().health?.provider;
-  if (absence === 'loading') return <Skeleton height={CHART_HEIGHT} />;
-
   const empty = absence === 'noData';
+  const body = useBodySource(metric, { period: 'All' }).data;
+  const { states } = useHealthReadings(
+    isHealthMetric(metric) && (!absence || empty) ? [metric] : [],
+    rangeOf({ period: '1Y' }, today),
+  );
+  const charted = shortestCharted(
+    metric,
+    (body?.metric === metric ? body.readings : readingsIn(states[0])).days,
+    calendar,
+  );
+
   return (
     <View style={[styles.box, { borderColor: palette.hairline }]}>
       <MetricDisc metric={metric} size={44} />
@@ -39,7 +57,8 @@ export function NoChart({ progress: { metric, series, absence } }: { progress: P
             : t(`progress.needsTwo.${series.grain}`)}
         </Text>
       )}
-      {!isHealthMetric(metric) && (
+      {charted && <PillButton label={t(`progress.show.${charted}`)} onPress={() => onPeriod(charted)} />}
+      {!charted && !isHealthMetric(metric) && (
         <PillButton label={t('common.add')} title={t('common.addWithPlus')} onPress={open.newEntry} />
       )}
       {absence && absence !== 'unavailable' && (

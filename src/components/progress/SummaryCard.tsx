@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { isActivity, isHealthMetric } from '@/domain/metrics';
-import { endsOnReading, FIGURES, type Figure } from '@/domain/summary';
+import { endsOnReading, FIGURES, type Figure, type Summary } from '@/domain/summary';
 import { useFontScale } from '@/hooks/useFontScale';
 import { joinParts, type Part } from '@/locales/quantity';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
@@ -17,19 +17,19 @@ import type { Progress } from './useProgress';
 const ROOM = { digit: 11.5, letter: 7, gap: 10 };
 
 export function SummaryCard({
-  progress: { metric, newest, series, summary, quantity },
+  progress: { metric, newest, series, quantity },
+  summary,
 }: {
   progress: Progress;
+  summary: Summary;
 }): ReactElement {
   const { t, format, today } = useLocale();
   const scale = useFontScale();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
   const partsOf = (figure: Figure): Part[] =>
-    !summary
-      ? [{ value: t('common.noValue'), symbol: '' }]
-      : figure === 'change'
-        ? quantity.changeParts(summary.start, summary.latest)
-        : quantity.parts(summary[figure]);
+    figure === 'change'
+      ? quantity.changeParts(summary.start, summary.latest)
+      : quantity.parts(summary[figure]);
   const widthOf = (figure: Figure): number =>
     partsOf(figure).reduce(
       (sum, { value, symbol }) => sum + value.length * ROOM.digit + symbol.length * ROOM.letter,
@@ -38,10 +38,9 @@ export function SummaryCard({
   const widest = Math.max(6 * ROOM.digit, ...FIGURES.map(widthOf)) * scale + ROOM.gap;
   const names = {
     ...t('progress.figures'),
-    ...(summary &&
-      !endsOnReading(series.points, newest, quantity.unit) && {
-        latest: t(`progress.latestOf.${series.grain}`),
-      }),
+    ...(!endsOnReading(series.points, newest, quantity.unit) && {
+      latest: t(`progress.latestOf.${series.grain}`),
+    }),
   };
   const notes = [
     isHealthMetric(metric) &&
@@ -54,7 +53,7 @@ export function SummaryCard({
     <Card style={styles.card}>
       {FIGURES.map((figure) => {
         const parts = partsOf(figure);
-        const label = `${names[figure]} ${summary ? joinParts(parts) : t('common.noData')}`;
+        const label = `${names[figure]} ${joinParts(parts)}`;
         return (
           <View
             key={figure}

@@ -2,65 +2,84 @@ import { useMemo } from 'react';
 
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
-import { isWithin, type DayValue } from '@/domain/days';
-import { isHealthMetric, METRICS, type Metric } from '@/domain/metrics';
-import { periodRange, type Period } from '@/domain/periods';
-import { mapReadings, type Readings } from '@/domain/readings';
-import { buildSeries, type Series } from '@/domain/series';
-import { summarize, type Summary } from '@/domain/summary';
-import { useBodyReadings } from '@/hooks/data/entries';
-import { useHealthReadings, type Absence } from '@/hooks/data/health';
+import { isHealthMetric, type Metric } from '@/domain/metrics';
+import { rangeOf, shifted, type Timeframe } from '@/domain/periods';
+import { COMPANIONS, modelProgress, type ProgressModel } from '@/domain/progress';
+import {
+  readingsIn,
+  useHealthLink,
+  useHealthReadings,
+  type Absence,
+  type ReadingsState,
+} from '@/hooks/data/health';
+import { useRemembered } from '@/hooks/data/preferences';
+import { useBodySource } from '@/hooks/data/readings';
 import { useQuantity } from '@/hooks/useQuantity';
 import type { Quantity } from '@/locales/quantity';
 
-const NO_READINGS: Readings = { days: [], newest: null };
-
-export interface Progress {
-  metric: Metric;
+export interface Progress extends ProgressModel {
   quantity: Quantity;
-  series: Series;
-  newest: DayValue | null;
-  summary: Summary | null;
   /** Why there are no readings, where there is a reason. */
   absence: Absence | null;
+  companionAbsence: Absence | null;
 }
 
-/** `retry` is given while the database cannot be read. */
-export function useProgress(
-  metric: Metric,
-  period: Period,
-): { progress: Progress; retry?: () => void; retryHealth?: () => void } {
-  const { heightCm } = useProfile();
-  const quantity = useQuantity(metric);
-  const { field, derive } = METRICS[metric];
-  const calendar = useLocale();
-  const bodies = { weightKg: useBodyReadings('weightKg'), waistCm: useBodyReadings('waistCm') };
-  const health = useHealthReadings(
-    isHealthMetric(metric) ? [metric] : [],
-    periodRange(period, calendar.today).from,
-  );
+interface ProgressState {
+  progress: Progress;
+  hasEarlier: boolean;
+  /** Given while the database cannot be read. */
+  retry?: () => void;
+  retryHealth?: () => void;
+}
 
-  const body = field && bodies[field];
-  const state = body ? (body.data ?? 'loading') : (health.states[0] ?? 'loading');
+const absenceOf = (state: ReadingsState): Absence | null => (typeof state === 'string' ? state : null);
+
+export function useProgress(metric: Metric, frame: Timeframe): ProgressState {
+  const { heightCm } = useProfile();
+  const calendar = useLocale();
+  const { today } = calendar;
+  const fromStore = isHealthMetric(metric);
+  const body = useBodySource(metric, frame);
+  const stored = fromStore ? undefined : body.data;
+
+  // A body metric's last chart stays while the next is read, so what is drawn under it follows that one's dates.
+  const shownFrame = stored?.frame ?? frame;
+  const range = rangeOf(shownFrame, today, stored?.firstDay);
+  const withBefore = {
+    from: rangeOf(shifted(shownFrame, 1, today), today, stored?.firstDay).from,
+    to: range.to,
+  };
+  const { companion: wanted } = useRemembered();
+  const connected = useHealthLink()?.status === 'connected';
+  const companion = stored && connected ? (COMPANIONS.find((name) => name === wanted) ?? 'steps') : undefined;
+  const health = useHealthReadings(
+    fromStore ? [metric] : companion ? [companion] : [],
+    fromStore ? range : withBefore,
+  );
+  const state = health.states[0] ?? 'loading';
+  const quantity = useQuantity(stored?.metric ?? metric);
 
   const progress = useMemo((): Progress => {
-    const stored = typeof state === 'string' ? NO_READINGS : state;
-    const { days, newest } = derive ? mapReadings(stored, (value) => derive(value, heightCm)) : stored;
-    const series = buildSeries(metric, days, period, calendar);
-    const absence = typeof state === 'string' ? state : null;
+    const readings = readingsIn(state);
+    const source = stored
+      ? { ...stored, beside: companion && { metric: companion, days: readings.days } }
+      : { metric, frame: shownFrame, readings };
     return {
-      metric,
+      ...modelProgress(source, heightCm, calendar),
       quantity,
-      series,
-      newest: newest && isWithin(newest.day, series.range) ? newest : null,
-      summary: summarize(series.points),
-      absence,
+      absence: stored ? null : absenceOf(state),
+      companionAbsence: absenceOf(state),
     };
-  }, [calendar, derive, heightCm, metric, period, quantity, state]);
+  }, [calendar, companion, heightCm, metric, quantity, shownFrame, state, stored]);
 
   return {
     progress,
-    retry: body?.isError ? () => void body.refetch() : undefined,
+    // A health store does not say where its data starts, so there it also goes on for as long as there is some.
+    hasEarlier:
+      frame.period !== 'All' &&
+      (rangeOf(frame, today).from > (body.data?.firstDay ?? today) ||
+        (fromStore && (state === 'loading' || progress.series.points.length > 0))),
+    retry: body.isError ? () => void body.refetch() : undefined,
     retryHealth: health.retry,
   };
 }

@@ -8,7 +8,7 @@ import { ChangePill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { METRICS } from '@/domain/metrics';
-import type { Recent } from '@/hooks/data/entries';
+import type { Recent } from '@/hooks/data/readings';
 import { useOpen } from '@/hooks/useOpen';
 import { useQuantity } from '@/hooks/useQuantity';
 import { TINTS } from '@/theme/palette';
@@ -22,7 +22,7 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
   const narrow = useWindowDimensions().width < 375;
   const { tint } = METRICS[metric];
   const label = t(`metrics.${metric}`);
-  const { newest, previous, days } = recent;
+  const { newest, previous, line } = recent;
   const change = newest && previous && quantity.change(previous.value, newest.value);
   const date = newest && newest.day !== today && format.pastDate(newest.day);
   const spoken = [
@@ -59,7 +59,7 @@ export function BodyCard({ metric, recent }: { metric: 'weight' | 'waist'; recen
           />
           <View style={styles.line}>
             <ChangePill text={change ?? t('today.firstEntry')} />
-            <Sparkline days={days} color={TINTS[tint]} />
+            <Sparkline days={line} color={TINTS[tint]} />
           </View>
         </View>
       ) : (

@@ -7,9 +7,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { daysIn, lastDays, noonOf, type DayValue } from '@/domain/days';
+import { useOpen } from '@/hooks/useOpen';
+import { useOpenDay } from '@/hooks/useOpenDay';
 import { RADIUS } from '@/theme/layout';
-
-import { useOpenDay } from './useOpenDay';
 
 const RING = 36;
 const RADIUS_OF_RING = 16.5;
@@ -18,6 +18,7 @@ const DOTS = [0.1, (2 * Math.PI * RADIUS_OF_RING) / 22 - 0.1];
 export function WeekStrip({ loggedDays }: { loggedDays: readonly DayValue[] }): ReactElement {
   const palette = usePalette();
   const { t, format, today } = useLocale();
+  const open = useOpen();
   const openDay = useOpenDay();
 
   return (
@@ -31,7 +32,7 @@ export function WeekStrip({ loggedDays }: { loggedDays: readonly DayValue[] }): 
             label={t(`today.rings.${!logged ? 'add' : isToday ? 'again' : 'open'}`, {
               date: format.weekdayDate(day),
             })}
-            onPress={() => openDay(day)}
+            onPress={() => (isToday ? open.newEntry() : openDay(day))}
             style={[styles.day, isToday && { backgroundColor: palette.card }]}
           >
             <Text

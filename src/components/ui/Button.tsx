@@ -7,7 +7,7 @@ import { DESTRUCTIVE, SHADOWS } from '@/theme/palette';
 
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props {
   label: string;
@@ -87,10 +87,14 @@ export function RoundButton({
 }
 
 /** A quiet icon. */
-export function IconButton({ label, onPress, icon }: Props & { icon: IconName }): ReactElement {
+export function IconButton({
+  icon,
+  tone = 'muted',
+  ...rest
+}: Omit<TouchableProps, 'children'> & { icon: IconName; tone?: Tone }): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.target, styles.centered]}>
-      <Icon name={icon} size={22} tone="muted" />
+    <Touchable {...rest} style={[styles.target, styles.centered, rest.disabled && styles.spent]}>
+      <Icon name={icon} size={22} tone={tone} />
     </Touchable>
   );
 }
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  spent: { opacity: 0.25 },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center' },
   pill: {

@@ -29,10 +29,12 @@ interface Props {
   header?: ReactNode;
   /** Pinned above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** A list that scrolls by itself, in place of the children. */
+  list?: ReactNode;
 }
 
 /** A screen outside the tabs. */
-export function Page({ header, footer, children }: PropsWithChildren<Props>): ReactElement {
+export function Page({ header, footer, list, children }: PropsWithChildren<Props>): ReactElement {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
@@ -40,18 +42,20 @@ export function Page({ header, footer, children }: PropsWithChildren<Props>): Re
   return (
     <View role="main" style={[styles.grow, { paddingTop: top, paddingBottom: bottom }]}>
       {header ? <View style={styles.header}>{header}</View> : null}
-      <KeyboardAwareScrollView
-        ref={scroll}
-        bottomOffset={footHeight + ROOM_FOR_AN_ERROR}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.stretch}
-      >
-        <ScrollContent scroll={scroll} style={[styles.stretch, styles.content]}>
-          {children}
-        </ScrollContent>
-      </KeyboardAwareScrollView>
+      {list || (
+        <KeyboardAwareScrollView
+          ref={scroll}
+          bottomOffset={footHeight + ROOM_FOR_AN_ERROR}
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.stretch}
+        >
+          <ScrollContent scroll={scroll} style={[styles.stretch, styles.content]}>
+            {children}
+          </ScrollContent>
+        </KeyboardAwareScrollView>
+      )}
       {/* The keyboard covers the home bar, so the room kept for that is given back. */}
       <KeyboardStickyView
         offset={{ opened: bottom }}

@@ -27,11 +27,14 @@ export function TabFrame({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function TabTitle({ title }: { title: string }): ReactElement {
+export function TabTitle({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <Text heading={1} size="heading" weight="bold" style={styles.title}>
-      {title}
-    </Text>
+    <View style={styles.title}>
+      <Text heading={1} size="heading" weight="bold" style={styles.frame}>
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }
 
@@ -57,6 +60,6 @@ export function TabPage({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  title: { paddingTop: 12 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 52, paddingTop: 8 },
   content: { paddingHorizontal: GUTTER, gap: CARD_GAP },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useMutation,
@@ -9,11 +8,9 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useId } from 'react';
 
-import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { dayOf, lastDays, type Day, type DayValue } from '@/domain/days';
+import { dayOf } from '@/domain/days';
 import type { BodyField, EntryCursor, EntryValues, Measurement } from '@/domain/model';
-import { readingOf, type Readings } from '@/domain/readings';
 import { round } from '@/domain/rounding';
 import { inBatches } from '@/domain/transfer/batches';
 import type { Repository } from '@/services/database/repository';
@@ -21,68 +18,7 @@ import type { Repository } from '@/services/database/repository';
 import { refreshHistory, restartHistory } from './history';
 
 /** Begins the key of each query that a write to an entry outdates. History keeps its own rows up to date. */
-const ENTRIES = 'entries';
-const SPARKLINE_DAYS = 30;
-
-/** A value's newest two readings, and its days in the month up to the newest. */
-export interface Recent extends Readings {
-  previous: DayValue | null;
-}
-
-type Overview = Record<BodyField, Recent>;
-
-async function readRecent(repository: Repository, field: BodyField, today: Day): Promise<Recent> {
-  const [last, beforeLast] = await repository.listMeasurements({
-    having: field,
-    days: { to: today },
-    limit: 2,
-  });
-  const newest = readingOf(last, field);
-  const days = newest ? await repository.dailyMeans(field, lastDays(SPARKLINE_DAYS, newest.day)) : [];
-  return { newest, previous: readingOf(beforeLast, field), days };
-}
-
-/** All that Today needs, at a cost that does not grow with the history. */
-export function overviewQuery(
-  repository: Repository,
-  today: Day,
-): { queryKey: unknown[]; queryFn(): Promise<Overview> } {
-  return {
-    queryKey: [ENTRIES, 'overview', today],
-    queryFn: async () => {
-      const [weightKg, waistCm] = await Promise.all([
-        readRecent(repository, 'weightKg', today),
-        readRecent(repository, 'waistCm', today),
-      ]);
-      return { weightKg, waistCm };
-    },
-  };
-}
-
-export function useOverview(): UseQueryResult<Overview> {
-  return useQuery({
-    ...overviewQuery(useServices().repository, useLocale().today),
-    placeholderData: keepPreviousData,
-  });
-}
-
-/** A value's whole history as one number a day, from which every period is cut. Read only while on screen. */
-export function useBodyReadings(field: BodyField): UseQueryResult<Readings> {
-  const { repository } = useServices();
-  const { today } = useLocale();
-  return useQuery({
-    queryKey: [ENTRIES, 'days', field, today],
-    enabled: useIsFocused(),
-    structuralSharing: false,
-    queryFn: async () => {
-      const [days, [last]] = await Promise.all([
-        repository.dailyMeans(field, { to: today }),
-        repository.listMeasurements({ having: field, days: { to: today }, limit: 1 }),
-      ]);
-      return { days, newest: readingOf(last, field) };
-    },
-  });
-}
+export const ENTRIES = 'entries';
 
 /** An entry as it is stored when the editor opens, never as a list remembers it. Null if it has been deleted. */
 export function useEntry(id: string): UseQueryResult<Measurement | null> {

@@ -13,7 +13,7 @@ import { useProfileIfAny } from '@/context/profile';
 import { useServices } from '@/context/services';
 import type { DayRange } from '@/domain/days';
 import type { HealthMetric } from '@/domain/health';
-import { healthReadings, type Readings } from '@/domain/readings';
+import { healthReadings, NO_READINGS, type Readings } from '@/domain/readings';
 import { NotSharedError, type HealthStore } from '@/services/health/store';
 
 import { useRemember } from './preferences';
@@ -58,6 +58,10 @@ export function useSetHealthConnected(): (connected: boolean) => Promise<void> {
 export type Absence = 'loading' | 'notConnected' | 'notShared' | 'noData' | 'unavailable';
 export type ReadingsState = Readings | Absence;
 
+export function readingsIn(state: ReadingsState = 'loading'): Readings {
+  return typeof state === 'string' ? NO_READINGS : state;
+}
+
 async function read(
   store: HealthStore,
   metric: HealthMetric,
@@ -99,15 +103,16 @@ interface HealthReadings {
 }
 
 /**
- * Metrics from `firstDay` to today, read again whenever their screen gains focus or the app returns to the
+ * Metrics over some days or up to today, read again whenever their screen gains focus or the app returns to the
  * foreground. Each metric and range has its own place in the cache, so a late answer cannot land on another.
  */
-export function useHealthReadings(metrics: readonly HealthMetric[], firstDay = Infinity): HealthReadings {
+export function useHealthReadings(metrics: readonly HealthMetric[], days?: DayRange): HealthReadings {
   const link = useHealthLink();
   const { today } = useLocale();
   const enabled = useIsFocused();
   const store = link?.status === 'connected' ? link.store : null;
-  const range = { from: Math.min(firstDay, today - LEAST_DAYS + 1), to: today };
+  const to = days?.to ?? today;
+  const range = { from: Math.min(days?.from ?? to, to - LEAST_DAYS + 1), to };
 
   const queries = useQueries({
     queries: metrics.map((metric) => ({

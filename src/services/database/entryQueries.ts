@@ -2,9 +2,10 @@ import { and, asc, desc, gte, inArray, isNotNull, lt, sql, type SQL } from 'driz
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { dayOf, daysIn, startOf, type Day, type DayValue } from '@/domain/days';
+import { dayOf, daysIn, startOf, type Day, type DayRange, type DayValue } from '@/domain/days';
 import type { ComparedEntry } from '@/domain/history';
 import type { BodyField, EntryCursor, Instant, Measurement } from '@/domain/model';
+import { searchLetters } from '@/domain/search';
 
 import type { EntryFilter } from './repository';
 import { measurement } from './schema';
@@ -17,9 +18,18 @@ const midnight = (day: Day): Instant => startOf(day).toISOString();
 const placeOf = (entry: Record<keyof EntryCursor, string | SQLiteColumn>): SQL =>
   sql`(${entry.takenAt}, ${entry.createdAt}, ${entry.id})`;
 
-function matching({ having, days = {}, before, after, ids }: EntryFilter): SQL | undefined {
+/** LIKE ignores the case of ASCII alone, so each letter becomes a GLOB class of its spellings. */
+function globFor(search: string): string {
+  const classes = searchLetters(search).map((found) =>
+    found.length > 1 || '*?['.includes(found.join()) ? `[${found.join('')}]` : found.join(),
+  );
+  return `*${classes.join('')}*`;
+}
+
+export function matching({ having, search, days = {}, before, after, ids }: EntryFilter): SQL | undefined {
   return and(
     having && isNotNull(measurement[having]),
+    search ? and(isNotNull(measurement.note), sql`${measurement.note} glob ${globFor(search)}`) : undefined,
     days.from === undefined ? undefined : gte(takenAt, midnight(days.from)),
     days.to === undefined ? undefined : lt(takenAt, midnight(days.to + 1)),
     before && sql`${placeOf(measurement)} < ${placeOf(before)}`,
@@ -56,7 +66,7 @@ export async function selectCompared(
   return entries.map((entry) => ({ entry, previous: previous.get(entry.id) ?? null }));
 }
 
-async function selectFirstDay(db: SqliteRemoteDatabase, having: BodyField): Promise<Day | undefined> {
+export async function selectFirstDay(db: SqliteRemoteDatabase, having?: BodyField): Promise<Day | undefined> {
   const [first] = await db
     .select({ takenAt })
     .from(measurement)
@@ -73,11 +83,9 @@ async function selectFirstDay(db: SqliteRemoteDatabase, having: BodyField): Prom
 export async function selectDailyMeans(
   db: SqliteRemoteDatabase,
   field: BodyField,
-  days: { from?: Day; to: Day },
+  { from, to }: DayRange,
 ): Promise<DayValue[]> {
-  const from = days.from ?? (await selectFirstDay(db, field));
-  if (from === undefined) return [];
-  const edges = daysIn({ from, to: days.to + 1 }).map(midnight);
+  const edges = daysIn({ from, to: to + 1 }).map(midnight);
   const endByStart = `{${edges
     .slice(1)
     .map((end, index) => `"${edges[index]}":"${end}"`)

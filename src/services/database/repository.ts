@@ -4,7 +4,9 @@ import type { BodyField, EntryChanges, EntryCursor, Measurement, Profile } from 
 
 export interface EntryFilter {
   /** Only entries with this value. */
-  having?: BodyField;
+  having?: BodyField | 'note';
+  /** Only entries whose note holds this text, whatever its case and accents. */
+  search?: string;
   /** Only entries on these local days. */
   days?: Partial<DayRange>;
   /** Only entries older than this one. */
@@ -25,9 +27,11 @@ export interface Repository {
   listCompared(filter: EntryFilter): Promise<ComparedEntry[]>;
   /** Goes through the whole history in pages, newest first. No write comes between two of them. */
   mapMeasurements<Result>(map: (page: Measurement[]) => Result): Promise<Result[]>;
-  countMeasurements(): Promise<number>;
-  /** The mean of each local day that has the value, oldest first. Without `from`, from the first such day. */
-  dailyMeans(field: BodyField, days: { from?: Day; to: Day }): Promise<DayValue[]>;
+  countMeasurements(filter?: EntryFilter): Promise<number>;
+  /** The day of the first entry, or of the first that has a value. */
+  firstDay(having?: BodyField): Promise<Day | undefined>;
+  /** The mean of each local day that has the value, oldest first. */
+  dailyMeans(field: BodyField, days: DayRange): Promise<DayValue[]>;
   /** Inserts the entry, or replaces the one with its id. */
   saveMeasurement(measurement: Measurement): Promise<void>;
   /** Inserts new entries, drawing each batch only when it is needed, and reports how many are written. */

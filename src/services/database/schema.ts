@@ -35,5 +35,9 @@ export const measurement = sqliteTable(
     index('measurement_waist')
       .on(table.takenAt, table.waistCm)
       .where(sql`waistCm is not null`),
+    // A search reads this alone, however many entries have no note.
+    index('measurement_note')
+      .on(table.takenAt, table.createdAt, table.id, table.note)
+      .where(sql`note is not null`),
   ],
 );

@@ -6,7 +6,7 @@ import type { Measurement } from '@/domain/model';
 
 import { attempt } from '../report';
 import { inTransaction, type Connection } from './connection';
-import { selectCompared, selectDailyMeans, selectEntries } from './entryQueries';
+import { matching, selectCompared, selectDailyMeans, selectEntries, selectFirstDay } from './entryQueries';
 import type { Repository } from './repository';
 import { measurement, profile } from './schema';
 
@@ -49,8 +49,12 @@ export function createSqliteRepository(connection: Connection): Repository {
         }
         return results;
       }),
-    countMeasurements: () =>
-      inTurn(async () => (await db.select({ total: count() }).from(measurement))[0]?.total ?? 0),
+    firstDay: (having) => inTurn(() => selectFirstDay(db, having)),
+    countMeasurements: (filter = {}) =>
+      inTurn(
+        async () =>
+          (await db.select({ total: count() }).from(measurement).where(matching(filter)))[0]?.total ?? 0,
+      ),
     dailyMeans: (field, days) => inTurn(() => selectDailyMeans(db, field, days)),
     saveMeasurement: (row) =>
       write(() =>

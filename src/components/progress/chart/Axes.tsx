@@ -5,44 +5,55 @@ import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { dateAxis } from '@/domain/dateAxis';
 import { METRICS } from '@/domain/metrics';
+import type { Plot } from '@/domain/plot';
 import { clamp } from '@/domain/rounding';
-import { fromUnit } from '@/domain/units';
-import type { ValueAxis } from '@/domain/valueAxis';
-import type { Quantity } from '@/locales/quantity';
+import { tickLabel, type Quantity } from '@/locales/quantity';
 import { FONTS } from '@/theme/type';
 
 import type { Progress } from '../useProgress';
-import { CHART_HEIGHT, type Plot } from './plot';
-
-/** Of the font size. Inter's digits are a little narrower. */
-export const CHARACTER_WIDTH = 0.6;
-export const LABEL_GAP = 8;
-
-export function tickLabel(tick: number, { ticks }: ValueAxis, quantity: Quantity): string {
-  const value = fromUnit(tick, quantity.unit);
-  const [first, second] = quantity.parts(value);
-  return !first || second || ticks.every(Number.isInteger) ? quantity.tick(value) : first.value;
-}
+import { CHARACTER_WIDTH, COMPANION_PLOT, LABEL_GAP, NOTES_AT } from './layout';
 
 interface Props {
   progress: Progress;
   plot: Plot;
+  /** The companion's, where it has data. */
+  below: { plot: Plot; quantity: Quantity } | null;
   width: number;
+  height: number;
   fontSize: number;
 }
 
-/** What lies behind the marks: BMI's healthy band, the dashed grid and both axes' labels. */
-export function Axes({ progress: { metric, series, quantity }, plot, width, fontSize }: Props): ReactElement {
+/** What lies behind the marks: the healthy band, the dashed grid, the marks of notes and every label. */
+export function Axes({ progress, plot, below, width, height, fontSize }: Props): ReactElement {
+  const { metric, series, quantity, stops, companion, companionAbsence } = progress;
   const palette = usePalette();
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const label = { fontSize, fontFamily: FONTS.regular, fill: palette.muted };
   const { range } = series;
   const dates = dateAxis(range, (plot.x(range.to + 1) - plot.x(range.from)) / (fontSize * CHARACTER_WIDTH));
   const band = METRICS[metric].healthyBand;
   const edge = (value: number): number => plot.y(clamp(value, plot.axis));
 
+  const gridLine = (y: number, text: string, prefix = ''): ReactElement => (
+    <Fragment key={y}>
+      <Line
+        testID={`${prefix}grid-line`}
+        x1={0}
+        x2={plot.width}
+        y1={y}
+        y2={y}
+        stroke={palette.muted}
+        strokeOpacity={0.22}
+        strokeDasharray="4 4"
+      />
+      <Text testID={`${prefix}value-label`} {...label} x={plot.width + LABEL_GAP} y={y + fontSize * 0.35}>
+        {text}
+      </Text>
+    </Fragment>
+  );
+
   return (
-    <Svg aria-hidden width={width} height={CHART_HEIGHT}>
+    <Svg aria-hidden width={width} height={height}>
       {band && (
         <Rect
           testID="healthy-band"
@@ -52,32 +63,40 @@ export function Axes({ progress: { metric, series, quantity }, plot, width, font
           fill={palette.bmiWash.healthy}
         />
       )}
-      {plot.axis.ticks.map((tick) => (
-        <Fragment key={tick}>
-          <Line
-            testID="grid-line"
-            x1={0}
-            x2={plot.width}
-            y1={plot.y(tick)}
-            y2={plot.y(tick)}
-            stroke={palette.muted}
-            strokeOpacity={0.22}
-            strokeDasharray="4 4"
-          />
-          <Text testID="value-label" {...label} x={plot.width + LABEL_GAP} y={plot.y(tick) + fontSize * 0.35}>
-            {tickLabel(tick, plot.axis, quantity)}
-          </Text>
-        </Fragment>
-      ))}
+      {plot.axis.ticks.map((tick) => gridLine(plot.y(tick), tickLabel(tick, plot.axis, quantity)))}
+      {stops.map(
+        ({ at, note }) =>
+          note && (
+            <Rect
+              key={at}
+              testID="note-mark"
+              x={plot.x(at) - 3}
+              y={NOTES_AT - 3}
+              width={6}
+              height={6}
+              rx={1.5}
+              fill={palette.muted}
+            />
+          ),
+      )}
+      {companion && (
+        <Text {...label} y={COMPANION_PLOT.top - 8}>
+          {t(`metrics.${companion.metric}`)}
+        </Text>
+      )}
+      {companion && !below && (
+        <Text {...label} y={COMPANION_PLOT.top + 24}>
+          {t(`health.states.${companionAbsence ?? 'noData'}`)}
+        </Text>
+      )}
+      {below &&
+        [below.plot.axis.max, below.plot.axis.min]
+          .filter(Boolean)
+          .map((tick) =>
+            gridLine(below.plot.y(tick), tickLabel(tick, below.plot.axis, below.quantity), 'companion-'),
+          )}
       {dates.ticks.map((day) => (
-        <Text
-          key={day}
-          testID="date-label"
-          {...label}
-          x={plot.x(day)}
-          y={CHART_HEIGHT - 4}
-          textAnchor="middle"
-        >
+        <Text key={day} testID="date-label" {...label} x={plot.x(day)} y={height - 4} textAnchor="middle">
           {format[dates.style](day)}
         </Text>
       ))}

@@ -2,30 +2,71 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '@/context/locale';
+import { shifted, type Timeframe } from '@/domain/periods';
+import { createPlot } from '@/domain/plot';
+import type { Stop } from '@/domain/progress';
 import type { Summary } from '@/domain/summary';
 import { valueAxis } from '@/domain/valueAxis';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useOpenDay } from '@/hooks/useOpenDay';
+import { useQuantity } from '@/hooks/useQuantity';
+import { tickLabel } from '@/locales/quantity';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { SIZES } from '@/theme/type';
 
 import type { Progress } from '../useProgress';
-import { Axes, CHARACTER_WIDTH, LABEL_GAP, tickLabel } from './Axes';
+import { Axes } from './Axes';
+import {
+  CHARACTER_WIDTH,
+  CHART_HEIGHT,
+  COMPANION_PLOT,
+  HEIGHT_WITH_COMPANION,
+  LABEL_GAP,
+  MAIN_PLOT,
+} from './layout';
 import { Marks } from './Marks';
-import { createPlot } from './plot';
 import { Scrubber } from './Scrubber';
 
-export function Chart({ progress, summary }: { progress: Progress; summary: Summary }): ReactElement {
-  const { metric, series, quantity } = progress;
-  const { t, format } = useLocale();
+interface Props {
+  progress: Progress;
+  summary: Summary;
+  /** Shows a week's or a month's days. */
+  onZoom: (frame: Timeframe) => void;
+}
+
+export function Chart({ progress, summary, onZoom }: Props): ReactElement {
+  const { metric, series, quantity, companion } = progress;
+  const besideIn = useQuantity(companion?.metric ?? metric);
+  const openDay = useOpenDay();
+  const { t, format, today } = useLocale();
   // Inside the page's gutters and the card's; known without a layout pass, so the chart draws in one frame.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
   const fontSize = SIZES.caption.fontSize * Math.min(useFontScale(), 1.25);
 
-  const plot = useMemo(() => {
+  const [plot, below] = useMemo(() => {
     const axis = valueAxis(metric, series.points, quantity.unit);
-    const characters = Math.max(2.5, ...axis.ticks.map((tick) => tickLabel(tick, axis, quantity).length));
-    return createPlot(width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 2, series.extent, axis);
-  }, [fontSize, metric, quantity, series, width]);
+    // Spaces and units are narrower than digits.
+    const characters = Math.max(
+      3,
+      ...axis.ticks.map((tick) => tickLabel(tick, axis, quantity).replace(/ (?=\D)/g, '').length),
+    );
+    const across = width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 4;
+    const other = companion?.series.points.length
+      ? valueAxis(companion.metric, companion.series.points, besideIn.unit)
+      : null;
+    return [
+      createPlot({ ...MAIN_PLOT, width: across }, series.extent, axis),
+      other && {
+        plot: createPlot({ ...COMPANION_PLOT, width: across }, series.extent, other),
+        quantity: besideIn,
+      },
+    ];
+  }, [besideIn, companion, fontSize, metric, quantity, series, width]);
+
+  function open({ from, to }: Stop): void {
+    if (series.grain === 'day') openDay(from);
+    else onZoom(shifted({ period: series.grain === 'week' ? '7D' : 'month', anchor: to }, 0, today));
+  }
 
   const label = t('progress.spoken', {
     metric: t(`metrics.${metric}`),
@@ -40,9 +81,25 @@ export function Chart({ progress, summary }: { progress: Progress; summary: Summ
 
   return (
     <View>
-      <Axes progress={progress} plot={plot} width={width} fontSize={fontSize} />
-      <Marks progress={progress} plot={plot} />
-      <Scrubber progress={progress} plot={plot} label={label} />
+      <Axes
+        progress={progress}
+        plot={plot}
+        below={below}
+        height={companion ? HEIGHT_WITH_COMPANION : CHART_HEIGHT}
+        width={width}
+        fontSize={fontSize}
+      />
+      <Marks testID="chart-marks" metric={metric} series={series} unit={quantity.unit} plot={plot} />
+      {companion && below && (
+        <Marks
+          testID="companion-marks"
+          metric={companion.metric}
+          series={companion.series}
+          unit={besideIn.unit}
+          plot={below.plot}
+        />
+      )}
+      <Scrubber progress={progress} plot={plot} label={label} onOpen={open} />
     </View>
   );
 }

@@ -4,12 +4,11 @@ import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/context/theme';
-import { isActivity, METRICS } from '@/domain/metrics';
-import { toUnit } from '@/domain/units';
+import { isActivity, METRICS, type Metric } from '@/domain/metrics';
+import type { Plot } from '@/domain/plot';
+import type { Series } from '@/domain/series';
+import { toUnit, type Unit } from '@/domain/units';
 import { TINTS } from '@/theme/palette';
-
-import type { Progress } from '../useProgress';
-import type { Plot } from './plot';
 
 /**
  * The padding that chart-kit keeps around its plot when it has no labels. It has no option for this and reports
@@ -21,25 +20,22 @@ const PADDING = {
 };
 const ROOM_FOR_A_DOT = 7;
 const STILL_GROWING = 0.45;
-export const TREND_DASH = [2, 4];
 
 const CLEAR = { background: 'transparent', plotBackground: 'transparent' };
 const noLabel = (): string => '';
 
-/** chart-kit's line or bars, placed so that its plot is exactly ours. */
-export function Marks({
-  progress: {
-    metric,
-    series,
-    quantity: { unit },
-  },
-  plot,
-}: {
-  progress: Progress;
+interface Props {
+  testID: string;
+  metric: Metric;
+  series: Series;
+  unit: Unit;
   plot: Plot;
-}): ReactElement {
+}
+
+/** chart-kit's dots, line or bars, placed so that its plot is exactly ours. */
+export function Marks({ testID, metric, series, unit, plot }: Props): ReactElement {
   const palette = usePalette();
-  const { extra, healthyBand, tint } = METRICS[metric];
+  const { healthyBand, tint } = METRICS[metric];
   const chart = isActivity(metric) ? 'bars' : 'line';
   const color = TINTS[tint];
   const padding = PADDING[chart];
@@ -59,18 +55,13 @@ export function Marks({
     value: null,
     trend: null,
   });
-  const trend = {
-    yKey: 'trend',
-    color: palette.muted,
-    strokeWidth: 1.5,
-    strokeDasharray: TREND_DASH,
-    dot: false,
-  } as const;
+  const roomy = series.points.length * ROOM_FOR_A_DOT <= plot.width;
+  const dot = { radius: roomy ? 2.75 : 1.6, fill: palette.card, stroke: color, strokeWidth: roomy ? 1.5 : 1 };
 
   return (
     <View
       aria-hidden
-      testID="chart-marks"
+      testID={testID}
       style={[styles.marks, { left: -padding.left, top: plot.top - padding.top }]}
     >
       {chart === 'bars' ? (
@@ -99,28 +90,29 @@ export function Marks({
             ...series.points.map((point) => ({
               at: point.at,
               value: toUnit(point.value, unit),
-              trend: toUnit(point.trend, unit),
+              trend: point.trend && toUnit(point.trend, unit),
             })),
             edge(plot.width),
           ]}
           xKey="at"
-          series={[
-            ...(extra === 'trend' ? [trend] : []),
-            {
-              yKey: 'value',
-              color,
-              strokeWidth: 2.5,
-              area: !healthyBand,
-              areaFill: { fromOpacity: 0.2, toOpacity: 0 },
-              dot: series.points.length * ROOM_FOR_A_DOT <= plot.width && {
-                radius: 2.75,
-                fill: palette.card,
-                stroke: color,
-                strokeWidth: 1.5,
-              },
-            },
-          ]}
-          curve="linear"
+          series={
+            series.trended
+              ? [
+                  { yKey: 'value', color: 'transparent', dot: { ...dot, opacity: 0.7 } },
+                  { yKey: 'trend', color, strokeWidth: 3, dot: false },
+                ]
+              : [
+                  {
+                    yKey: 'value',
+                    color,
+                    strokeWidth: 2.5,
+                    area: !healthyBand,
+                    areaFill: { fromOpacity: 0.2, toOpacity: 0 },
+                    dot: roomy && dot,
+                  },
+                ]
+          }
+          curve={series.trended ? 'monotone' : 'linear'}
           decimation={false}
           labelStrategy="hide"
         />

@@ -1,77 +1,112 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { onKeys } from '@/components/ui/keys';
 import { useGroundTap } from '@/components/ui/TabPage';
-import { nearestPoint, type Point } from '@/domain/series';
+import { useLocale } from '@/context/locale';
+import type { Day } from '@/domain/days';
+import type { Plot } from '@/domain/plot';
+import { nearestStop, type Stop } from '@/domain/progress';
 import { haptics } from '@/services/haptics';
 import { acceptTap } from '@/services/taps';
 
 import type { Progress } from '../useProgress';
-import type { Plot } from './plot';
 import { Readout } from './Readout';
+import { useReadout } from './useReadout';
 
 interface Props {
   progress: Progress;
   plot: Plot;
   /** What a screen reader hears for the chart. */
   label: string;
+  onOpen: (stop: Stop) => void;
 }
 
 /**
  * A tap or a sideways drag reads out the nearest real point; a tap on that point again, or beside the chart, puts the
  * readout away. An upward drag is left to the scroll view.
  */
-export function Scrubber({ progress, plot, label }: Props): ReactElement {
-  const { points } = progress.series;
-  const [touched, setTouched] = useState<Point | null>(null);
-  const point = touched && points.includes(touched) ? touched : null;
+export function Scrubber({ progress, plot, label, onOpen }: Props): ReactElement {
+  const { t } = useLocale();
+  const { stops, metric, series } = progress;
+  const linesOf = useReadout(progress);
+  // The readout stays through a refresh of the same chart, but not into another one.
+  const chart = [metric, series.range.from, series.range.to].join();
+  const [touched, setTouched] = useState<{ chart: string; from?: Day }>();
+  const stop = stops.find(({ from }) => touched?.chart === chart && touched.from === from);
 
-  useGroundTap(() => setTouched(null));
+  useGroundTap(() => setTouched(undefined));
   useEffect(() => {
-    if (point) haptics.tick();
-  }, [point]);
+    if (touched) haptics.tick();
+  }, [touched]);
 
   const gesture = useMemo(() => {
-    const touch = ({ x }: { x: number }): void => setTouched(nearestPoint(points, plot.dayAt(x)));
+    function touch(x: number, toggle: boolean): void {
+      const from = nearestStop(stops, plot.dayAt(x))?.from;
+      setTouched((held) =>
+        held?.chart !== chart || held.from !== from ? { chart, from } : toggle ? undefined : held,
+      );
+    }
+    const drag = ({ x }: { x: number }): void => touch(x, false);
     return Gesture.Race(
       Gesture.Pan()
         .runOnJS(true)
         .withTestId('scrub')
         .activeOffsetX([-6, 6])
         .failOffsetY([-12, 12])
-        .onStart(touch)
-        .onUpdate(touch),
+        .onStart(drag)
+        .onUpdate(drag),
       Gesture.Tap()
         .runOnJS(true)
         .withTestId('chart-tap')
         .maxDistance(10)
         .maxDuration(5000)
         .onEnd(({ x, absoluteX, absoluteY }) => {
-          const nearest = nearestPoint(points, plot.dayAt(x));
-          if (acceptTap({ x: absoluteX, y: absoluteY }))
-            setTouched((held) => (held === nearest ? null : nearest));
+          if (acceptTap({ x: absoluteX, y: absoluteY })) touch(x, true);
         }),
     );
-  }, [plot, points]);
+  }, [chart, plot, stops]);
 
-  const step = (by: number) => (): void =>
-    setTouched((point ? points[points.indexOf(point) + by] : points.at(-1)) ?? point);
+  function step(by: number): void {
+    const next = stop ? stops[stops.indexOf(stop) + by] : stops.at(-1);
+    if (!next) return;
+    setTouched({ chart, from: next.from });
+    AccessibilityInfo.announceForAccessibility(linesOf(next).join('. '));
+  }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        tabIndex={0}
-        onStartShouldSetResponder={() => true}
-        {...onKeys({ ArrowLeft: step(-1), ArrowRight: step(1), Escape: () => setTouched(null) })}
-        style={StyleSheet.absoluteFill}
-      >
-        {point && <Readout progress={progress} plot={plot} point={point} />}
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          tabIndex={0}
+          onStartShouldSetResponder={() => true}
+          accessibilityActions={[
+            { name: 'previous', label: t('progress.previousPoint') },
+            { name: 'next', label: t('progress.nextPoint') },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'next' ? 1 : -1)}
+          {...onKeys({
+            ArrowLeft: () => step(-1),
+            ArrowRight: () => step(1),
+            Enter: () => stop && onOpen(stop),
+            Escape: () => setTouched(undefined),
+          })}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+      {stop && (
+        <Readout
+          progress={progress}
+          plot={plot}
+          stop={stop}
+          lines={linesOf(stop)}
+          onOpen={() => onOpen(stop)}
+        />
+      )}
+    </>
   );
 }

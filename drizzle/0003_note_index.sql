@@ -1,0 +1,1 @@
+CREATE INDEX `measurement_note` ON `measurement` (`takenAt`,`createdAt`,`id`,`note`) WHERE note is not null;

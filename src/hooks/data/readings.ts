@@ -1,0 +1,173 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useLocale } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { dayOf, isWithin, lastDays, type Day, type DayRange, type DayValue } from '@/domain/days';
+import { METRICS, type Metric } from '@/domain/metrics';
+import type { BodyField } from '@/domain/model';
+import { grainOf, rangeOf, slotsOf, type Timeframe } from '@/domain/periods';
+import type { ProgressSource } from '@/domain/progress';
+import { NO_READINGS, readingOf, type Readings } from '@/domain/readings';
+import { mean, trendLine, trendOn, trendReach } from '@/domain/trend';
+import type { EntryFilter, Repository } from '@/services/database/repository';
+
+import { ENTRIES } from './entries';
+
+const SPARKLINE_DAYS = 30;
+const CHANGE_SPANS = { week: 7, month: 30, quarter: 90, year: 365 } as const;
+
+/** A value's newest two readings, and the days that its trend over the month up to the newest depends on. */
+export interface Recent extends Readings {
+  previous: DayValue | null;
+  /** That month's trend or, with too few days for one, the days themselves. */
+  line: DayValue[];
+}
+
+type Overview = Record<BodyField, Recent>;
+
+async function readRecent(repository: Repository, field: BodyField, today: Day): Promise<Recent> {
+  const [last, beforeLast] = await repository.listMeasurements({
+    having: field,
+    days: { to: today },
+    limit: 2,
+  });
+  const newest = readingOf(last, field);
+  if (!newest) return { ...NO_READINGS, previous: null, line: [] };
+  const month = lastDays(SPARKLINE_DAYS, newest.day);
+  const days = await repository.dailyMeans(field, trendReach(month, newest.day));
+  const line = trendLine(days, month) ?? days.filter(({ day }) => isWithin(day, month));
+  return { newest, previous: readingOf(beforeLast, field), days, line };
+}
+
+/** All that Today needs, at a cost that does not grow with the history. */
+export function overviewQuery(
+  repository: Repository,
+  today: Day,
+): { queryKey: unknown[]; queryFn(): Promise<Overview> } {
+  return {
+    queryKey: [ENTRIES, 'overview', today],
+    queryFn: async () => {
+      const [weightKg, waistCm] = await Promise.all([
+        readRecent(repository, 'weightKg', today),
+        readRecent(repository, 'waistCm', today),
+      ]);
+      return { weightKg, waistCm };
+    },
+  };
+}
+
+export function useOverview(): UseQueryResult<Overview> {
+  return useQuery({
+    ...overviewQuery(useServices().repository, useLocale().today),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A read of the entries that runs only while its screen shows. The last answer stays until the next has come. */
+function useReading<Result>(
+  key: readonly unknown[],
+  read: ((repository: Repository, today: Day) => Promise<Result>) | undefined,
+): UseQueryResult<Result> {
+  const { repository } = useServices();
+  const { today } = useLocale();
+  return useQuery({
+    queryKey: [ENTRIES, ...key, today],
+    queryFn: read ? () => read(repository, today) : skipToken,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+}
+
+/** What a body metric's chart is made from: its range, and the trend's reach around that. */
+export function useBodySource(
+  metric: Metric,
+  frame: Timeframe,
+): UseQueryResult<ProgressSource & { firstDay?: Day }> {
+  const { field } = METRICS[metric];
+  return useReading(
+    ['chart', metric, frame],
+    field &&
+      (async (repository, today) => {
+        const firstDay = await repository.firstDay(field);
+        const range = rangeOf(frame, today, firstDay);
+        const [days, [last], noted] = await Promise.all([
+          repository.dailyMeans(field, trendReach(range, today)),
+          repository.listMeasurements({ having: field, days: range, limit: 1 }),
+          grainOf(frame.period, range) === 'day'
+            ? repository.listMeasurements({ having: 'note', days: range })
+            : [],
+        ]);
+        return { metric, frame, firstDay, noted, readings: { days, newest: readingOf(last, field) } };
+      }),
+  );
+}
+
+async function readTrendOn(
+  repository: Repository,
+  field: BodyField,
+  day: Day,
+  today: Day,
+): Promise<number | null> {
+  return trendOn(await repository.dailyMeans(field, trendReach({ from: day, to: day }, today)), day);
+}
+
+interface TrendChanges {
+  field: BodyField;
+  now: number | null;
+  /** The trend at the start of each span that lies inside the history and holds an entry. */
+  since: { span: keyof typeof CHANGE_SPANS | 'all'; day: Day; was: number }[];
+}
+
+export function useTrendChanges(field: BodyField): TrendChanges | undefined {
+  const newest = useOverview().data?.[field].newest?.day;
+  const { data } = useReading(
+    ['changes', field, newest],
+    async (repository, today): Promise<TrendChanges> => {
+      const first = await repository.firstDay(field);
+      if (first === undefined || newest === undefined) return { field, now: null, since: [] };
+      const since = await Promise.all(
+        (['week', 'month', 'quarter', 'year', 'all'] as const).map(async (span) => {
+          const day = span === 'all' ? first : today - CHANGE_SPANS[span];
+          const was = day >= first && day < newest ? await readTrendOn(repository, field, day, today) : null;
+          return was === null ? [] : [{ span, day, was }];
+        }),
+      );
+      return { field, now: await readTrendOn(repository, field, newest, today), since: since.flat() };
+    },
+  );
+  return data?.field === field ? data : undefined;
+}
+
+export interface MonthFigures extends DayRange {
+  entries: number;
+  /** Of its daily means, as on Progress. */
+  average: number | null;
+}
+
+/** The twelve months of a year, and the first day of the whole history. */
+export function useMonths(
+  field: BodyField,
+  year: number,
+): UseQueryResult<{ firstDay?: Day; months: MonthFigures[] }> {
+  return useReading(['months', field, year], async (repository, today) => {
+    const range = { from: dayOf(new Date(year, 0, 1, 12)), to: dayOf(new Date(year, 11, 31, 12)) };
+    const days = await repository.dailyMeans(field, { from: range.from, to: Math.min(range.to, today) });
+    const months = slotsOf(range, 'month', 0).map(async (month) => {
+      const inside = days.filter(({ day }) => isWithin(day, month));
+      return {
+        ...month,
+        entries: await repository.countMeasurements({
+          days: { from: month.from, to: Math.min(month.to, today) },
+        }),
+        average: inside.length > 0 ? mean(inside, ({ value }) => value) : null,
+      };
+    });
+    return { months: await Promise.all(months), firstDay: await repository.firstDay() };
+  });
+}
+
+export function useEntryCount(filter: EntryFilter | undefined): number | undefined {
+  return useReading(['count', filter], filter && ((repository) => repository.countMeasurements(filter))).data;
+}
