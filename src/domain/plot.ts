@@ -1,7 +1,7 @@
 import type { DayRange } from './days';
 import type { ValueAxis } from './valueAxis';
 
-export interface PlotBox {
+interface PlotBox {
   top: number;
   bottom: number;
   width: number;
