@@ -1,4 +1,4 @@
-import { dayOf, startOf } from '@/domain/days';
+import { dayOf, startOf, toIsoDate } from '@/domain/days';
 import type { EntryValues, Profile } from '@/domain/model';
 import { round } from '@/domain/rounding';
 
@@ -14,6 +14,7 @@ export function sampleProfile(now: Date): Profile {
     heightCm: 175,
     unitSystem: 'metric',
     ownUnits: {},
+    goal: { weightKg: 70, since: toIsoDate(dayOf(now) - 115), startKg: 81 },
     theme: 'system',
     healthConnected: true,
     disclaimerAcceptedAt: at,

@@ -16,12 +16,21 @@ export type ThemeChoice = (typeof THEME_CHOICES)[number];
 /** UTC ISO text with milliseconds, so that text order is time order. */
 export type Instant = string;
 
+export interface Goal {
+  weightKg: number;
+  /** The calendar day that it counts from, as `2027-01-07`. */
+  since: string;
+  /** The trend on that day, as it was when the goal was saved. Null if there was no weight yet. */
+  startKg: number | null;
+}
+
 export interface Profile {
   id: 'me';
   heightCm: number;
   unitSystem: UnitSystem;
   /** Units that were set alone, over the system's. */
   ownUnits: Partial<Units>;
+  goal: Goal | null;
   theme: ThemeChoice;
   disclaimerAcceptedAt: Instant;
   healthConnected: boolean;

@@ -1,6 +1,6 @@
 import { dayOf, isWithin, type DayRange, type DayValue } from './days';
-import { isHealthMetric, metricValue, type Metric } from './metrics';
-import type { EntryValues } from './model';
+import { isHealthMetric, METRICS, metricValue, type Metric } from './metrics';
+import type { EntryValues, Profile } from './model';
 import { FIXED_PERIODS, grainOf, PERIODS, rangeOf, shifted, type Period, type Timeframe } from './periods';
 import { mapReadings, type Readings } from './readings';
 import { buildSeries, dailyAverage, type Average, type Calendar, type Point, type Series } from './series';
@@ -36,6 +36,8 @@ export interface ProgressModel {
   summary: Summary | null;
   companion: Companion | null;
   stops: Stop[];
+  /** In the metric's own terms, for one that comes from the weight. */
+  goal: number | null;
 }
 
 export interface ProgressSource {
@@ -51,7 +53,7 @@ export interface ProgressSource {
 /** All that Progress shows for a metric over a range of days. */
 export function modelProgress(
   { metric, frame, readings, noted = [], beside }: ProgressSource,
-  heightCm: number,
+  { heightCm, goal }: Pick<Profile, 'heightCm' | 'goal'>,
   calendar: Calendar,
 ): ProgressModel {
   const { today } = calendar;
@@ -86,6 +88,7 @@ export function modelProgress(
     newest: newest && isWithin(newest.day, range) ? newest : null,
     summary: summarize(series.points),
     companion: companion ?? null,
+    goal: goal && METRICS[metric].field === 'weightKg' ? metricValue(metric, goal.weightKg, heightCm) : null,
   };
 }
 

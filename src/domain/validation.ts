@@ -34,13 +34,17 @@ export interface EntryProblems {
   entry?: 'empty';
 }
 
+export function checkMoment(moment: Date, now: Date): EntryProblems['takenAt'] {
+  if (Number.isNaN(moment.getTime())) return 'noDate';
+  if (moment > now) return 'future';
+  return moment.getFullYear() < FIRST_YEAR ? 'tooOld' : undefined;
+}
+
 /** The rules for an entry, whether typed or imported. A valid one gives no keys. */
 export function checkEntry(entry: EntryValues, now: Date): EntryProblems {
   const problems: EntryProblems = {};
-  const takenAt = new Date(entry.takenAt);
-  if (Number.isNaN(takenAt.getTime())) problems.takenAt = 'noDate';
-  else if (takenAt > now) problems.takenAt = 'future';
-  else if (takenAt.getFullYear() < FIRST_YEAR) problems.takenAt = 'tooOld';
+  const takenAt = checkMoment(new Date(entry.takenAt), now);
+  if (takenAt) problems.takenAt = takenAt;
   for (const field of BODY_FIELDS) {
     const value = entry[field];
     if (value === null || withinLimits(field, value)) continue;

@@ -33,8 +33,16 @@ function nearestEdge(band: Bounds, { min, max }: Bounds): number {
   return min + max < band.min + band.max ? band.min : band.max;
 }
 
-/** Bars start at zero. A line's axis fits what is drawn, and is never so tight that noise looks like a cliff. */
-export function valueAxis(metric: Metric, points: readonly Point[], unit: Unit): ValueAxis {
+/**
+ * Bars start at zero. A line's axis fits what is drawn, and is never so tight that noise looks like a cliff. It takes
+ * in a goal unless that would leave the rest under half its height.
+ */
+export function valueAxis(
+  metric: Metric,
+  points: readonly Point[],
+  unit: Unit,
+  goal: number | null = null,
+): ValueAxis {
   const { healthyBand } = METRICS[metric];
   const finest = 10 ** -decimalsOf(unit);
   const values = points.map((point) => toUnit(point.value, unit));
@@ -43,7 +51,10 @@ export function valueAxis(metric: Metric, points: readonly Point[], unit: Unit):
   }
   values.push(...points.map((point) => toUnit(point.trend ?? point.value, unit)));
   if (healthyBand) values.push(nearestEdge(healthyBand, boundsOf(values)));
-  const { min, max } = boundsOf(values);
+  const drawn = boundsOf(values);
+  const wider = boundsOf([...values, goal === null ? drawn.min : toUnit(goal, unit)]);
+  const { min, max } =
+    wider.max - wider.min <= 2 * Math.max(drawn.max - drawn.min, finest * 10) ? wider : drawn;
   const margin = Math.max((max - min) * MARGIN, (finest * 10 - (max - min)) / 2);
   return withRoundTicks({ min: Math.max(0, min - margin), max: max + margin }, unit);
 }

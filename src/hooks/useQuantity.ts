@@ -28,16 +28,16 @@ export interface Measure extends Quantity {
   explain(problem: ValueProblem): string;
 }
 
-/** Shows, parses and limits a stored field, in the user's unit unless one is given. */
-export function useMeasure(field: Limited, given?: Unit): Measure {
+/** Shows, parses and limits a stored field, in the user's unit and by its own name unless others are given. */
+export function useMeasure(field: Limited, given: { unit?: Unit; name?: string } = {}): Measure {
   const locale = useLocale();
   const { t } = locale;
   const profile = useProfileIfAny();
   const kind = MEASURES[field];
-  const unit = given ?? (profile ? unitsOf(profile) : SYSTEM_UNITS.metric)[kind];
+  const unit = given.unit ?? (profile ? unitsOf(profile) : SYSTEM_UNITS.metric)[kind];
   const quantity = createQuantity(unit, locale, kind === 'height');
   const limits = shownLimits(field, unit);
-  const name = t(`measures.${kind}.name`);
+  const name = given.name ?? t(`measures.${kind}.name`);
 
   return {
     ...quantity,

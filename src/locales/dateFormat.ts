@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import type { DateStyle } from '@/domain/dateAxis';
-import { dayOf, firstOfMonth, noonOf, type Day, type DayRange } from '@/domain/days';
+import { dayOf, firstOfMonth, noonOf, yearOf, type Day, type DayRange } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 
 import type { Conventions } from './conventions';
@@ -17,6 +17,8 @@ export interface DateFormat extends Record<DateStyle, (day: Day) => string> {
   dateRange(range: DayRange): string;
   /** January 2027 */
   monthHeading(day: Day): string;
+  /** February, with the year if it is not this one. */
+  comingMonth(day: Day): string;
   time(instant: Instant): string;
   /** Today, 07:12 */
   moment(instant: Instant): string;
@@ -53,6 +55,8 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
     time,
     monthYear: as(t('dates.monthYear')),
     monthHeading: as(t('dates.monthHeading')),
+    comingMonth: (day) =>
+      as(t(yearOf(day) === yearOf(today) ? 'dates.monthName' : 'dates.monthHeading'))(day),
     weekdayDate,
     dateRange({ from, to }) {
       const withYear = !isRecent(from);

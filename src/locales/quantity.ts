@@ -28,6 +28,8 @@ export interface Quantity {
   parts(value: number): Part[];
   /** 74.4 kg, or 5 ft 9 in */
   text(value: number): string;
+  /** Without a unit that goes without saying: 74.4, or 5 ft 9 in */
+  brief(value: number): string;
   /** For an axis or a ruler: 74, or 5 ft 9 in */
   tick(value: number): string;
   changeParts(from: number, to: number): Part[];
@@ -51,8 +53,7 @@ export function joinParts(parts: readonly Part[]): string {
 /** A tick of an axis, with a decimal if any of the others needs one. */
 export function tickLabel(tick: number, { ticks }: ValueAxis, quantity: Quantity): string {
   const value = fromUnit(tick, quantity.unit);
-  const [first, second] = quantity.parts(value);
-  return !first || second || ticks.every(Number.isInteger) ? quantity.tick(value) : first.value;
+  return ticks.every(Number.isInteger) ? quantity.tick(value) : quantity.brief(value);
 }
 
 /** `trimmed` leaves out a decimal that is zero. */
@@ -69,6 +70,7 @@ export function createQuantity(
       symbol: symbolOf(part.unit),
     }));
   const text = (stored: number): string => joinParts(parts(stored));
+  const brief = (stored: number): string => (minor ? text(stored) : (parts(stored)[0]?.value ?? ''));
   const difference = (value: string): Part[] => [{ value, symbol: symbolOf(minor?.unit ?? unit) }];
   const changeParts = (from: number, to: number): Part[] =>
     difference(format.signed(shownChange(from, to, unit), decimalsOf(unit)));
@@ -78,12 +80,13 @@ export function createQuantity(
     symbols: parts(0).map(({ symbol }) => symbol),
     parts: (stored) => parts(stored),
     text,
+    brief,
     tick: (stored) => (minor ? joinParts(parts(stored, true)) : format.short(shown(stored, unit))),
     changeParts,
     change: (from, to) => joinParts(changeParts(from, to)),
     distance: (from, to) =>
       difference(format.number(Math.abs(shownChange(from, to, unit)), decimalsOf(unit))),
     rate: (change) => joinParts(difference(format.signed(toUnit(change, unit), 2))),
-    range: ({ min, max }) => (minor ? `${text(min)} – ${text(max)}` : `${parts(min)[0]?.value}–${text(max)}`),
+    range: ({ min, max }) => (minor ? `${text(min)} – ${text(max)}` : `${brief(min)}–${text(max)}`),
   };
 }

@@ -16,6 +16,7 @@ import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
 import { DayScreen } from '@/screens/DayScreen';
 import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
+import { GoalScreen } from '@/screens/GoalScreen';
 import { HeightScreen } from '@/screens/HeightScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { MonthScreen } from '@/screens/MonthScreen';
@@ -82,6 +83,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Height" component={HeightScreen} options={modal} />
             <Stack.Screen name="Month" component={MonthScreen} options={modal} />
             <Stack.Screen name="Day" component={DayScreen} />
+            <Stack.Screen name="Goal" component={GoalScreen} options={modal} />
             <Stack.Screen name="Units" component={UnitsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />

@@ -18,6 +18,7 @@ export type StackRoutes = {
   Editor: EditorParams;
   Month: MonthParams;
   Day: { day: Day };
+  Goal: undefined;
   Units: undefined;
   Height: undefined;
   Import: undefined;

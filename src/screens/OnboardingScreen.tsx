@@ -17,7 +17,7 @@ export function OnboardingScreen(): ReactElement {
   const link = useHealthLink();
   const [system, setSystem] = useState(useLocale().regionalUnits);
   const form = useAmountForm(
-    useMeasure('heightCm', SYSTEM_UNITS[system].height),
+    useMeasure('heightCm', { unit: SYSTEM_UNITS[system].height }),
     null,
     t('measures.height.missing'),
   );

@@ -57,6 +57,11 @@ async function firstRun(app, stop) {
 async function everyday(app, stop) {
   await app.openDemo();
   await stop('today', '8,000');
+  await app.press('Goal');
+  await app.field('Goal weight').fill('80');
+  await stop('goal', 'Trend now');
+  await app.press('Cancel');
+  await app.answer('Discard');
   await app.press('About BMI');
   await stop('about-bmi', 'The bands are for adults');
   await app.press('Back');

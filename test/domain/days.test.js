@@ -11,11 +11,15 @@ const valuesOn = (values) =>
   Object.entries(values).map(([date, value]) => ({ day: fromIsoDate(date), value }));
 const periodRange = (period, today) => rangeOf({ period }, today);
 const modelOf = (metric, days, frame, calendar) =>
-  modelProgress({ metric, frame, readings: { days, newest: days.at(-1) } }, 175, {
-    today: TODAY,
-    firstWeekday: 1,
-    ...calendar,
-  });
+  modelProgress(
+    { metric, frame, readings: { days, newest: days.at(-1) } },
+    { heightCm: 175 },
+    {
+      today: TODAY,
+      firstWeekday: 1,
+      ...calendar,
+    },
+  );
 const buildSeries = (metric, days, period, calendar) => modelOf(metric, days, { period }, calendar).series;
 const seriesOf = (metric, values, period, firstWeekday = 1) =>
   buildSeries(metric, valuesOn(values), period, { firstWeekday });

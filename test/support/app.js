@@ -114,13 +114,13 @@ export function pickFile(content, name = 'weights.csv') {
   return press(/^(Import measurements|Choose another)/);
 }
 
-export async function pickMoment(date) {
+export async function pickMoment(date, name = 'Date') {
   if (Platform.OS === 'ios') {
-    fireEvent(screen.getByLabelText('Date and time'), 'valueChange', {}, date);
+    fireEvent(screen.getByLabelText(starting(name)), 'valueChange', {}, date);
     return;
   }
   DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
-  await press('Date, ');
+  await press(`${name}, `);
 }
 
 export const nudgeRuler = (actionName) =>

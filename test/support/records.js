@@ -9,6 +9,7 @@ export const profile = (changes) => ({
   heightCm: 175,
   unitSystem: 'metric',
   ownUnits: {},
+  goal: null,
   theme: 'system',
   healthConnected: false,
   disclaimerAcceptedAt: LONG_AGO,

@@ -6,15 +6,15 @@ import { Spread } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { dayOf } from '@/domain/days';
 
-import type { TextField } from './fields';
+import type { DateTimeProps } from './fields';
 
-export function DateTimeField({ field }: { field: TextField }): ReactElement {
+export function DateTimeField({ label, mode, field }: DateTimeProps): ReactElement {
   const { t, format, clock24 } = useLocale();
   const titles = { date: format.pastDate(dayOf(field.text)), time: format.time(field.text) };
 
-  function pick(mode: 'date' | 'time'): void {
+  function pick(part: 'date' | 'time'): void {
     DateTimePickerAndroid.open({
-      mode,
+      mode: part,
       value: new Date(field.text),
       is24Hour: clock24,
       maximumDate: new Date(),
@@ -24,12 +24,12 @@ export function DateTimeField({ field }: { field: TextField }): ReactElement {
 
   return (
     <Spread>
-      {(['date', 'time'] as const).map((mode) => (
+      {(mode === 'datetime' ? (['date', 'time'] as const) : [mode]).map((part) => (
         <PillButton
-          key={mode}
-          label={`${t(`editor.${mode}`)}, ${titles[mode]}`}
-          title={titles[mode]}
-          onPress={() => pick(mode)}
+          key={part}
+          label={`${part === mode ? label : t(`editor.${part}`)}, ${titles[part]}`}
+          title={titles[part]}
+          onPress={() => pick(part)}
         />
       ))}
     </Spread>

@@ -1,20 +1,18 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { TINTS } from '@/theme/palette';
 
-import type { TextField } from './fields';
+import type { DateTimeProps } from './fields';
 
 /** The iOS field; Android and the browser have twins. */
-export function DateTimeField({ field }: { field: TextField }): ReactElement {
-  const { t } = useLocale();
+export function DateTimeField({ label, mode, field }: DateTimeProps): ReactElement {
   const palette = usePalette();
   return (
     <DateTimePicker
-      accessibilityLabel={t('editor.dateTime')}
-      mode="datetime"
+      accessibilityLabel={label}
+      mode={mode}
       display="compact"
       themeVariant={palette.scheme}
       accentColor={TINTS.indigo}

@@ -68,7 +68,7 @@ export function DetailsCard({ form, place, onSubmit }: Props): ReactElement {
       </InSight>
       <InSight cue={takenAt.cue}>
         <Row lead={<IconDisc icon="calendar" tint="blue" />} title={t('editor.dateTime')}>
-          <DateTimeField field={takenAt} />
+          <DateTimeField label={t('editor.dateTime')} mode="datetime" field={takenAt} />
         </Row>
         <InlineError message={takenAt.error} />
       </InSight>

@@ -12,7 +12,7 @@ import type { AmountField } from './fields';
 import { RulerCard } from './RulerCard';
 
 /** Where the ruler rests before there is any weight. */
-const FIRST_RESTING_KG = 70;
+export const FIRST_RESTING_KG = 70;
 
 interface Props {
   field: AmountField;

@@ -5,7 +5,7 @@ interface Field {
   error?: string;
   /** New each time that Save stops at this field. */
   cue?: object;
-  onLeave(): void;
+  onLeave?(): void;
 }
 
 export interface TextField extends Field {
@@ -19,4 +19,11 @@ export interface AmountField extends Field {
   /** What would be stored, while it is valid. */
   value: number | null;
   onChange(draft: AmountDraft): void;
+}
+
+export interface DateTimeProps {
+  label: string;
+  mode: 'datetime' | 'date' | 'time';
+  /** Its text is an instant, or empty while a typed one is incomplete. */
+  field: TextField;
 }

@@ -5,7 +5,10 @@ import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { waistToHeight } from '@/domain/bmi';
 import { METRICS } from '@/domain/metrics';
+import { paceOf } from '@/domain/rate';
+import { useOverview } from '@/hooks/data/readings';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
+import { usePaceText } from '@/hooks/usePaceText';
 
 import { Fact } from './Fact';
 import type { Progress } from './useProgress';
@@ -15,11 +18,13 @@ export function BodyFacts({
 }: {
   progress: Progress;
 }): ReactElement {
-  const { t, format } = useLocale();
+  const { t, format, today } = useLocale();
   const { heightCm } = useProfile();
   const healthy = useHealthyRange();
   const trend = series.points.at(-1)?.trend;
-  const { extra } = METRICS[metric];
+  const { extra, field } = METRICS[metric];
+  const overview = useOverview().data;
+  const pace = usePaceText(metric, paceOf((field && overview?.[field].days) ?? [], today));
   const { rate } = series;
   return (
     <RowGroup>
@@ -33,6 +38,7 @@ export function BodyFacts({
       )}
       <Fact
         title={t('progress.rate')}
+        caption={t('progress.thisPeriod')}
         value={
           typeof rate === 'string'
             ? null
@@ -40,6 +46,7 @@ export function BodyFacts({
         }
         absence={typeof rate === 'string' ? t(`progress.noRate.${rate}`) : undefined}
       />
+      {pace ? <Fact title={t('progress.pace')} caption={t('progress.lastFourWeeks')} value={pace} /> : null}
     </RowGroup>
   );
 }

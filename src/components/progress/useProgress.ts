@@ -35,7 +35,7 @@ interface ProgressState {
 const absenceOf = (state: ReadingsState): Absence | null => (typeof state === 'string' ? state : null);
 
 export function useProgress(metric: Metric, frame: Timeframe): ProgressState {
-  const { heightCm } = useProfile();
+  const profile = useProfile();
   const calendar = useLocale();
   const { today } = calendar;
   const fromStore = isHealthMetric(metric);
@@ -65,12 +65,12 @@ export function useProgress(metric: Metric, frame: Timeframe): ProgressState {
       ? { ...stored, beside: companion && { metric: companion, days: readings.days } }
       : { metric, frame: shownFrame, readings };
     return {
-      ...modelProgress(source, heightCm, calendar),
+      ...modelProgress(source, profile, calendar),
       quantity,
       absence: stored ? null : absenceOf(state),
       companionAbsence: absenceOf(state),
     };
-  }, [calendar, companion, heightCm, metric, quantity, shownFrame, state, stored]);
+  }, [calendar, companion, metric, profile, quantity, shownFrame, state, stored]);
 
   return {
     progress,

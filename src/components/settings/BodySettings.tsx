@@ -10,14 +10,15 @@ import { UNIT_SYSTEMS } from '@/domain/model';
 import { UNIT_KINDS, unitsOf } from '@/domain/unitChoice';
 import { useChangeSetting } from '@/hooks/data/profile';
 import { useStacked } from '@/hooks/useFontScale';
-import { useMeasure } from '@/hooks/useQuantity';
+import { useMeasure, useQuantity } from '@/hooks/useQuantity';
 
 export function BodySettings(): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
   const height = useMeasure('heightCm');
   const profile = useProfile();
-  const { heightCm, unitSystem } = profile;
+  const { heightCm, unitSystem, goal } = profile;
+  const weight = useQuantity('weight');
   const change = useChangeSetting();
   const stacked = useStacked();
   return (
@@ -43,6 +44,12 @@ export function BodySettings(): ReactElement {
         title={height.name}
         value={height.text(heightCm)}
         onPress={() => navigation.navigate('Height')}
+      />
+      <RowButton
+        lead={<IconTile name="flag" />}
+        title={t('goal.title')}
+        value={goal ? weight.text(goal.weightKg) : t('common.none')}
+        onPress={() => navigation.navigate('Goal')}
       />
     </RowGroup>
   );

@@ -16,7 +16,7 @@ interface Props {
   onPress: () => void;
 }
 
-type Kind = 'primary' | 'secondary' | 'plain' | 'destructive';
+type Kind = 'primary' | 'secondary' | 'plain' | 'quietDanger' | 'destructive';
 
 /** A disabled button's label says why it is disabled. */
 export function Button({
@@ -31,6 +31,7 @@ export function Button({
     primary: { fill: palette.ink, text: palette.onInk },
     secondary: { fill: palette.fill, text: palette.ink },
     plain: { fill: undefined, text: palette.ink },
+    quietDanger: { fill: undefined, text: palette.danger },
     destructive: DESTRUCTIVE,
     disabled: { fill: palette.fill, text: palette.muted },
   }[disabled ? 'disabled' : kind];

@@ -54,7 +54,15 @@ export function useCreateProfile(): (first: FirstProfile) => Promise<void> {
     const now = new Date().toISOString();
     return change(
       (stored) =>
-        stored ?? { ...first, id: 'me', ownUnits: {}, theme: 'system', createdAt: now, updatedAt: now },
+        stored ?? {
+          ...first,
+          id: 'me',
+          ownUnits: {},
+          goal: null,
+          theme: 'system',
+          createdAt: now,
+          updatedAt: now,
+        },
     );
   };
 }

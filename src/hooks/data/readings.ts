@@ -3,7 +3,8 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tan
 
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { dayOf, isWithin, lastDays, type Day, type DayRange, type DayValue } from '@/domain/days';
+import { dayOf, isWithin, lastDays, noonOf, type Day, type DayRange, type DayValue } from '@/domain/days';
+import { cursorAfter } from '@/domain/entryOrder';
 import { METRICS, type Metric } from '@/domain/metrics';
 import type { BodyField } from '@/domain/model';
 import { grainOf, rangeOf, slotsOf, type Timeframe } from '@/domain/periods';
@@ -12,7 +13,7 @@ import { NO_READINGS, readingOf, type Readings } from '@/domain/readings';
 import { mean, trendLine, trendOn, trendReach } from '@/domain/trend';
 import type { EntryFilter, Repository } from '@/services/database/repository';
 
-import { ENTRIES } from './entries';
+import { ENTRIES, readNeighbour } from './entries';
 
 const SPARKLINE_DAYS = 30;
 const CHANGE_SPANS = { week: 7, month: 30, quarter: 90, year: 365 } as const;
@@ -111,6 +112,27 @@ async function readTrendOn(
   today: Day,
 ): Promise<number | null> {
   return trendOn(await repository.dailyMeans(field, trendReach({ from: day, to: day }, today)), day);
+}
+
+/** The weight's trend on a day among the weights, or else at the nearest one. Null before the first. */
+export async function readStartWeight(repository: Repository, day: Day, today: Day): Promise<number | null> {
+  const noon = cursorAfter(noonOf(day).toISOString());
+  const around = await Promise.all(
+    (['before', 'after'] as const).map((side) => readNeighbour(repository, 'weightKg', side, noon)),
+  );
+  const [nearest, other] = around
+    .flatMap((entry) => (entry ? dayOf(entry.takenAt) : []))
+    .sort((a, b) => Math.abs(a - day) - Math.abs(b - day));
+  if (nearest === undefined) return null;
+  const between = other === undefined ? null : await readTrendOn(repository, 'weightKg', day, today);
+  return between ?? readTrendOn(repository, 'weightKg', nearest, today);
+}
+
+export function useStartWeight(day: Day | undefined): number | null | undefined {
+  return useReading(
+    ['start', day],
+    day === undefined ? undefined : (repository, today) => readStartWeight(repository, day, today),
+  ).data;
 }
 
 interface TrendChanges {

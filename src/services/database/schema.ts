@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm/sql';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ThemeChoice, Units, UnitSystem } from '@/domain/model';
+import type { Goal, ThemeChoice, Units, UnitSystem } from '@/domain/model';
 
 export const profile = sqliteTable('profile', {
   id: text().$type<'me'>().primaryKey(),
   heightCm: real().notNull(),
   unitSystem: text().$type<UnitSystem>().notNull(),
   ownUnits: text({ mode: 'json' }).$type<Partial<Units>>().notNull().default({}),
+  goal: text({ mode: 'json' }).$type<Goal>(),
   theme: text().$type<ThemeChoice>().notNull(),
   disclaimerAcceptedAt: text().notNull(),
   healthConnected: integer({ mode: 'boolean' }).notNull(),

@@ -11,6 +11,7 @@ import { tickLabel, type Quantity } from '@/locales/quantity';
 import { FONTS } from '@/theme/type';
 
 import type { Progress } from '../useProgress';
+import { GoalMark } from './GoalMark';
 import { CHARACTER_WIDTH, COMPANION_PLOT, LABEL_GAP, NOTES_AT } from './layout';
 
 interface Props {
@@ -64,6 +65,9 @@ export function Axes({ progress, plot, below, width, height, fontSize }: Props):
         />
       )}
       {plot.axis.ticks.map((tick) => gridLine(plot.y(tick), tickLabel(tick, plot.axis, quantity)))}
+      {progress.goal !== null && (
+        <GoalMark progress={progress} goal={progress.goal} plot={plot} fontSize={fontSize} />
+      )}
       {stops.map(
         ({ at, note }) =>
           note && (

@@ -35,7 +35,7 @@ interface Props {
 }
 
 export function Chart({ progress, summary, onZoom }: Props): ReactElement {
-  const { metric, series, quantity, companion } = progress;
+  const { metric, series, quantity, companion, goal } = progress;
   const besideIn = useQuantity(companion?.metric ?? metric);
   const openDay = useOpenDay();
   const { t, format, today } = useLocale();
@@ -44,7 +44,7 @@ export function Chart({ progress, summary, onZoom }: Props): ReactElement {
   const fontSize = SIZES.caption.fontSize * Math.min(useFontScale(), 1.25);
 
   const [plot, below] = useMemo(() => {
-    const axis = valueAxis(metric, series.points, quantity.unit);
+    const axis = valueAxis(metric, series.points, quantity.unit, goal);
     // Spaces and units are narrower than digits.
     const characters = Math.max(
       3,
@@ -61,7 +61,7 @@ export function Chart({ progress, summary, onZoom }: Props): ReactElement {
         quantity: besideIn,
       },
     ];
-  }, [besideIn, companion, fontSize, metric, quantity, series, width]);
+  }, [besideIn, companion, fontSize, goal, metric, quantity, series, width]);
 
   function open({ from, to }: Stop): void {
     if (series.grain === 'day') openDay(from);

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/components/ui/Amount';
+import { Card, Divider } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLocale } from '@/context/locale';
+import type { Standing } from '@/domain/goal';
+import { useQuantity } from '@/hooks/useQuantity';
+import { TOUCH_TARGET } from '@/theme/layout';
+
+import { StandingHead } from './StandingHead';
+
+/** Stands in the goal's place while there is none. */
+export function TrendCard({ standing }: { standing: Standing }): ReactElement {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const weight = useQuantity('weight');
+  return (
+    <Card style={styles.card}>
+      <View accessible>
+        <StandingHead title={t('progress.trend')} icon="analytics" standing={standing}>
+          <Amount size="heading" parts={weight.parts(standing.trendKg)} />
+        </StandingHead>
+      </View>
+      <Divider />
+      <Touchable label={t('goal.set')} onPress={() => navigation.navigate('Goal')} style={styles.offer}>
+        <Text size="small" tone="muted" style={styles.grow}>
+          {t('goal.set')}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone="muted" />
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14, paddingBottom: 2 },
+  offer: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
+  grow: { flex: 1 },
+});
