@@ -126,7 +126,10 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
-            { regex: '^(?!\\.|date-fns/|papaparse$)', message: 'The domain is pure: no React and no I/O.' },
+            {
+              regex: '^(?!\\.|date-fns/|(papaparse|fflate|read-excel-file/universal)$)',
+              message: 'The domain is pure: no React and no I/O.',
+            },
           ],
         },
       ],

@@ -12,3 +12,5 @@ export function* forEachSliced<Item>(
     yield;
   }
 }
+
+export type JobRunner = <Result>(job: Job<Result>) => Promise<Result>;

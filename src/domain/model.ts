@@ -46,8 +46,15 @@ export interface EntryValues {
   note: string | null;
 }
 
-export interface Measurement extends EntryValues {
+export interface ImportedValues extends EntryValues {
+  /** Tells the row that it came from again, after an edit or in another time zone. Null for a typed entry. */
+  importKey: string | null;
+}
+
+export interface Measurement extends ImportedValues {
   id: string;
+  /** Undoing the last import removes it, unless it has been edited since. */
+  inLastImport: boolean;
   createdAt: Instant;
   updatedAt: Instant;
 }

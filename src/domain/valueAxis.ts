@@ -39,7 +39,7 @@ function nearestEdge(band: Bounds, { min, max }: Bounds): number {
  */
 export function valueAxis(
   metric: Metric,
-  points: readonly Point[],
+  points: readonly Pick<Point, 'value' | 'trend'>[],
   unit: Unit,
   goal: number | null = null,
 ): ValueAxis {

@@ -19,7 +19,7 @@ interface Save<Args extends unknown[]> extends Action<Args> {
  */
 export function useSave<Args extends unknown[]>(
   store: (...args: Args) => Promise<string | null>,
-  { unsaved = false, failure }: { unsaved?: boolean; failure?: string },
+  { unsaved = false, failure, undo }: { unsaved?: boolean; failure?: string; undo?: () => void },
 ): Save<Args> {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -40,7 +40,8 @@ export function useSave<Args extends unknown[]>(
     const done = !left.current && (await store(...args));
     if (!done) return;
     haptics.saved();
-    toast.done(done);
+    if (undo) toast.offer({ kind: 'success', message: done, label: t('common.undo'), run: undo });
+    else toast.done(done);
     leave();
   }, failure);
   return { ...action, leave };

@@ -14,7 +14,7 @@ export interface DateFormat extends Record<DateStyle, (day: Day) => string> {
   fullDate(day: Day): string;
   /** 7 Jan, with the year once that could be in doubt. */
   pastDate(day: Day): string;
-  dateRange(range: DayRange): string;
+  dateRange(range: DayRange, withYear?: boolean): string;
   /** January 2027 */
   monthHeading(day: Day): string;
   /** February, with the year if it is not this one. */
@@ -58,13 +58,12 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
     comingMonth: (day) =>
       as(t(yearOf(day) === yearOf(today) ? 'dates.monthName' : 'dates.monthHeading'))(day),
     weekdayDate,
-    dateRange({ from, to }) {
-      const withYear = !isRecent(from);
+    dateRange({ from, to }, withYear = !isRecent(from)) {
       const last = withYear ? fullDate(to) : date(to);
       if (from === to) return last;
       if (firstOfMonth(from) === firstOfMonth(to))
         return as((withYear ? order.daysOfYear : order.days).replace('#', as('d')(from)))(to);
-      return `${year(from) === year(to) ? date(from) : pastDate(from)} – ${last}`;
+      return `${withYear && year(from) !== year(to) ? fullDate(from) : date(from)} – ${last}`;
     },
     moment: (instant) =>
       t('dates.moment', {

@@ -32,8 +32,10 @@ async function firstRun(app, stop) {
   await stop('import-questions', 'How are the dates written?');
   await app.choose('kg');
   await app.choose('Day first');
-  await app.text('Line 4').scrollIntoViewIfNeeded();
+  await app.text('Line 4 · 815').scrollIntoViewIfNeeded();
   await stop('import-preview');
+  await app.press('Weight unit');
+  await stop('import-read-as', 'lb');
   await app.press('Import 2 entries');
   await app.tab('Settings');
   await app.press('Connect health data');

@@ -7,6 +7,7 @@ import { FileRefusal } from '@/domain/transfer/fileProblem';
 import { checkEntry, cleanNote } from '@/domain/validation';
 
 import { NOW, readFile } from '../support/importing';
+import { KINDS } from '../support/importKinds';
 import { inEveryZone } from '../support/zones';
 
 const AWKWARD = [
@@ -55,47 +56,59 @@ const entry = fc
   .filter(({ weightKg, waistCm }) => weightKg !== null || waistCm !== null);
 
 inEveryZone((zone) => {
-  test('an export imports to the same times, values and notes in another zone, and only once', () => {
-    fc.assert(
-      fc.property(fc.array(entry, { minLength: 1 }), (unsorted) => {
+  test('an export imports to the same times, values and notes in another zone, and only once', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(entry, { minLength: 1 }), async (unsorted) => {
         const entries = unsorted.toSorted((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
         setTimeZone(zone);
         const file = CSV_HEADER + csvLines(entries);
         setTimeZone('Asia/Tokyo');
-        expect(readFile(file)).toMatchObject({ asks: [], skipped: [], entries });
-        expect(readFile(file, { stored: entries }).entries).toEqual([]);
+        expect(await readFile(file)).toMatchObject({ asks: [], listed: [], entries });
+        expect((await readFile(file, { stored: entries })).entries).toEqual([]);
       }),
     );
   });
 });
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the note %s is no formula in a spreadsheet', (note) => {
+test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the note %s is no formula in a spreadsheet', async (note) => {
   expect(csvLines([{ takenAt: NOW.toISOString(), weightKg: 70, waistCm: null, note }])).toContain(
     `,"'${note}"`,
   );
 });
 
-test('a damaged file is refused by name, or gives valid entries alone', () => {
+test('a damaged file is refused by name, or gives valid entries alone and accounts for every row', async () => {
   const samples = readdirSync('test/fixtures/imports').map((name) =>
     readFileSync(`test/fixtures/imports/${name}`, 'utf8'),
   );
   const damage = fc.array(fc.tuple(fc.nat(200), fc.nat(6), text), { maxLength: 4 });
   let imported = 0;
-  fc.assert(
-    fc.property(fc.constantFrom(...samples), damage, (sample, cuts) => {
-      const file = cuts.reduce(
-        (whole, [at, length, insert]) => whole.slice(0, at) + insert + whole.slice(at + length),
-        sample,
-      );
-      let entries = [];
-      try {
-        ({ entries } = readFile(file, { answers: { weightKg: 'kg', waistCm: 'cm' } }));
-      } catch (error) {
-        expect(error).toBeInstanceOf(FileRefusal);
-      }
-      for (const row of entries) expect(checkEntry(row, NOW)).toEqual({});
-      imported += entries.length;
-    }),
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(
+        ...samples,
+        ...KINDS.filter(({ twoInARow }) => !twoInARow).map(({ text: file }) => file),
+      ),
+      damage,
+      async (sample, cuts) => {
+        const file = cuts.reduce(
+          (whole, [at, length, insert]) => whole.slice(0, at) + insert + whole.slice(at + length),
+          sample,
+        );
+        const result = await readFile(file).catch((error) => void expect(error).toBeInstanceOf(FileRefusal));
+        if (!result) return;
+        const { entries, same, differs, wordRows, withoutValue, listed, rows } = result;
+        expect(
+          entries.length +
+            same +
+            differs +
+            wordRows +
+            withoutValue +
+            listed.filter(({ partly }) => !partly).length,
+        ).toBe(rows);
+        for (const row of entries) expect(checkEntry(row, NOW)).toEqual({});
+        imported += entries.length;
+      },
+    ),
     { numRuns: 3000 },
   );
   expect(imported).toBeGreaterThan(1000);

@@ -4,6 +4,7 @@ import { parse } from 'papaparse';
 import { answer, choose, controls, launch, pickFile, press, rows, settle, tab } from '../support/app';
 import { filesInApp, phone, savedFiles } from '../support/mocks/fileSystem';
 import { daysAgo } from '../support/records';
+import { workbook } from '../support/workbook';
 
 async function openEmptyHistory() {
   const app = await launch();
@@ -64,7 +65,7 @@ test('import asks what the file leaves open, previews, stores, and adds nothing 
     await choose('Day first');
   };
   await preview();
-  for (const text of ['2 – 4 Mar 2026', '81.5 kg', 'Line 4', 'Weight must be in the range 20–400 kg.'])
+  for (const text of ['2 – 4 Mar 2026', 'Line 4 · 815', 'Weight must be in the range 20–400 kg.'])
     expect(text).toBeShown();
   await press('Import 2 entries');
   expect(rows()).toEqual([
@@ -91,10 +92,10 @@ test('a failed import says so and can be tried again', async () => {
 
 test('a file that is too large is refused unread, and another can be chosen', async () => {
   await openEmptyHistory();
-  await pickFile(Buffer.alloc(21 * 1024 * 1024));
+  await pickFile(Buffer.alloc(101 * 1024 * 1024));
   expect(phone.read).toEqual([]);
-  expect(/larger than 20 MB/).toBeShown();
-  await pickFile([0x50, 0x4b, 3, 4, 0xff, 0xfe]);
+  expect(/larger than 100 MB/).toBeShown();
+  await pickFile([0xff, 0xfe, 0x44]);
   expect(/not a UTF-8 text file/).toBeShown();
 });
 
@@ -137,4 +138,40 @@ test('cancelling the file picker leaves the screen as it was', async () => {
   await press('Import measurements');
   expect('No entries yet.').toBeShown();
   expect(/could not/).not.toBeShown();
+});
+
+test('a workbook asks for its sheet, and Read as changes a column and names those not used', async () => {
+  await openEmptyHistory();
+  const sheet = (kg) => [
+    ['Date', 'Weight (kg)', 'Scale two'],
+    ...[4, 5].map((day) => [new Date(Date.UTC(2026, 4, day)), kg + day / 10, kg + day / 5]),
+  ];
+  await pickFile(workbook({ Mine: sheet(68), Other: sheet(90) }), 'weights.xlsx');
+  await choose('Mine');
+  expect('Not used: Scale two').toBeShown();
+  await press('Weight column');
+  await choose('Scale two');
+  await choose('kg');
+  await press('Import 2 entries');
+  expect(rows()[0]).toMatch(/^Tue 5 May 2026, 12:00, 69.0 kg/);
+});
+
+test('an import is undone from its toast, or after a restart from Settings, which keeps what was edited', async () => {
+  const { repository, relaunch } = await openEmptyHistory();
+  const bringIn = () =>
+    pickFile('Date,kg\n2027-01-04,70\n2027-01-05,70\n2027-01-06,70').then(() => press('Import 3'));
+  await bringIn();
+  await press('Undo');
+  expect('3 entries removed.').toBeShown();
+  await bringIn();
+  await press('Yesterday');
+  await press('Clear weight').then(() => press('Same as last'));
+  await press('Save');
+  await settle(8000);
+  await relaunch();
+  await tab('Settings');
+  await press('Undo last import');
+  await answer('Undo last import');
+  expect('2 entries removed. 1 that you edited was kept.').toBeShown();
+  expect([await repository.countMeasurements(), controls('button', 'Undo')]).toEqual([1, []]);
 });

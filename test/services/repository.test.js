@@ -107,6 +107,18 @@ describe.each([
     expect(await repository.countMeasurements({ search })).toBe(found.length);
   });
 
+  test('undoing removes the last import alone, once, and keeps what was edited', async () => {
+    const imported = [1, 2, 3].map((age) => daysAgo(age, 70 + age, { inLastImport: true }));
+    await repository.addMeasurements([imported.slice(0, 1)]);
+    await repository.addMeasurements([imported.slice(1)]);
+    await repository.updateMeasurement(imported[2].id, { note: 'mine', updatedAt: '2027' });
+    expect([await repository.undoImport(), await repository.undoImport()]).toEqual([
+      { removed: 1, kept: 1 },
+      { removed: 0, kept: 0 },
+    ]);
+    expect(await weights()).toEqual([71, 73]);
+  });
+
   test('clears both tables', async () => {
     await repository.saveProfile(profile());
     await repository.saveMeasurement(daysAgo(0, 70));

@@ -8,17 +8,19 @@ export function createMemoryRepository() {
   let profile = null;
   let entries = new Map();
 
-  const list = ({ having, search, days, before, after, ids, limit = Infinity } = {}) =>
+  const list = ({ having, search, days, before, after, ids, inLastImport, limit = Infinity } = {}) =>
     [...entries.values()]
       .filter((entry) => !having || entry[having] !== null)
       .filter((entry) => isWithin(dayOf(entry.takenAt), { from: -Infinity, to: Infinity, ...days }))
       .filter((entry) => !search || findInNote(entry.note ?? '', search))
+      .filter((entry) => !inLastImport || entry.inLastImport)
       .filter((entry) => !ids || ids.includes(entry.id))
       .filter((entry) => !after || place(entry) > place(after))
       .filter((entry) => !before || place(entry) < place(before))
       .sort((a, b) => (place(a) < place(b) ? 1 : -1))
       .slice(...(after ? [-limit] : [0, limit]))
       .map((entry) => ({ ...entry }));
+  const unmarked = (rows) => new Map(rows.map((entry) => [entry.id, { ...entry, inLastImport: false }]));
 
   return {
     getProfile: async () => profile && { ...profile },
@@ -57,7 +59,7 @@ export function createMemoryRepository() {
       }));
     },
     async addMeasurements(batches, onProgress) {
-      const next = new Map(entries);
+      const next = unmarked(list());
       for (const batch of batches) {
         for (const entry of batch) {
           if (next.has(entry.id)) throw new Error('UNIQUE constraint failed');
@@ -66,6 +68,13 @@ export function createMemoryRepository() {
         onProgress?.(next.size - entries.size);
       }
       entries = next;
+    },
+    async undoImport() {
+      const imported = list({ inLastImport: true });
+      const gone = imported.filter(({ createdAt, updatedAt }) => createdAt === updatedAt);
+      for (const { id } of gone) entries.delete(id);
+      entries = unmarked(list());
+      return { removed: gone.length, kept: imported.length - gone.length };
     },
     async clearAll() {
       profile = null;

@@ -30,6 +30,8 @@ export function entry(at, weightKg, changes) {
     weightKg,
     waistCm: null,
     note: null,
+    importKey: null,
+    inLastImport: false,
     createdAt,
     updatedAt: createdAt,
     ...changes,

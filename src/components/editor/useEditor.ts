@@ -46,7 +46,15 @@ export function useEditor({ entry, takenAt }: EditorSubject): Editor {
     const { values, changes } = valid;
     if (changes.weightKg && !(await isMeant(values, placeAt(values.takenAt)))) return null;
     const now = new Date().toISOString();
-    if (!entry) await insert({ ...values, id: randomUUID(), createdAt: now, updatedAt: now });
+    if (!entry)
+      await insert({
+        ...values,
+        id: randomUUID(),
+        importKey: null,
+        inLastImport: false,
+        createdAt: now,
+        updatedAt: now,
+      });
     else if (Object.keys(changes).length > 0 && !(await update({ entry, changes }))) {
       setGone(true);
       return null;

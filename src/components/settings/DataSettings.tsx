@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/ui/Icon';
 import { RowButton, RowGroup } from '@/components/ui/Row';
+import { useConfirm } from '@/context/confirm';
 import { useLocale } from '@/context/locale';
+import { useEntryCount } from '@/hooks/data/readings';
 import { usePickFile } from '@/hooks/usePickFile';
+import { useUndoImport } from '@/hooks/useUndoImport';
 
 import { useExport } from './useExport';
 import { useReset } from './useReset';
@@ -16,6 +19,21 @@ export function DataSettings(): ReactElement {
   const exported = lastExport
     ? t('transfer.lastExport', { when: format.moment(lastExport) })
     : t('transfer.neverExported');
+  const confirm = useConfirm();
+  const undoImport = useUndoImport();
+  const count = useEntryCount({ inLastImport: true }) ?? 0;
+
+  async function askToUndo(): Promise<void> {
+    if (
+      await confirm({
+        title: t('transfer.undoTitle'),
+        message: t('transfer.undoMessage', { count }),
+        confirm: t('transfer.undo'),
+      })
+    )
+      undoImport();
+  }
+
   return (
     <RowGroup>
       <RowButton
@@ -30,6 +48,14 @@ export function DataSettings(): ReactElement {
         detail={t('transfer.importDetail')}
         onPress={pickFile}
       />
+      {count > 0 && (
+        <RowButton
+          lead={<IconTile name="arrow-undo" />}
+          title={t('transfer.undo')}
+          detail={t('common.entries', { count })}
+          onPress={() => void askToUndo()}
+        />
+      )}
       <RowButton
         lead={<IconTile name="trash" tone="danger" />}
         title={t('settings.reset')}

@@ -2,25 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { IconDisc } from '@/components/ui/Icon';
 import { Notice, ReadFailure } from '@/components/ui/Notice';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Row, RowGroup } from '@/components/ui/Row';
+import { Footnote } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/context/locale';
 import type { HeldFile } from '@/context/pickedFile';
-import { FileRefusal, MAX_FILE_MEGABYTES, MAX_FILE_ROWS } from '@/domain/transfer/fileProblem';
+import { FILE_LIMITS, FileRefusal } from '@/domain/transfer/fileProblem';
 import { usePickFile } from '@/hooks/usePickFile';
 
-import { PreviewCards } from './PreviewCards';
-import { QuestionCard } from './QuestionCard';
+import { PreviewCard } from './PreviewCard';
+import { Questions } from './Questions';
+import { ReadAs } from './ReadAs';
+import { SkippedLines } from './SkippedLines';
 import { useImportPreview } from './useImportPreview';
 import { useImportWrite } from './useImportWrite';
 
 export function ImportFile({ file }: { file: HeldFile }): ReactElement {
   const { t } = useLocale();
-  const { questions, answers, answer, waitingForAnswer, preview, error, retry } = useImportPreview(file);
+  const { reading, working, answers, answer, error, retry } = useImportPreview(file);
+  const preview = reading?.preview;
   const write = useImportWrite();
   const pickFile = usePickFile();
 
@@ -30,10 +32,10 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
       return <Button label={t('transfer.chooseAnother')} onPress={pickFile} />;
     const waiting = write.busy
       ? t('transfer.importing')
-      : waitingForAnswer
+      : !working
         ? t('transfer.answerToContinue')
         : t('transfer.reading');
-    const ready = entries && !write.busy;
+    const ready = entries && !working && !write.busy;
     return (
       <View style={styles.footer}>
         {write.busy && <ProgressBar label={t('transfer.importing')} done={write.done} />}
@@ -48,9 +50,6 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
 
   return (
     <Page header={<PageHeader title={t('transfer.import')} />} footer={!retry && footer()}>
-      <RowGroup>
-        <Row lead={<IconDisc icon="document-text" tint="blue" />} title={file.name} />
-      </RowGroup>
       {error && (
         <Notice
           icon="alert-circle"
@@ -60,27 +59,23 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
             error instanceof FileRefusal
               ? t(`transfer.refusals.${error.problem}`, {
                   line: error.line,
-                  megabytes: MAX_FILE_MEGABYTES,
-                  rows: MAX_FILE_ROWS,
+                  ...FILE_LIMITS,
                 })
               : t('transfer.pickFailed')
           }
         />
       )}
       {retry && <ReadFailure onRetry={retry} />}
-      {questions.map((question) => (
-        <QuestionCard
-          key={question.about}
-          question={question}
-          answer={answers[question.about]}
-          onAnswer={(option) => answer(question.about, option)}
-        />
-      ))}
-      {preview ? (
-        <PreviewCards preview={preview} />
-      ) : (
-        !error && !retry && !waitingForAnswer && <Skeleton card height={124} />
+      {!reading && !error && !retry && <Skeleton card height={220} />}
+      {reading && !preview && <Questions choices={reading.choices} answers={answers} onAnswer={answer} />}
+      {preview && (
+        <>
+          <PreviewCard preview={preview} />
+          <ReadAs reading={reading} onAnswer={answer} />
+          {preview.listed.length > 0 && <SkippedLines skipped={preview.listed} />}
+        </>
       )}
+      <Footnote text={file.name} />
     </Page>
   );
 }

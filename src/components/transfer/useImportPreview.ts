@@ -1,60 +1,75 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { HeldFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
 import { checkFileSize } from '@/domain/transfer/fileProblem';
-import { isAnswered, previewImport, type ImportPreview } from '@/domain/transfer/preview';
-import { scanFile, type Answers, type Question, type ScannedFile } from '@/domain/transfer/scan';
+import { readSheets } from '@/domain/transfer/grid/readSheets';
+import { previewImport, type ImportPreview } from '@/domain/transfer/preview';
+import { withAnswer, type Answers, type Choice } from '@/domain/transfer/reading/choices';
+import { readAs, type Reading } from '@/domain/transfer/reading/readAs';
+import { surveySheets } from '@/domain/transfer/reading/survey';
+import type { SurveyedSheet } from '@/domain/transfer/reading/table';
 import { runJob } from '@/services/runJob';
 
 /** A file's contents leave memory with its screen, and are too large to compare. */
 const SHORT_LIVED = { gcTime: 0, structuralSharing: false } as const;
 
 interface ImportState {
-  questions: Question[];
+  /** The last one stays while the next is worked out, which `working` tells. */
+  reading?: Reading & { preview?: ImportPreview };
+  working: boolean;
   answers: Answers;
-  answer(about: keyof Answers, option: Question['options'][number]): void;
-  waitingForAnswer: boolean;
-  preview?: ImportPreview;
+  answer(choice: Choice, id: string): void;
   /** What is wrong with the file. */
   error: Error | null;
   /** Given while the stored entries cannot be read. */
   retry?: () => void;
 }
 
-async function scan(file: HeldFile): Promise<ScannedFile> {
+async function survey(file: HeldFile): Promise<SurveyedSheet[]> {
   checkFileSize(file.size);
-  return runJob(scanFile(await file.read(), new Date()));
+  return runJob(surveySheets(await readSheets(await file.read(), runJob)));
 }
 
 export function useImportPreview(file: HeldFile): ImportState {
   const { repository } = useServices();
   const [answers, setAnswers] = useState<Answers>({});
 
-  const scanned = useQuery({ ...SHORT_LIVED, queryKey: ['importScan', file.id], queryFn: () => scan(file) });
-  const settled = scanned.data && isAnswered(scanned.data, answers) ? scanned.data : undefined;
+  const surveyed = useQuery({
+    ...SHORT_LIVED,
+    queryKey: ['importSurvey', file.id],
+    queryFn: () => survey(file),
+  });
   const stored = useQuery({
     ...SHORT_LIVED,
     queryKey: ['importStored', file.id],
     queryFn: async () => (await repository.mapMeasurements((page) => page)).flat(),
-    enabled: scanned.isSuccess,
+    enabled: surveyed.isSuccess,
   });
-  const entries = stored.data;
-  const preview = useQuery({
+  const [sheets, entries] = [surveyed.data, stored.data];
+  const read = useQuery({
     ...SHORT_LIVED,
-    queryKey: ['importPreview', file.id, answers],
+    queryKey: ['importReading', file.id, answers],
+    placeholderData: keepPreviousData,
     queryFn:
-      settled && entries ? () => runJob(previewImport(settled, answers, entries, new Date())) : skipToken,
+      sheets && entries
+        ? async () => {
+            const reading = await runJob(readAs(sheets, answers, new Date()));
+            return {
+              ...reading,
+              preview: reading.tally && (await runJob(previewImport(reading.tally, entries))),
+            };
+          }
+        : skipToken,
   });
 
   return {
-    questions: scanned.data?.questions ?? [],
+    reading: read.data,
+    working: !read.data || read.isPlaceholderData,
     answers,
-    answer: (about, option) => setAnswers((given) => ({ ...given, [about]: option })),
-    waitingForAnswer: scanned.isSuccess && !settled,
-    preview: preview.data,
-    error: scanned.error ?? preview.error,
+    answer: (choice, id) => setAnswers((given) => withAnswer(given, choice, id)),
+    error: surveyed.error ?? read.error,
     retry: stored.isError ? () => void stored.refetch() : undefined,
   };
 }

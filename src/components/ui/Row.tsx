@@ -67,19 +67,27 @@ export function Row({
 
 export function RowButton({
   value,
+  expanded,
   onPress,
   ...row
-}: Props & { value?: string; onPress: () => void }): ReactElement {
+}: Props & { value?: string; expanded?: boolean; onPress: () => void }): ReactElement {
   return (
     <Touchable
       label={[row.title, value, row.detail, row.caption].filter(Boolean).join(', ')}
+      aria-expanded={expanded}
       onPress={onPress}
       style={styles.button}
     >
       <View style={styles.grow}>
-        <Row {...row}>{value ? <Text tone="muted">{value}</Text> : null}</Row>
+        <Row {...row}>
+          {value ? (
+            <Text tone="muted" style={styles.value}>
+              {value}
+            </Text>
+          ) : null}
+        </Row>
       </View>
-      <Icon name="chevron-forward" tone="muted" />
+      <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} tone="muted" />
     </Touchable>
   );
 }
@@ -110,6 +118,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 54, paddingVertical: 4 },
   words: { flexShrink: 1, paddingVertical: 8 },
+  value: { flexShrink: 1 },
   grow: { flex: 1 },
   button: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   group: { paddingVertical: 0 },

@@ -7,6 +7,15 @@ import { FORMULA } from './formulaGuard';
 /** The byte order mark is how Excel knows that the notes are UTF-8. */
 export const CSV_HEADER = '\uFEFFDate,Weight (kg),Waist (cm),Note\r\n';
 
+/** Nothing in such a file needs doubting. */
+export function isOwnExport(text: string): boolean {
+  const header = CSV_HEADER.trim();
+  return (
+    text.startsWith(header) &&
+    /^\s+[\d-]{10}T[\d:.]{12}[+-]\d\d:\d\d,/.test(text.slice(header.length, header.length + 40))
+  );
+}
+
 /** Shifts the instant by the offset that it writes, so it stays exact where an old offset had seconds. */
 function withOffset(instant: Instant): string {
   const date = new Date(instant);

@@ -1,19 +1,39 @@
-export const MAX_FILE_MEGABYTES = 20;
-export const MAX_FILE_ROWS = 200_000;
+/** A workbook's megabytes are counted unpacked. The app's own export may have any number of rows. */
+export const FILE_LIMITS = {
+  megabytes: 100,
+  rows: 200_000,
+  columns: 500,
+  cells: 10_000_000,
+  characters: 100_000,
+} as const;
 
 type FileProblem =
-  'tooLarge' | 'tooManyRows' | 'notText' | 'empty' | 'noDateColumn' | 'noWeightColumn' | 'openQuote';
+  | 'tooLarge'
+  | 'tooLargeUnpacked'
+  | 'tooManyRows'
+  | 'tooWide'
+  | 'tooManyCells'
+  | 'notText'
+  | 'archive'
+  | 'badWorkbook'
+  | 'xml'
+  | 'badJson'
+  | 'empty'
+  | 'noDateColumn'
+  | 'noWeightColumn'
+  | 'openQuote';
 
 /** Why a whole file is refused. */
 export class FileRefusal extends Error {
   constructor(
     readonly problem: FileProblem,
     readonly line = 0,
+    cause?: unknown,
   ) {
-    super(problem);
+    super(problem, { cause });
   }
 }
 
-export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_MEGABYTES * 1024 * 1024) throw new FileRefusal('tooLarge');
+export function checkFileSize(bytes: number, problem: FileProblem = 'tooLarge'): void {
+  if (bytes > FILE_LIMITS.megabytes * 1024 * 1024) throw new FileRefusal(problem);
 }

@@ -1,65 +1,34 @@
 import { forEachSliced, type Job } from '../job';
-import type { BodyField, EntryValues } from '../model';
-import { checkEntry, type EntryProblems } from '../validation';
-import { toStored } from './amountCell';
-import { momentOf } from './dateOrder';
+import type { ImportedValues } from '../model';
 import { duplicateTest } from './duplicates';
-import type { Answers, ScannedFile } from './scan';
+import type { Tally } from './reading/rows';
 
-export interface SkippedLine {
-  line: number;
-  reason: EntryProblems | 'split';
-}
-
-export interface ImportPreview {
+export interface ImportPreview extends Omit<Tally, 'read'> {
   /** Valid and new, oldest first. */
-  entries: EntryValues[];
-  skipped: SkippedLine[];
-  duplicates: number;
-  blankRows: number;
-}
-
-export function isAnswered({ questions }: ScannedFile, answers: Answers): boolean {
-  return questions.every(({ about }) => answers[about] !== undefined);
+  entries: ImportedValues[];
+  /** Rows that are stored already, with the same values and with others. */
+  same: number;
+  differs: number;
 }
 
 /** Entries at one instant keep the order that the file gives them in time, whichever way it runs. */
-function oldestFirst(entries: EntryValues[]): EntryValues[] {
+function oldestFirst(entries: ImportedValues[]): ImportedValues[] {
   if ((entries[0]?.takenAt ?? '') > (entries.at(-1)?.takenAt ?? '')) entries.reverse();
   return entries.sort((a, b) => Number(a.takenAt > b.takenAt) - Number(a.takenAt < b.takenAt));
 }
 
-/** What importing would add, once the file's questions are answered. */
+/** The last step: what the rows would add to the stored entries. */
 export function* previewImport(
-  file: ScannedFile,
-  answers: Answers,
-  stored: readonly EntryValues[],
-  now: Date,
+  { read, ...rest }: Tally,
+  stored: readonly ImportedValues[],
 ): Job<ImportPreview> {
-  const isDuplicate = yield* duplicateTest(stored);
-  const entries: EntryValues[] = [];
-  const skipped: SkippedLine[] = [];
-  let duplicates = 0;
-
-  yield* forEachSliced(file.records, (record) => {
-    const valueOf = (field: BodyField): number | null => {
-      const amount = record[field];
-      const unit = amount?.unit ?? answers[field];
-      return amount && (unit ? toStored(amount.value, unit) : NaN);
-    };
-    const moment =
-      record.date && momentOf(record.date, record.time, answers.dateOrder ?? file.dateOrder, now);
-    const entry: EntryValues = {
-      takenAt: moment?.toJSON() ?? '',
-      weightKg: valueOf('weightKg'),
-      waistCm: valueOf('waistCm'),
-      note: record.note,
-    };
-    const problems = checkEntry(entry, now);
-    if (record.split) skipped.push({ line: record.line, reason: 'split' });
-    else if (Object.keys(problems).length > 0) skipped.push({ line: record.line, reason: problems });
-    else if (isDuplicate(entry, record.time !== undefined)) duplicates += 1;
-    else entries.push(entry);
+  const compare = yield* duplicateTest(stored);
+  const entries: ImportedValues[] = [];
+  const counts = { same: 0, differs: 0 };
+  yield* forEachSliced(read, (row) => {
+    const verdict = compare(row);
+    if (verdict === 'new') entries.push(row.entry);
+    else counts[verdict] += 1;
   });
-  return { entries: oldestFirst(entries), skipped, duplicates, blankRows: file.blankRows };
+  return { ...rest, ...counts, entries: oldestFirst(entries) };
 }

@@ -10,7 +10,7 @@ import { useId } from 'react';
 
 import { useServices } from '@/context/services';
 import { dayOf } from '@/domain/days';
-import type { BodyField, EntryCursor, EntryValues, Measurement } from '@/domain/model';
+import type { BodyField, EntryCursor, EntryValues, ImportedValues, Measurement } from '@/domain/model';
 import { round } from '@/domain/rounding';
 import { inBatches } from '@/domain/transfer/batches';
 import type { Repository } from '@/services/database/repository';
@@ -109,14 +109,20 @@ export function useDeleteEntry(): (entry: EntryCursor) => Promise<Measurement | 
 
 export function useAddEntries(
   onProgress: (share: number) => void,
-): (entries: readonly EntryValues[]) => Promise<void> {
+): (entries: readonly ImportedValues[]) => Promise<void> {
   const { repository } = useServices();
   const changed = useEntriesChanged();
   return useMutation({
-    mutationFn: (entries: readonly EntryValues[]) =>
+    mutationFn: (entries: readonly ImportedValues[]) =>
       repository.addMeasurements(inBatches(entries, randomUUID, new Date()), (written) =>
         onProgress(round(written / entries.length, 2)),
       ),
     onSuccess: () => changed(),
   }).mutateAsync;
+}
+
+export function useRemoveImport(): () => ReturnType<Repository['undoImport']> {
+  const { repository } = useServices();
+  const changed = useEntriesChanged();
+  return useMutation({ mutationFn: () => repository.undoImport(), onSuccess: () => changed() }).mutateAsync;
 }

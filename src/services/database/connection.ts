@@ -23,12 +23,13 @@ export async function orCleanUp<Result>(
   }
 }
 
-export function inTransaction(connection: Connection, work: () => Promise<void>): Promise<void> {
+export function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
   return orCleanUp(
     async () => {
       await connection.exec('begin immediate');
-      await work();
+      const result = await work();
       await connection.exec('commit');
+      return result;
     },
     () => connection.exec('rollback'),
   );

@@ -1,4 +1,4 @@
-import { and, asc, desc, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm/sql';
+import { and, asc, desc, eq, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm/sql';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
@@ -26,7 +26,15 @@ function globFor(search: string): string {
   return `*${classes.join('')}*`;
 }
 
-export function matching({ having, search, days = {}, before, after, ids }: EntryFilter): SQL | undefined {
+export function matching({
+  having,
+  search,
+  days = {},
+  before,
+  after,
+  ids,
+  inLastImport,
+}: EntryFilter): SQL | undefined {
   return and(
     having && isNotNull(measurement[having]),
     search ? and(isNotNull(measurement.note), sql`${measurement.note} glob ${globFor(search)}`) : undefined,
@@ -34,6 +42,7 @@ export function matching({ having, search, days = {}, before, after, ids }: Entr
     days.to === undefined ? undefined : lt(takenAt, midnight(days.to + 1)),
     before && sql`${placeOf(measurement)} < ${placeOf(before)}`,
     after && sql`${placeOf(measurement)} > ${placeOf(after)}`,
+    inLastImport && eq(measurement.inLastImport, true),
     ids && inArray(id, ids),
   );
 }

@@ -14,6 +14,7 @@ export interface EntryFilter {
   /** Only entries newer than this one. A limit then keeps the oldest of them. */
   after?: EntryCursor;
   ids?: string[];
+  inLastImport?: true;
   limit?: number;
 }
 
@@ -34,12 +35,14 @@ export interface Repository {
   dailyMeans(field: BodyField, days: DayRange): Promise<DayValue[]>;
   /** Inserts the entry, or replaces the one with its id. */
   saveMeasurement(measurement: Measurement): Promise<void>;
-  /** Inserts new entries, drawing each batch only when it is needed, and reports how many are written. */
+  /** Inserts an import's entries, drawing each batch only when it is needed. The import before it can no longer be undone. */
   addMeasurements(batches: Iterable<Measurement[]>, onProgress?: (written: number) => void): Promise<void>;
   /** Writes these fields alone, and gives the entry as it now is. Null if it no longer exists. */
   updateMeasurement(id: string, changes: EntryChanges): Promise<Measurement | null>;
   /** Gives the entry as it was. Null if it no longer exists. */
   deleteMeasurement(id: string): Promise<Measurement | null>;
+  /** Removes the last import's entries, but for those edited since. */
+  undoImport(): Promise<{ removed: number; kept: number }>;
   clearAll(): Promise<void>;
 }
 

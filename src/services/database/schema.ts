@@ -24,6 +24,8 @@ export const measurement = sqliteTable(
     weightKg: real(),
     waistCm: real(),
     note: text(),
+    importKey: text(),
+    inLastImport: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
   },

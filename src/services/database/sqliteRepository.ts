@@ -1,13 +1,14 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
-import { count, eq } from 'drizzle-orm/sql';
+import { and, count, eq } from 'drizzle-orm/sql';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import type { Measurement } from '@/domain/model';
 
 import { attempt } from '../report';
+import { bulkInsert } from './bulkInsert';
 import { inTransaction, type Connection } from './connection';
 import { matching, selectCompared, selectDailyMeans, selectEntries, selectFirstDay } from './entryQueries';
-import type { Repository } from './repository';
+import type { EntryFilter, Repository } from './repository';
 import { measurement, profile } from './schema';
 
 /** Small enough for the screen to paint between two pages. */
@@ -32,6 +33,13 @@ export function createSqliteRepository(connection: Connection): Repository {
   const write = async (work: () => PromiseLike<unknown>): Promise<void> => void (await inTurn(work));
   const find = async (id: string): Promise<Measurement | null> =>
     (await selectEntries(db, { ids: [id] }))[0] ?? null;
+  const countOf = async (filter: EntryFilter): Promise<number> =>
+    (await db.select({ total: count() }).from(measurement).where(matching(filter)))[0]?.total ?? 0;
+  const forgetImport = (): PromiseLike<unknown> =>
+    db
+      .update(measurement)
+      .set({ inLastImport: false })
+      .where(matching({ inLastImport: true }));
 
   return {
     getProfile: () => inTurn(async () => (await db.select().from(profile))[0] ?? null),
@@ -50,11 +58,7 @@ export function createSqliteRepository(connection: Connection): Repository {
         return results;
       }),
     firstDay: (having) => inTurn(() => selectFirstDay(db, having)),
-    countMeasurements: (filter = {}) =>
-      inTurn(
-        async () =>
-          (await db.select({ total: count() }).from(measurement).where(matching(filter)))[0]?.total ?? 0,
-      ),
+    countMeasurements: (filter = {}) => inTurn(() => countOf(filter)),
     dailyMeans: (field, days) => inTurn(() => selectDailyMeans(db, field, days)),
     saveMeasurement: (row) =>
       write(() =>
@@ -75,12 +79,25 @@ export function createSqliteRepository(connection: Connection): Repository {
     addMeasurements: (batches, onProgress) =>
       write(() =>
         inTransaction(connection, async () => {
+          await forgetImport();
           let written = 0;
           for (const batch of batches) {
-            await db.insert(measurement).values(batch);
+            await bulkInsert(connection, batch);
             written += batch.length;
             onProgress?.(written);
           }
+        }),
+      ),
+    undoImport: () =>
+      inTurn(() =>
+        inTransaction(connection, async () => {
+          const imported = await countOf({ inLastImport: true });
+          await db
+            .delete(measurement)
+            .where(and(matching({ inLastImport: true }), eq(measurement.updatedAt, measurement.createdAt)));
+          const kept = await countOf({ inLastImport: true });
+          await forgetImport();
+          return { removed: imported - kept, kept };
         }),
       ),
     clearAll: () =>

@@ -1,4 +1,4 @@
-import type { BodyField } from '../model';
+import type { BodyField } from '../../model';
 
 /** Lower-case words without accents, so `BodyWeight_(KG)` and `body weight kg` read the same. */
 export function wordsOf(text: string): string {
@@ -17,6 +17,7 @@ function anyOf(list: string): RegExp {
   return new RegExp(`(?:^| )(?:${list.split(',').map(wordsOf).join('|')})(?= |$)`);
 }
 
+/** Headings only rank the columns that their values already allow. */
 export const HEADINGS = {
   weightKg:
     anyOf(`weight, weights, bodyweight, weightkg, weightlb, weightlbs, wt, body mass, bodymass, gewicht,
@@ -41,34 +42,47 @@ export const HEADINGS = {
     bemerkung, commentaire, commentaires, comentario, comentarios, nota, notas, commento, commenti, opmerking,
     opmerkingen, uwagi, заметка, комментарий, メモ, 备注`),
   unit: anyOf('unit, units, einheit, unité, unidad'),
-  /** A table with a row for each reading names its kind in one column and its amount in another. */
-  kind: anyOf('type, metric, measure, measurement'),
-  amount: anyOf('value, amount, quantity, qty'),
+  person: anyOf('user, username, member, members, person, profile, who'),
 };
 
-export const FILE_UNITS = { weightKg: ['kg', 'lb', 'st'], waistCm: ['cm', 'in'] } as const;
-export type FileUnit = (typeof FILE_UNITS)[BodyField][number];
+/** In `stlb`, 12.10 is 12 st 10 lb. */
+export type FileUnit = 'kg' | 'lb' | 'st' | 'stlb' | 'g' | 'cm' | 'in';
+export const FILE_UNITS: Record<BodyField, FileUnit[]> = {
+  weightKg: ['kg', 'lb', 'st', 'stlb', 'g'],
+  waistCm: ['cm', 'in'],
+};
 
 const UNIT_WORDS: Record<FileUnit, RegExp> = {
   kg: anyOf('kg, kgs, kilo, kilos, kilogram, kilograms, kilogramm, weightkg, кг'),
   lb: anyOf('lb, lbs, pound, pounds, weightlb, weightlbs'),
   st: anyOf('st, stone, stones'),
+  stlb: anyOf('st lb, st lbs, stones pounds, stones and pounds'),
+  g: anyOf('g, gram, grams'),
   cm: anyOf('cm, centimeter, centimeters, centimetre, centimetres, waistcm, см'),
   // Anywhere but last, "in" is the preposition.
   in: /(?:^| )(?:in$|inch(?:es)?(?= |$))/,
 };
 
-/** The one unit of this field that the words name. */
-export function unitNamedIn(words: string, field: BodyField): FileUnit | undefined {
-  const named = FILE_UNITS[field].filter((unit) => UNIT_WORDS[unit].test(words));
-  return named.length === 1 ? named[0] : undefined;
+/** The one unit that the words name. */
+export function unitNamedIn(words: string): FileUnit | undefined {
+  const named = Object.values(FILE_UNITS)
+    .flat()
+    .filter((unit) => UNIT_WORDS[unit].test(words));
+  return named.length === 1 ? named[0] : named.find((unit) => unit === 'stlb');
+}
+
+export function isUnit(cell: string): boolean {
+  return /^\D{1,12}$/.test(cell) && !wordsOf(cell).includes(' ') && unitNamedIn(wordsOf(cell)) !== undefined;
 }
 
 export function fieldNamedIn(words: string): BodyField | undefined {
   if (HEADINGS.derived.test(words) || HEADINGS.date.test(words)) return undefined;
   // Alone, "taille" is French for height.
   if (HEADINGS.waistCm.test(words) && !/^taille( cm)?$/.test(words)) return 'waistCm';
-  return HEADINGS.weightKg.test(words) || /^(mass ?)?(kg|kilo|lbs?)$|^mass$/.test(words)
+  const bare = words.replace(/^mass /, '');
+  return HEADINGS.weightKg.test(words) ||
+    words === 'mass' ||
+    (!bare.includes(' ') && FILE_UNITS.weightKg.some((unit) => UNIT_WORDS[unit].test(bare)))
     ? 'weightKg'
     : undefined;
 }

@@ -1,11 +1,12 @@
 import { isExists } from 'date-fns/isExists';
 
-import { forEachSliced, type Job } from '../job';
-import type { DateOrder, WrittenDate, WrittenTime } from './dateCell';
+import { forEachSliced, type Job } from '../../job';
+import type { WrittenTime } from '../cells/clock';
+import type { DateOrder, WrittenDate } from '../cells/dateCell';
 
-type CalendarDate = [year: number, monthIndex: number, day: number];
+export type CalendarDate = [year: number, monthIndex: number, day: number];
 
-function calendarDate(
+export function calendarDate(
   { parts: [a, b, c], order: own }: WrittenDate,
   fileOrder: DateOrder,
   now: Date,
@@ -17,14 +18,7 @@ function calendarDate(
 }
 
 /** A date with no time is local noon, or the start of the day while noon is still to come. */
-export function momentOf(
-  written: WrittenDate,
-  time: WrittenTime | undefined,
-  order: DateOrder,
-  now: Date,
-): Date | null {
-  const date = calendarDate(written, order, now);
-  if (!date) return null;
+export function momentOf(date: CalendarDate, time: WrittenTime | undefined, now: Date): Date | null {
   if (!time) return new Date(...date, new Date(...date, 12) > now ? 0 : 12);
   const { hours, minutes, milliseconds, offset } = time;
   if (!(hours < 24 && minutes < 60 && milliseconds < 60_000)) return null;
@@ -47,7 +41,7 @@ export function* possibleOrders(dates: readonly WrittenDate[], now: Date): Job<D
     const monthFirst = calendarDate(date, 'mdy', now);
     if (dayFirst && monthFirst) differ ||= date.parts[0] !== date.parts[1];
     else if (dayFirst ?? monthFirst) only[dayFirst ? 'dmy' : 'mdy'] += 1;
-    yearFirstFits &&= calendarDate(date, 'ymd', now) !== null;
+    yearFirstFits &&= date.parts[2] <= 31 && calendarDate(date, 'ymd', now) !== null;
   });
 
   let orders: DateOrder[] = ['dmy', 'mdy'];

@@ -1,0 +1,39 @@
+import type { Job, JobRunner } from '../../job';
+import { FileRefusal } from '../fileProblem';
+import { readDelimited } from './delimited';
+import { readJson } from './records';
+import { sheetOf, type Sheet } from './sheet';
+import { readWorkbook } from './workbook';
+
+const CHUNK_BYTES = 65_536;
+
+/** Strict, so that another encoding is refused by name and never garbles a note. */
+export function* decodeUtf8(bytes: Uint8Array): Job<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces: string[] = [];
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    const end = start + CHUNK_BYTES;
+    try {
+      pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+    } catch (error) {
+      throw new FileRefusal('notText', 0, error);
+    }
+    yield;
+  }
+  return pieces.join('').replace(/\r\n?/g, '\n').trimEnd();
+}
+
+function* readText(bytes: Uint8Array): Job<Sheet> {
+  const text = yield* decodeUtf8(bytes);
+  const opening = text.slice(0, 1000).trimStart();
+  if (opening.includes('\0')) throw new FileRefusal('notText');
+  if (/^<[?!a-z]/i.test(opening)) throw new FileRefusal('xml');
+  return yield* /^(\[\s*[{[\]]|\{\s*")/.test(opening) ? readJson(text) : readDelimited(text);
+}
+
+/** The first step: a file as grids of text. `run` does the long work. Throws `FileRefusal`. */
+export async function readSheets(bytes: Uint8Array, run: JobRunner): Promise<Sheet[]> {
+  const isZip = String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
+  if (!isZip) return [await run(readText(bytes))];
+  return Promise.all((await readWorkbook(bytes)).map(({ sheet, data }) => run(sheetOf(sheet, data))));
+}
