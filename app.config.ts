@@ -58,6 +58,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
     ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -86,6 +87,10 @@ const config: ExpoConfig = {
         android: { minSdkVersion: 26 },
         ios: { enableSceneSupport: true, privacyManifestAggregationEnabled: false },
       },
+    ],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Evenkeel uses Face ID to unlock, if you turn on its app lock.' },
     ],
     ['expo-localization', { supportsRTL: false }],
     ['expo-navigation-bar', { enforceContrast: false }],

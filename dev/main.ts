@@ -7,6 +7,7 @@ import { deviceEnvironment } from '@/services/environment';
 import { start } from '@/start';
 
 import { createFakeHealthStore, SCENARIOS } from './fakeHealthStore';
+import { createFakeLock } from './fakeLock';
 import { sampleEntries, sampleProfile } from './sampleData';
 
 const NAME = 'evenkeel-demo';
@@ -31,5 +32,6 @@ const device = deviceEnvironment(NAME);
 start({
   ...device,
   openRepository: () => device.openRepository().then(seed),
+  lock: createFakeLock(),
   health: createFakeHealthStore(scenario),
 });

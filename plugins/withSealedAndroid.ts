@@ -6,14 +6,14 @@ const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `    <exclude domain="${domain}" path="." />`)
   .join('\n');
 
-/** From Android 12, `allowBackup` alone does not stop a phone-to-phone transfer. */
+/** A phone-to-phone transfer is started by the owner and reaches no server. It carries the database alone. */
 const RULES = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
   <cloud-backup>
 ${EXCLUDE_ALL}
   </cloud-backup>
   <device-transfer>
-${EXCLUDE_ALL}
+    <include domain="file" path="SQLite" />
   </device-transfer>
 </data-extraction-rules>
 `;
@@ -30,7 +30,7 @@ const FILES = {
   'release/AndroidManifest.xml': RELEASE_MANIFEST,
 };
 
-/** Closes Android's ways off the device: backup, transfer and the network. */
+/** Closes Android's ways to a server: cloud backup and the network. */
 const withSealedAndroid: ConfigPlugin = (config) => {
   return withAndroidManifest(withAndroidFiles(config, FILES), (mod) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {

@@ -5,6 +5,7 @@ import { ConfirmProvider } from '@/components/shell/ConfirmProvider';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { Fault } from '@/components/shell/Fault';
 import { Frame } from '@/components/shell/Frame';
+import { LockGate } from '@/components/shell/LockGate';
 import { useLaunch } from '@/components/shell/useLaunch';
 import { PickedFileProvider } from '@/context/pickedFile';
 import { ProfileContext } from '@/context/profile';
@@ -20,11 +21,13 @@ function Screens(): ReactElement {
     <ProfileContext value={useStoredProfile()}>
       <Frame>
         <CrashBoundary>
-          <PickedFileProvider>
-            <ConfirmProvider>
-              <Navigation />
-            </ConfirmProvider>
-          </PickedFileProvider>
+          <LockGate>
+            <PickedFileProvider>
+              <ConfirmProvider>
+                <Navigation />
+              </ConfirmProvider>
+            </PickedFileProvider>
+          </LockGate>
         </CrashBoundary>
       </Frame>
     </ProfileContext>

@@ -6,6 +6,8 @@ export interface Confirmation {
   title: string;
   message: string;
   confirm: string;
+  /** A third button, which cancels and does something else. */
+  instead?: { label: string; run(): void };
   /** Confirming loses nothing, so its button is not red. */
   harmless?: boolean;
 }

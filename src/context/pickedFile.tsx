@@ -4,7 +4,7 @@ import type { PickedFile } from '@/services/files/exchange';
 
 import { useRequired } from './required';
 
-export type HeldFile = PickedFile & { id: string };
+export type HeldFile = PickedFile & { id: string; isBackup: boolean };
 type PickedFileState = [HeldFile | null, (file: HeldFile | null) => void];
 
 const PickedFileContext = createContext<PickedFileState | null>(null);

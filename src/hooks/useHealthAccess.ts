@@ -1,5 +1,6 @@
 import { useConfirm } from '@/context/confirm';
 import { useLocale } from '@/context/locale';
+import { withSystemPrompt } from '@/services/systemPrompt';
 
 import { useSetHealthConnected, type HealthLink } from './data/health';
 import { useAction } from './useAction';
@@ -38,9 +39,9 @@ export function useHealthAccess({ store, status }: HealthLink): HealthAccess {
 
   async function request(): Promise<boolean> {
     if (status === 'needsProvider') return openSystemPage().then(() => false);
-    const granted = await store
-      .requestRead(store.metrics)
-      .catch((error) => announceFailure(t('health.connectFailed'), error));
+    const granted = await withSystemPrompt(store.requestRead(store.metrics)).catch((error) =>
+      announceFailure(t('health.connectFailed'), error),
+    );
     // Android stops showing its prompt after two refusals.
     if (granted === false) await leadToSystemPage(t('health.refusedTitle'));
     return granted === true;

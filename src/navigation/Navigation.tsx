@@ -13,6 +13,7 @@ import { Travel } from '@/components/shell/Travel';
 import { useProfileIfAny } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
+import { BackupScreen } from '@/screens/BackupScreen';
 import { DayScreen } from '@/screens/DayScreen';
 import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
@@ -85,7 +86,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Day" component={DayScreen} />
             <Stack.Screen name="Goal" component={GoalScreen} options={modal} />
             <Stack.Screen name="Units" component={UnitsScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
@@ -93,6 +94,7 @@ export function Navigation(): ReactElement {
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} options={modal} />
         )}
+        <Stack.Screen name="Import" navigationKey={String(onboarded)} component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -19,6 +19,7 @@ export type StackRoutes = {
   Month: MonthParams;
   Day: { day: Day };
   Goal: undefined;
+  Backup: undefined;
   Units: undefined;
   Height: undefined;
   Import: undefined;

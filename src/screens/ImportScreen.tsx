@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { ImportFile } from '@/components/transfer/ImportFile';
+import { RestoreFile } from '@/components/transfer/RestoreFile';
 import { usePickedFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
 import { attempt } from '@/services/report';
@@ -18,5 +19,8 @@ export function ImportScreen(): ReactElement | null {
     [files, setFile],
   );
 
-  return file && <ImportFile key={file.id} file={file} />;
+  return (
+    file &&
+    (file.isBackup ? <RestoreFile key={file.id} file={file} /> : <ImportFile key={file.id} file={file} />)
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AboutSettings } from '@/components/settings/AboutSettings';
+import { AppSettings } from '@/components/settings/AppSettings';
 import { BodySettings } from '@/components/settings/BodySettings';
 import { DataSettings } from '@/components/settings/DataSettings';
 import { HealthSettings } from '@/components/settings/HealthSettings';
@@ -18,6 +19,7 @@ export function SettingsScreen({ route }: { route: { params?: { show: 'health' }
       <TabTitle title={t('common.tabs.Settings')} />
       <SectionLabel title={t('settings.body')} />
       <BodySettings />
+      <AppSettings />
       {link && <HealthSettings link={link} cue={route.params} />}
       <SectionLabel title={t('settings.theme')} />
       <ThemePicker />

@@ -6,6 +6,7 @@ import { FirstWeight } from '@/components/today/FirstWeight';
 import { GoalCard } from '@/components/today/GoalCard';
 import { HealthCards } from '@/components/today/HealthCards';
 import { TodayHeader } from '@/components/today/TodayHeader';
+import { TodayPrompt } from '@/components/today/TodayPrompt';
 import { TrendCard } from '@/components/today/TrendCard';
 import { WaistHero } from '@/components/today/WaistHero';
 import { WeekStrip } from '@/components/today/WeekStrip';
@@ -54,6 +55,7 @@ export function TodayScreen(): ReactElement {
       <TodayHeader />
       <WeekStrip loggedDays={data ? [...data.weightKg.days, ...data.waistCm.days] : []} />
       {body()}
+      <TodayPrompt />
       <HealthCards />
     </TabPage>
   );

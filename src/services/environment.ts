@@ -5,6 +5,8 @@ import { deviceFiles } from './files/device';
 import type { FileExchange } from './files/exchange';
 import { deviceHealthStore } from './health/device';
 import type { HealthStore } from './health/store';
+import { deviceLock } from './lock/device';
+import type { DeviceLock } from './lock/lock';
 import { createPreferences, type Preferences } from './preferences';
 
 /** What the demo and the tests replace, handed in at the root. */
@@ -13,6 +15,7 @@ export interface Environment {
   health: HealthStore | null;
   preferences: Preferences;
   files: FileExchange;
+  lock: DeviceLock | null;
 }
 
 /** `name` is the database's file name and the prefix of every storage key. */
@@ -22,5 +25,6 @@ export function deviceEnvironment(name: string): Environment {
     health: deviceHealthStore,
     preferences: createPreferences(name),
     files: deviceFiles,
+    lock: deviceLock,
   };
 }

@@ -1,8 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { BACKED_UP_SETTINGS } from '@/domain/backup/format';
 import type { Profile } from '@/domain/model';
 
-const NAMES = ['lastExport', 'healthHidden', 'metric', 'period', 'companion'] as const;
+const NAMES = [
+  ...BACKED_UP_SETTINGS,
+  'lastExport',
+  'lock',
+  'lastBackup',
+  'backupPutOff',
+  'backupFolder',
+  'ownBackups',
+  'changedAt',
+  'backupFailed',
+] as const;
 
 /** An empty text is the same as none. */
 export type Remembered = Partial<Record<(typeof NAMES)[number], string>>;

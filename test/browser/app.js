@@ -56,8 +56,8 @@ exports.drive = (page) => {
       );
     },
 
-    async exportFile() {
-      const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export measurements')]);
+    async exportFile(button = 'Export measurements') {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press(button)]);
       return pathToFileURL(await download.path());
     },
 

@@ -83,3 +83,26 @@ test('a stored dark theme is there before the app’s code runs, and no frame is
   await expect(app.text('Log your first weight.')).toBeVisible();
   expect(await page.evaluate(() => [...window.grounds].sort())).toEqual(['rgb(0, 0, 0)', 'rgba(0, 0, 0, 0)']);
 });
+
+test('a backup moves everything to a fresh profile', async ({ app, browser }) => {
+  async function backUp(from) {
+    await from.tab('Settings');
+    await from.press('Backup');
+    const file = await from.exportFile('Back up now');
+    return { file, ...JSON.parse(readFileSync(file, 'utf8')) };
+  }
+  await app.openDemo();
+  await app.tab('Progress');
+  await app.choose('3M');
+  await app.tab('Settings');
+  for (const choice of ['Imperial', 'Dark']) await app.choose(choice);
+  const { file, profile, settings, entries } = await backUp(app);
+
+  const fresh = drive(await browser.newPage());
+  await fresh.page.goto(process.env.WEB_URL);
+  await fresh.pickFile(file, 'Restore or import');
+  await fresh.press('Restore 365 entries');
+  await expect(fresh.button(/^Goal, .* lb to go/)).toBeVisible();
+  expect(await backUp(fresh)).toMatchObject({ profile, settings, entries });
+  expect([profile.theme, settings.period]).toEqual(['dark', '3M']);
+});

@@ -162,6 +162,24 @@ async function inStones(app, stop) {
   await stop('day', '20 st 10.8 lb');
 }
 
+async function keeping(app, stop) {
+  await app.openDemo();
+  await app.tab('Settings');
+  await app.press('Backup');
+  await stop('backup', 'No backup yet');
+  await app.pickFile(await app.exportFile('Back up now'), 'Restore or import');
+  await stop('restore', 'Restore 365 entries');
+  await app.press(/^Back$/);
+  await app.pickFile('{"evenkeelBackup":1,"madeAt"', 'Restore or import');
+  await stop('restore-refused', 'This backup cannot be restored');
+  for (let screen = 0; screen < 2; screen += 1) await app.press(/^Back$/);
+  await app.page.getByRole('switch', { name: 'App lock' }).click();
+  await stop('settings-lock');
+  await app.page.reload();
+  await stop('locked', 'Evenkeel is locked');
+  await app.press('Unlock');
+}
+
 /** Makes the page's SQLite worker refuse every statement, or never answer. */
 function breakDatabase(how) {
   const post = Worker.prototype.postMessage;
@@ -214,7 +232,7 @@ exports.tour = async (newContext, visit) => {
     await app.page.waitForTimeout(500);
     await visit(name, app.page);
   };
-  for (const part of [firstRun, everyday, inStones, troubles]) {
+  for (const part of [firstRun, everyday, inStones, keeping, troubles]) {
     const context = await newContext();
     const app = drive(await context.newPage());
     await part(app, stopOn(app));

@@ -54,6 +54,9 @@ describe('Android', () => {
     const libraries = libraryManifests();
     expect(mergedPermissions(libraries)).toContain('INTERNET');
     expect(mergedPermissions([MAIN, 'android/app/src/release/AndroidManifest.xml', ...libraries])).toEqual([
+      'DETECT_SCREEN_CAPTURE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'health.READ_ACTIVE_CALORIES_BURNED',
       'health.READ_DISTANCE',
@@ -77,8 +80,14 @@ describe('Android', () => {
     expect(read(MAIN)).toContain(setting);
   });
 
-  test.each(['cloud-backup', 'device-transfer'])('%s excludes every domain', (section) => {
-    const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml').split(section)[1];
+  test('a phone-to-phone transfer carries the database alone', () => {
+    expect(squeezed('android/app/src/main/res/xml/data_extraction_rules.xml')).toContain(
+      '<device-transfer><include domain="file" path="SQLite" /></device-transfer>',
+    );
+  });
+
+  test('cloud backup excludes every domain', () => {
+    const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml').split('cloud-backup')[1];
     expect(rules.match(/(?<=<exclude domain=")\w+/g)).toEqual([
       'root',
       'file',
@@ -122,6 +131,7 @@ describe('iOS', () => {
       /Usage|BackgroundModes|FileSharing|InPlace/.test(key),
     );
     expect(asked).toEqual([
+      'NSFaceIDUsageDescription',
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',
       'NSLocalNetworkUsageDescription',

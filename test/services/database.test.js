@@ -61,6 +61,14 @@ test.each([
   ['a save', (repository) => repository.saveMeasurement(added[0])],
   ['a settings write', (repository) => repository.saveProfile(profile({ heightCm: 77.7 }))],
   ['an import', (repository) => repository.addMeasurements(added.map((entry) => [entry]))],
+  [
+    'a restore',
+    (repository) =>
+      repository.restore(
+        profile({ heightCm: 77.7 }),
+        added.map((entry) => [entry]),
+      ),
+  ],
   ['a reset', (repository) => repository.clearAll()],
 ])('%s that fails at any statement is undone or whole, and its error quotes no value', async (_, write) => {
   async function attempt(failAt) {

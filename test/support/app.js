@@ -50,6 +50,7 @@ export async function launch({ profile = {}, entries = [], locale = 'en-GB', sto
   const environment = {
     openRepository: async () => repository,
     health: null,
+    lock: null,
     preferences: createPreferences('evenkeel'),
     files: deviceFiles,
     ...others,
@@ -111,7 +112,7 @@ export async function setUnits(units) {
 
 export function pickFile(content, name = 'weights.csv') {
   phone.picks = { name, content };
-  return press(/^(Import measurements|Choose another)/);
+  return press(/^(Import measurements|Choose another|Restore or import)/);
 }
 
 export async function pickMoment(date, name = 'Date') {
@@ -132,10 +133,19 @@ AppState.addEventListener.mockImplementation((_, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 });
 
-export async function returnToForeground() {
-  for (const state of ['background', 'active']) {
-    act(() => [...appStateListeners].forEach((listener) => listener(state)));
-  }
+export const setAppState = (state) =>
+  act(() => [...appStateListeners].forEach((listener) => listener(state)));
+
+export async function flip(name) {
+  const toggle = screen.getByLabelText(name);
+  fireEvent(toggle, 'valueChange', !toggle.props.value && !toggle.props.on);
+  await settle();
+}
+
+export async function returnToForeground(awayMs = 0) {
+  setAppState('background');
+  jest.setSystemTime(Date.now() + awayMs);
+  setAppState('active');
   await settle();
 }
 

@@ -76,6 +76,17 @@ export function createMemoryRepository() {
       entries = unmarked(list());
       return { removed: gone.length, kept: imported.length - gone.length };
     },
+    async restore(next, batches) {
+      profile = { ...next };
+      for (const entry of [...batches].flat()) entries.set(entry.id, { ...entry });
+    },
+    async changedSince(moment) {
+      const times = list()
+        .map(({ updatedAt }) => updatedAt)
+        .filter((at) => at > moment)
+        .sort();
+      return { count: times.length, first: times[0] ?? null };
+    },
     async clearAll() {
       profile = null;
       entries.clear();

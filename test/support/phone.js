@@ -24,7 +24,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
+}));
 jest.mock('expo-document-picker', () => require('./mocks/fileSystem'));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
 jest.spyOn(Share, 'share').mockImplementation(share);
@@ -33,6 +37,21 @@ jest.mock('react-native-keyboard-controller', () => ({
   KeyboardStickyView: 'KeyboardStickyView',
 }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+jest.mock('expo-screen-capture', () =>
+  Object.fromEntries(
+    [
+      'preventScreenCapture',
+      'allowScreenCapture',
+      'enableAppSwitcherProtection',
+      'disableAppSwitcherProtection',
+    ].map((name) => [`${name}Async`, jest.fn(async () => {})]),
+  ),
+);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));

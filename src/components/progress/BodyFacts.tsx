@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Fact } from '@/components/ui/Fact';
 import { RowGroup } from '@/components/ui/Row';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
@@ -10,7 +11,6 @@ import { useOverview } from '@/hooks/data/readings';
 import { useHealthyRange } from '@/hooks/useHealthyRange';
 import { usePaceText } from '@/hooks/usePaceText';
 
-import { Fact } from './Fact';
 import type { Progress } from './useProgress';
 
 export function BodyFacts({

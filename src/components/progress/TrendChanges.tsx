@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Fact } from '@/components/ui/Fact';
 import { IconTile } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/Row';
 import { Footnote, SectionTitle } from '@/components/ui/Section';
@@ -10,7 +11,6 @@ import type { BodyField } from '@/domain/model';
 import { shownChange } from '@/domain/units';
 import { useTrendChanges } from '@/hooks/data/readings';
 
-import { Fact } from './Fact';
 import type { Progress } from './useProgress';
 
 const ARROWS = ['trending-down', 'remove', 'trending-up'] as const;

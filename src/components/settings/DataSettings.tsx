@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/ui/Icon';
@@ -8,6 +9,7 @@ import { useEntryCount } from '@/hooks/data/readings';
 import { usePickFile } from '@/hooks/usePickFile';
 import { useUndoImport } from '@/hooks/useUndoImport';
 
+import { useBackupStatus } from './useBackupStatus';
 import { useExport } from './useExport';
 import { useReset } from './useReset';
 
@@ -19,6 +21,8 @@ export function DataSettings(): ReactElement {
   const exported = lastExport
     ? t('transfer.lastExport', { when: format.moment(lastExport) })
     : t('transfer.neverExported');
+  const navigation = useNavigation();
+  const backedUp = useBackupStatus();
   const confirm = useConfirm();
   const undoImport = useUndoImport();
   const count = useEntryCount({ inLastImport: true }) ?? 0;
@@ -36,6 +40,12 @@ export function DataSettings(): ReactElement {
 
   return (
     <RowGroup>
+      <RowButton
+        lead={<IconTile name="shield-checkmark" />}
+        title={t('backup.title')}
+        detail={backedUp}
+        onPress={() => navigation.navigate('Backup')}
+      />
       <RowButton
         lead={<IconTile name="share-outline" />}
         title={t('transfer.export')}

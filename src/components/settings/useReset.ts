@@ -3,6 +3,7 @@ import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { useEraseEverything } from '@/hooks/data/profile';
 import { useAction } from '@/hooks/useAction';
+import { useBackUp } from '@/hooks/useBackUp';
 import { haptics } from '@/services/haptics';
 import { toast } from '@/services/toast';
 
@@ -11,12 +12,18 @@ export function useReset(): () => void {
   const { repository } = useServices();
   const { t } = useLocale();
   const confirm = useConfirm();
+  const backUp = useBackUp();
   const erase = useEraseEverything();
 
   return useAction(async () => {
-    const message = t('settings.resetMessage', { count: await repository.countMeasurements() });
-    if (!(await confirm({ title: t('settings.resetTitle'), message, confirm: t('settings.resetConfirm') })))
-      return;
+    const count = await repository.countMeasurements();
+    const confirmed = await confirm({
+      title: t('settings.resetTitle'),
+      message: t('settings.resetMessage', { count }),
+      confirm: t('settings.resetConfirm'),
+      instead: count > 0 ? { label: t('backup.first'), run: backUp.now } : undefined,
+    });
+    if (!confirmed) return;
     toast.withdrawAll();
     const emptied = await erase();
     haptics.deleted();

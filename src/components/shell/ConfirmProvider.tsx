@@ -1,12 +1,14 @@
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { use, useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmContext, type Confirmation } from '@/context/confirm';
+import { CoveredContext } from '@/context/covered';
 
 import { Dialog } from './Dialog';
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [open, setOpen] = useState<(Confirmation & { resolve: (confirmed: boolean) => void }) | null>(null);
+  const covered = use(CoveredContext);
 
   const confirm = useCallback((confirmation: Confirmation) => {
     Keyboard.dismiss();
@@ -21,7 +23,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {open && <Dialog confirmation={open} onAnswer={answer} />}
+      {open && !covered && <Dialog confirmation={open} onAnswer={answer} />}
     </ConfirmContext>
   );
 }

@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function Dialog({
-  confirmation: { title, message, confirm, harmless },
+  confirmation: { title, message, confirm, harmless, instead },
   onAnswer,
 }: Props): ReactElement {
   const { t } = useLocale();
@@ -55,6 +55,15 @@ export function Dialog({
               label={confirm}
               onPress={() => onAnswer(true)}
             />
+            {instead && (
+              <Button
+                label={instead.label}
+                onPress={() => {
+                  cancel();
+                  instead.run();
+                }}
+              />
+            )}
           </View>
         </Card>
       </ScrollView>

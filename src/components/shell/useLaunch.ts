@@ -24,7 +24,8 @@ async function open({ openRepository, ...others }: Environment): Promise<Opened>
     await Promise.all([
       queryClient.fetchQuery(profileQuery(repository)),
       queryClient.prefetchQuery(overviewQuery(repository, dayOf(new Date()))),
-      queryClient.prefetchQuery(preferencesQuery(others.preferences)),
+      // Without these it is not known whether the app is locked.
+      queryClient.fetchQuery(preferencesQuery(others.preferences)),
     ]);
     return { services: { ...others, repository }, queryClient };
   } catch (error) {

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice, ReadFailure } from '@/components/ui/Notice';
 import { Page, PageHeader } from '@/components/ui/Page';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Footnote } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/context/locale';
@@ -18,6 +16,7 @@ import { ReadAs } from './ReadAs';
 import { SkippedLines } from './SkippedLines';
 import { useImportPreview } from './useImportPreview';
 import { useImportWrite } from './useImportWrite';
+import { WorkButton } from './WorkButton';
 
 export function ImportFile({ file }: { file: HeldFile }): ReactElement {
   const { t } = useLocale();
@@ -37,14 +36,12 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
         : t('transfer.reading');
     const ready = entries && !working && !write.busy;
     return (
-      <View style={styles.footer}>
-        {write.busy && <ProgressBar label={t('transfer.importing')} done={write.done} />}
-        <Button
-          disabled={!ready}
-          label={ready ? t('transfer.confirm', { count: entries.length }) : waiting}
-          onPress={() => write.run(entries ?? [])}
-        />
-      </View>
+      <WorkButton
+        done={write.busy ? write.done : undefined}
+        disabled={!ready}
+        label={ready ? t('transfer.confirm', { count: entries.length }) : waiting}
+        onPress={() => write.run(entries ?? [])}
+      />
     );
   }
 
@@ -79,7 +76,3 @@ export function ImportFile({ file }: { file: HeldFile }): ReactElement {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: 10 },
-});

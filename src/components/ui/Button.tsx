@@ -54,14 +54,22 @@ export function PillButton({
   title,
   icon,
   maxScale,
+  quiet,
   onPress,
-}: Props & { icon?: IconName; maxScale?: number }): ReactElement {
+}: Props & { icon?: IconName; maxScale?: number; quiet?: boolean }): ReactElement {
   const palette = usePalette();
   return (
     <Touchable label={label} onPress={onPress} style={styles.target}>
-      <View style={[styles.pill, { backgroundColor: palette.fill }]}>
+      <View style={[styles.pill, !quiet && { backgroundColor: palette.fill }]}>
         {icon && <Icon name={icon} size={16} />}
-        <Text size="small" weight="semibold" centered maxScale={maxScale} style={styles.shrink}>
+        <Text
+          size="small"
+          weight="semibold"
+          tone={quiet ? 'muted' : 'ink'}
+          centered
+          maxScale={maxScale}
+          style={styles.shrink}
+        >
           {title ?? label}
         </Text>
       </View>

@@ -17,6 +17,11 @@ function covers(stored: EntryValues | undefined, row: EntryValues): boolean {
   );
 }
 
+const placesOf = ({ takenAt, importKey }: ImportedValues): [string, string] => [
+  takenAt,
+  importKey ?? takenAt,
+];
+
 const stepOf = (value: number | null): number => (value === null ? 0 : Math.round(value / TOLERANCE));
 
 /**
@@ -26,10 +31,10 @@ const stepOf = (value: number | null): number => (value === null ? 0 : Math.roun
 export function* duplicateTest(
   stored: readonly ImportedValues[],
 ): Job<(row: { entry: ImportedValues; timed: boolean }) => 'new' | 'same' | 'differs'> {
-  const taken = new Set<string | null>();
+  const taken = new Set<string>();
   const byValue = new Map<string, EntryValues>();
   yield* forEachSliced(stored, (entry) => {
-    const { takenAt, importKey } = entry;
+    const [takenAt, importKey] = placesOf(entry);
     const [weight, waist] = [stepOf(entry.weightKg), stepOf(entry.waistCm)];
     taken.add(importKey);
     for (const field of BODY_FIELDS) if (entry[field] !== null) taken.add(takenAt + field);
@@ -40,7 +45,7 @@ export function* duplicateTest(
   });
 
   return ({ entry, timed }) => {
-    const { takenAt, importKey } = entry;
+    const [takenAt, importKey] = placesOf(entry);
     const isTaken =
       taken.has(importKey) ||
       BODY_FIELDS.some((field) => entry[field] !== null && taken.has(takenAt + field));

@@ -34,6 +34,10 @@ export class FileRefusal extends Error {
   }
 }
 
+export function isTooLarge(bytes: number): boolean {
+  return bytes > FILE_LIMITS.megabytes * 1024 * 1024;
+}
+
 export function checkFileSize(bytes: number, problem: FileProblem = 'tooLarge'): void {
-  if (bytes > FILE_LIMITS.megabytes * 1024 * 1024) throw new FileRefusal(problem);
+  if (isTooLarge(bytes)) throw new FileRefusal(problem);
 }

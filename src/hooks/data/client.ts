@@ -3,6 +3,9 @@ import { AppState } from 'react-native';
 
 import { report } from '@/services/report';
 
+/** The key of each mutation that changes what a backup holds. */
+export const WRITE = ['write'];
+
 export function createQueryClient(): QueryClient {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

@@ -15,6 +15,7 @@ import { round } from '@/domain/rounding';
 import { inBatches } from '@/domain/transfer/batches';
 import type { Repository } from '@/services/database/repository';
 
+import { WRITE } from './client';
 import { refreshHistory, restartHistory } from './history';
 
 /** Begins the key of each query that a write to an entry outdates. History keeps its own rows up to date. */
@@ -60,7 +61,7 @@ export function useEntryBefore(having: BodyField, place: EntryCursor): Measureme
 }
 
 /** Shows a write on every screen. `places` are where one entry was and is; without them, any may have changed. */
-function useEntriesChanged(): (places?: readonly EntryCursor[]) => Promise<void> {
+export function useEntriesChanged(): (places?: readonly EntryCursor[]) => Promise<void> {
   const { repository } = useServices();
   const client = useQueryClient();
   return async (places) => {
@@ -76,6 +77,7 @@ export function useInsertEntry(): (entry: Measurement) => Promise<void> {
   const { repository } = useServices();
   const changed = useEntriesChanged();
   return useMutation({
+    mutationKey: WRITE,
     mutationFn: (entry: Measurement) => repository.saveMeasurement(entry),
     onSuccess: (_, entry) => changed([entry]),
   }).mutateAsync;
@@ -91,6 +93,7 @@ export function useUpdateEntry(): (update: Update) => Promise<Measurement | null
   const { repository } = useServices();
   const changed = useEntriesChanged();
   return useMutation({
+    mutationKey: WRITE,
     mutationFn: ({ entry, changes }: Update) =>
       repository.updateMeasurement(entry.id, { ...changes, updatedAt: new Date().toISOString() }),
     onSuccess: (stored, { entry }) => changed([entry, stored ?? entry]),
@@ -102,6 +105,7 @@ export function useDeleteEntry(): (entry: EntryCursor) => Promise<Measurement | 
   const { repository } = useServices();
   const changed = useEntriesChanged();
   return useMutation({
+    mutationKey: WRITE,
     mutationFn: ({ id }: EntryCursor) => repository.deleteMeasurement(id),
     onSuccess: (_, entry) => changed([entry]),
   }).mutateAsync;
@@ -113,6 +117,7 @@ export function useAddEntries(
   const { repository } = useServices();
   const changed = useEntriesChanged();
   return useMutation({
+    mutationKey: WRITE,
     mutationFn: (entries: readonly ImportedValues[]) =>
       repository.addMeasurements(inBatches(entries, randomUUID, new Date()), (written) =>
         onProgress(round(written / entries.length, 2)),
@@ -124,5 +129,9 @@ export function useAddEntries(
 export function useRemoveImport(): () => ReturnType<Repository['undoImport']> {
   const { repository } = useServices();
   const changed = useEntriesChanged();
-  return useMutation({ mutationFn: () => repository.undoImport(), onSuccess: () => changed() }).mutateAsync;
+  return useMutation({
+    mutationKey: WRITE,
+    mutationFn: () => repository.undoImport(),
+    onSuccess: () => changed(),
+  }).mutateAsync;
 }

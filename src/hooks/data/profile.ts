@@ -8,6 +8,7 @@ import type { Repository } from '@/services/database/repository';
 import { attempt } from '@/services/report';
 
 import { useFailure } from '../useFailure';
+import { WRITE } from './client';
 
 const KEY = ['profile'];
 
@@ -39,6 +40,7 @@ function useProfileChange(): (change: (stored: Profile | null) => Profile | null
   const { repository } = useServices();
   const client = useQueryClient();
   return useMutation({
+    mutationKey: WRITE,
     scope: { id: 'profile' },
     mutationFn: async (change: (stored: Profile | null) => Profile | null) => {
       const profile = change(await repository.getProfile());

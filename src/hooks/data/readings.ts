@@ -66,7 +66,7 @@ export function useOverview(): UseQueryResult<Overview> {
 }
 
 /** A read of the entries that runs only while its screen shows. The last answer stays until the next has come. */
-function useReading<Result>(
+export function useReading<Result>(
   key: readonly unknown[],
   read: ((repository: Repository, today: Day) => Promise<Result>) | undefined,
 ): UseQueryResult<Result> {

@@ -16,12 +16,22 @@ const COLUMNS = [
 const ROW = `(${COLUMNS.map(() => '?').join()})`;
 
 /** Plain SQL: for thousands of rows, Drizzle's builder takes longer than SQLite does. */
-export async function bulkInsert(connection: Connection, entries: readonly Measurement[]): Promise<void> {
-  const values = entries.flatMap((entry) =>
-    COLUMNS.map((name) => (name === 'inLastImport' ? Number(entry[name]) : entry[name])),
-  );
-  await connection.query(
-    `insert into measurement (${COLUMNS.join()}) values ${entries.map(() => ROW).join()}`,
-    values,
-  );
+export async function bulkInsert(
+  connection: Connection,
+  verb: 'insert' | 'replace',
+  batches: Iterable<Measurement[]>,
+  onProgress?: (written: number) => void,
+): Promise<void> {
+  let written = 0;
+  for (const entries of batches) {
+    const values = entries.flatMap((entry) =>
+      COLUMNS.map((name) => (name === 'inLastImport' ? Number(entry[name]) : entry[name])),
+    );
+    await connection.query(
+      `${verb} into measurement (${COLUMNS.join()}) values ${entries.map(() => ROW).join()}`,
+      values,
+    );
+    written += entries.length;
+    onProgress?.(written);
+  }
 }

@@ -7,7 +7,7 @@ import type { ComparedEntry } from '@/domain/history';
 import type { BodyField, EntryCursor, Instant, Measurement } from '@/domain/model';
 import { searchLetters } from '@/domain/search';
 
-import type { EntryFilter } from './repository';
+import type { EntryFilter, Repository } from './repository';
 import { measurement } from './schema';
 
 const { takenAt, createdAt, id } = measurement;
@@ -107,4 +107,31 @@ export async function selectDailyMeans(
     )) from json_each(${endByStart}) as day`);
   const means: (number | null)[] = JSON.parse(row?.[0] ?? '[]');
   return means.flatMap((value, index) => (value === null ? [] : { day: from + index, value }));
+}
+
+export async function selectChanged(
+  db: SqliteRemoteDatabase,
+  moment: Instant,
+): ReturnType<Repository['changedSince']> {
+  const { updatedAt } = measurement;
+  const [row] = await db.values<[number, Instant | null]>(
+    sql`select count(*), min(${updatedAt}) from ${measurement} where ${updatedAt} > ${moment}`,
+  );
+  return { count: row?.[0] ?? 0, first: row?.[1] ?? null };
+}
+
+/** Small enough for the screen to paint between two pages. */
+const BULK_PAGE = 1000;
+
+export async function mapPages<Result>(
+  read: (filter: EntryFilter) => Promise<Measurement[]>,
+  map: (page: Measurement[]) => Result,
+): Promise<Result[]> {
+  const results = [];
+  let page = await read({ limit: BULK_PAGE });
+  while (page.length > 0) {
+    results.push(map(page));
+    page = await read({ before: page.at(-1), limit: BULK_PAGE });
+  }
+  return results;
 }

@@ -1,6 +1,6 @@
 import type { Day, DayRange, DayValue } from '@/domain/days';
 import type { ComparedEntry } from '@/domain/history';
-import type { BodyField, EntryChanges, EntryCursor, Measurement, Profile } from '@/domain/model';
+import type { BodyField, EntryChanges, EntryCursor, Instant, Measurement, Profile } from '@/domain/model';
 
 export interface EntryFilter {
   /** Only entries with this value. */
@@ -26,8 +26,11 @@ export interface Repository {
   listMeasurements(filter?: EntryFilter): Promise<Measurement[]>;
   /** The same, each with the value before it in the whole history. */
   listCompared(filter: EntryFilter): Promise<ComparedEntry[]>;
-  /** Goes through the whole history in pages, newest first. No write comes between two of them. */
-  mapMeasurements<Result>(map: (page: Measurement[]) => Result): Promise<Result[]>;
+  /**
+   * Goes through the whole history as it stood at one moment, in pages, newest first. A write waits for it or, with
+   * `giveWay`, goes first and makes it start again.
+   */
+  mapMeasurements<Result>(map: (page: Measurement[]) => Result, giveWay?: boolean): Promise<Result[]>;
   countMeasurements(filter?: EntryFilter): Promise<number>;
   /** The day of the first entry, or of the first that has a value. */
   firstDay(having?: BodyField): Promise<Day | undefined>;
@@ -43,6 +46,14 @@ export interface Repository {
   deleteMeasurement(id: string): Promise<Measurement | null>;
   /** Removes the last import's entries, but for those edited since. */
   undoImport(): Promise<{ removed: number; kept: number }>;
+  /** Stores the profile and the entries, each in place of any with its id. */
+  restore(
+    profile: Profile,
+    batches: Iterable<Measurement[]>,
+    onProgress?: (written: number) => void,
+  ): Promise<void>;
+  /** How many entries were added or edited after a moment, and when the first of them was. */
+  changedSince(moment: Instant): Promise<{ count: number; first: Instant | null }>;
   clearAll(): Promise<void>;
 }
 

@@ -38,6 +38,8 @@ export const measurement = sqliteTable(
     index('measurement_waist')
       .on(table.takenAt, table.waistCm)
       .where(sql`waistCm is not null`),
+    // Counts what is in no backup.
+    index('measurement_updatedAt').on(table.updatedAt),
     // A search reads this alone, however many entries have no note.
     index('measurement_note')
       .on(table.takenAt, table.createdAt, table.id, table.note)

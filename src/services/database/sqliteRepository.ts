@@ -2,17 +2,22 @@ import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { and, count, eq } from 'drizzle-orm/sql';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
-import type { Measurement } from '@/domain/model';
+import type { Measurement, Profile } from '@/domain/model';
 
 import { attempt } from '../report';
 import { bulkInsert } from './bulkInsert';
 import { inTransaction, type Connection } from './connection';
-import { matching, selectCompared, selectDailyMeans, selectEntries, selectFirstDay } from './entryQueries';
+import {
+  mapPages,
+  matching,
+  selectChanged,
+  selectCompared,
+  selectDailyMeans,
+  selectEntries,
+  selectFirstDay,
+} from './entryQueries';
 import type { EntryFilter, Repository } from './repository';
 import { measurement, profile } from './schema';
-
-/** Small enough for the screen to paint between two pages. */
-const BULK_PAGE = 1000;
 
 /** Drizzle's wrapper quotes the query's values, which must never reach a screen or a log. */
 function throwCause(error: unknown): never {
@@ -40,23 +45,24 @@ export function createSqliteRepository(connection: Connection): Repository {
       .update(measurement)
       .set({ inLastImport: false })
       .where(matching({ inLastImport: true }));
+  const putProfile = (row: Profile): PromiseLike<unknown> =>
+    db.insert(profile).values(row).onConflictDoUpdate({ target: profile.id, set: row });
+  const changesSoFar = (): Promise<string> =>
+    inTurn(() => connection.query('select total_changes()', [])).then(String);
 
   return {
     getProfile: () => inTurn(async () => (await db.select().from(profile))[0] ?? null),
-    saveProfile: (row) =>
-      write(() => db.insert(profile).values(row).onConflictDoUpdate({ target: profile.id, set: row })),
+    saveProfile: (row) => write(() => putProfile(row)),
     listMeasurements: (filter = {}) => inTurn(() => selectEntries(db, filter)),
     listCompared: (filter) => inTurn(() => selectCompared(db, filter)),
-    mapMeasurements: (map) =>
-      inTurn(async () => {
-        const results = [];
-        let page = await selectEntries(db, { limit: BULK_PAGE });
-        while (page.length > 0) {
-          results.push(map(page));
-          page = await selectEntries(db, { before: page.at(-1), limit: BULK_PAGE });
-        }
-        return results;
-      }),
+    async mapMeasurements(map, giveWay) {
+      if (!giveWay) return inTurn(() => mapPages((filter) => selectEntries(db, filter), map));
+      for (;;) {
+        const before = await changesSoFar();
+        const results = await mapPages((filter) => inTurn(() => selectEntries(db, filter)), map);
+        if (before === (await changesSoFar())) return results;
+      }
+    },
     firstDay: (having) => inTurn(() => selectFirstDay(db, having)),
     countMeasurements: (filter = {}) => inTurn(() => countOf(filter)),
     dailyMeans: (field, days) => inTurn(() => selectDailyMeans(db, field, days)),
@@ -80,12 +86,7 @@ export function createSqliteRepository(connection: Connection): Repository {
       write(() =>
         inTransaction(connection, async () => {
           await forgetImport();
-          let written = 0;
-          for (const batch of batches) {
-            await bulkInsert(connection, batch);
-            written += batch.length;
-            onProgress?.(written);
-          }
+          await bulkInsert(connection, 'insert', batches, onProgress);
         }),
       ),
     undoImport: () =>
@@ -100,6 +101,14 @@ export function createSqliteRepository(connection: Connection): Repository {
           return { removed: imported - kept, kept };
         }),
       ),
+    restore: (row, batches, onProgress) =>
+      write(() =>
+        inTransaction(connection, async () => {
+          await putProfile(row);
+          await bulkInsert(connection, 'replace', batches, onProgress);
+        }),
+      ),
+    changedSince: (moment) => inTurn(() => selectChanged(db, moment)),
     clearAll: () =>
       write(async () => {
         await inTransaction(connection, async () => {

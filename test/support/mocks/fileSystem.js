@@ -45,6 +45,9 @@ export class File extends Path {
     phone.read.push(this.uri);
     return Uint8Array.from(phone.files.get(this.uri));
   }
+  async text() {
+    return String(Buffer.from(await this.bytes()));
+  }
   delete() {
     if (!phone.files.delete(this.uri)) throw coded('ERR_UNABLE_TO_DELETE');
   }

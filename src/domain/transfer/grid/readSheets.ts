@@ -3,25 +3,8 @@ import { FileRefusal } from '../fileProblem';
 import { readDelimited } from './delimited';
 import { readJson } from './records';
 import { sheetOf, type Sheet } from './sheet';
+import { decodeUtf8 } from './text';
 import { readWorkbook } from './workbook';
-
-const CHUNK_BYTES = 65_536;
-
-/** Strict, so that another encoding is refused by name and never garbles a note. */
-export function* decodeUtf8(bytes: Uint8Array): Job<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const pieces: string[] = [];
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    const end = start + CHUNK_BYTES;
-    try {
-      pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
-    } catch (error) {
-      throw new FileRefusal('notText', 0, error);
-    }
-    yield;
-  }
-  return pieces.join('').replace(/\r\n?/g, '\n').trimEnd();
-}
 
 function* readText(bytes: Uint8Array): Job<Sheet> {
   const text = yield* decodeUtf8(bytes);

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
+
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface Props {
   lead?: ReactNode;

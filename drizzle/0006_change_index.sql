@@ -1,0 +1,1 @@
+CREATE INDEX `measurement_updatedAt` ON `measurement` (`updatedAt`);
