@@ -59,6 +59,10 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      // The notification library declares these, and an inexact alarm needs none of them.
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
     ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -71,6 +75,7 @@ const config: ExpoConfig = {
     './plugins/withSealedAndroid',
     './plugins/withNoICloudBackup',
     './plugins/withPrivacyActivity',
+    './plugins/withReminders',
     [
       '@kingstinct/react-native-healthkit',
       {

@@ -8,6 +8,7 @@ import { start } from '@/start';
 
 import { createFakeHealthStore, SCENARIOS } from './fakeHealthStore';
 import { createFakeLock } from './fakeLock';
+import { createFakeNotifier } from './fakeNotifier';
 import { sampleEntries, sampleProfile } from './sampleData';
 
 const NAME = 'evenkeel-demo';
@@ -33,5 +34,6 @@ start({
   ...device,
   openRepository: () => device.openRepository().then(seed),
   lock: createFakeLock(),
+  notifier: createFakeNotifier(query.get('notifications') === 'refused'),
   health: createFakeHealthStore(scenario),
 });

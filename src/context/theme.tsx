@@ -27,6 +27,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** For what stands for paper, which is light in either theme. */
+export function OnPaper({ children }: PropsWithChildren): ReactElement {
+  return <ThemeContext value={PALETTES.light}>{children}</ThemeContext>;
+}
+
 export function usePalette(): Palette {
   return useRequired(ThemeContext);
 }

@@ -10,7 +10,7 @@ interface DateAxis {
 
 /** The most characters in a label of each style, with the gap to the next one. */
 const LABEL_ROOM: Record<DateStyle, number> = { weekday: 4.2, date: 8, month: 6, monthYear: 10, year: 6 };
-const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 60, 120, 240, 600];
+const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120, 240, 600];
 
 function styleOf(days: number): DateStyle {
   if (days <= 7) return 'weekday';

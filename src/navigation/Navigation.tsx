@@ -23,6 +23,8 @@ import { ImportScreen } from '@/screens/ImportScreen';
 import { MonthScreen } from '@/screens/MonthScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { ReminderScreen } from '@/screens/ReminderScreen';
+import { SummaryScreen } from '@/screens/SummaryScreen';
 import { UnitsScreen } from '@/screens/UnitsScreen';
 import { checkClock } from '@/services/clock';
 import { SCREEN_MS } from '@/theme/layout';
@@ -87,6 +89,8 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Goal" component={GoalScreen} options={modal} />
             <Stack.Screen name="Units" component={UnitsScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Reminder" component={ReminderScreen} />
+            <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

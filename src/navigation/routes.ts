@@ -20,6 +20,8 @@ export type StackRoutes = {
   Day: { day: Day };
   Goal: undefined;
   Backup: undefined;
+  Reminder: undefined;
+  Summary: undefined;
   Units: undefined;
   Height: undefined;
   Import: undefined;

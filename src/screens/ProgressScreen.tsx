@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +14,7 @@ import { SummaryCard } from '@/components/progress/SummaryCard';
 import { TrendChanges } from '@/components/progress/TrendChanges';
 import { useProgress } from '@/components/progress/useProgress';
 import { useProgressView, type ProgressParams } from '@/components/progress/useProgressView';
+import { RoundButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { InSight } from '@/components/ui/InSight';
@@ -27,6 +29,7 @@ import { periodsOf } from '@/domain/progress';
 
 export function ProgressScreen({ route }: { route: { params?: ProgressParams } }): ReactElement {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const view = useProgressView(route.params);
   const { progress, hasEarlier, retry, retryHealth } = useProgress(view.metric, view.frame);
   const { summary } = progress;
@@ -51,7 +54,13 @@ export function ProgressScreen({ route }: { route: { params?: ProgressParams } }
   return (
     <TabPage>
       <InSight cue={route.params}>
-        <TabTitle title={t('common.tabs.Progress')} />
+        <TabTitle title={t('common.tabs.Progress')}>
+          <RoundButton
+            label={t('summary.title')}
+            icon="document-text-outline"
+            onPress={() => navigation.navigate('Summary')}
+          />
+        </TabTitle>
       </InSight>
       <Chips
         label={t('progress.metric')}

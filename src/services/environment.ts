@@ -8,6 +8,8 @@ import type { HealthStore } from './health/store';
 import { deviceLock } from './lock/device';
 import type { DeviceLock } from './lock/lock';
 import { createPreferences, type Preferences } from './preferences';
+import { deviceNotifier } from './reminders/device';
+import type { Notifier } from './reminders/notifier';
 
 /** What the demo and the tests replace, handed in at the root. */
 export interface Environment {
@@ -16,6 +18,7 @@ export interface Environment {
   preferences: Preferences;
   files: FileExchange;
   lock: DeviceLock | null;
+  notifier: Notifier | null;
 }
 
 /** `name` is the database's file name and the prefix of every storage key. */
@@ -26,5 +29,6 @@ export function deviceEnvironment(name: string): Environment {
     preferences: createPreferences(name),
     files: deviceFiles,
     lock: deviceLock,
+    notifier: deviceNotifier,
   };
 }

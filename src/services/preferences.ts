@@ -13,6 +13,8 @@ const NAMES = [
   'ownBackups',
   'changedAt',
   'backupFailed',
+  'reminderOffered',
+  'reminderTapped',
 ] as const;
 
 /** An empty text is the same as none. */

@@ -18,6 +18,7 @@ exports.drive = (page) => {
     text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
     tab: (name) => named('tab')(name).click(),
     press: (name) => app.button(name).click(),
+    flip: (name) => named('switch')(name).click(),
     choose: (name) => app.radio(name).click(),
     answer: (name) => named('button', page.getByRole('dialog'))(name).click(),
     /** Until another tap would no longer be half of a double tap. */
@@ -59,6 +60,24 @@ exports.drive = (page) => {
     async exportFile(button = 'Export measurements') {
       const [download] = await Promise.all([page.waitForEvent('download'), app.press(button)]);
       return pathToFileURL(await download.path());
+    },
+
+    /** From the summary's preview: what the browser is given to print. */
+    async printedHtml() {
+      const html = page.evaluate(
+        () =>
+          new Promise((resolve) =>
+            document.addEventListener(
+              'load',
+              ({ target }) =>
+                target.srcdoc &&
+                target.contentWindow.addEventListener('beforeprint', () => resolve(target.srcdoc)),
+              true,
+            ),
+          ),
+      );
+      await app.press('Print or save PDF');
+      return html;
     },
 
     /** Two taps on one spot, the second a little off, with no care for what is there by then. */

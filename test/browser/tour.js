@@ -18,6 +18,9 @@ async function firstRun(app, stop) {
   await stop('today-empty', 'Log your first weight.');
   await app.tab('Progress');
   await stop('progress-empty', 'Not enough data for this period.');
+  await app.press('Summary page');
+  await stop('summary-empty', 'No entries in this period');
+  await app.press('Back');
   await app.choose('Steps');
   await stop('progress-not-connected', 'Not connected');
   await app.tab('History');
@@ -157,13 +160,17 @@ async function inStones(app, stop) {
   await stop('stones-about-bmi', 'The bands are for adults');
   await app.press('Back');
   await app.tab('Progress');
+  await app.press('Summary page');
+  await app.flip('Include notes');
+  await stop('summary', 'Notes');
+  await app.press('Back');
   for (const key of ['ArrowLeft', 'Enter'])
     await app.page.getByRole('img', { name: 'Weight chart' }).press(key);
   await stop('day', '20 st 10.8 lb');
 }
 
 async function keeping(app, stop) {
-  await app.openDemo();
+  await app.openDemo('notifications=refused');
   await app.tab('Settings');
   await app.press('Backup');
   await stop('backup', 'No backup yet');
@@ -173,11 +180,18 @@ async function keeping(app, stop) {
   await app.pickFile('{"evenkeelBackup":1,"madeAt"', 'Restore or import');
   await stop('restore-refused', 'This backup cannot be restored');
   for (let screen = 0; screen < 2; screen += 1) await app.press(/^Back$/);
-  await app.page.getByRole('switch', { name: 'App lock' }).click();
+  await app.press('Reminder');
+  await stop('reminder', 'Days');
+  await app.flip('Reminder');
+  await stop('reminder-refused', 'Open Settings');
+  await app.press(/^Back$/);
+  await app.flip('App lock');
   await stop('settings-lock');
   await app.page.reload();
   await stop('locked', 'Evenkeel is locked');
   await app.press('Unlock');
+  await app.text('No thanks').scrollIntoViewIfNeeded();
+  await stop('reminder-offer');
 }
 
 /** Makes the page's SQLite worker refuse every statement, or never answer. */

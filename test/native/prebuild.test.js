@@ -38,7 +38,7 @@ function mergedPermissions(manifests) {
 }
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'plugins', 'src/locales']) {
+  for (const name of ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'plugins', 'src']) {
     cpSync(name, path.join(project, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'), 'junction');
@@ -55,9 +55,12 @@ describe('Android', () => {
     expect(mergedPermissions(libraries)).toContain('INTERNET');
     expect(mergedPermissions([MAIN, 'android/app/src/release/AndroidManifest.xml', ...libraries])).toEqual([
       'DETECT_SCREEN_CAPTURE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
+      'WAKE_LOCK',
       'health.READ_ACTIVE_CALORIES_BURNED',
       'health.READ_DISTANCE',
       'health.READ_HEALTH_DATA_HISTORY',
@@ -95,6 +98,14 @@ describe('Android', () => {
       'sharedpref',
       'external',
     ]);
+  });
+
+  test('a change of time zone reaches the receiver that moves the reminders', () => {
+    expect(squeezed(MAIN)).toMatch(/".TimeZoneReceiver"[^>]*><intent-filter><action [^>]*TIMEZONE_CHANGED/);
+    expect(read('android/app/src/main/java/app/evenkeel/TimeZoneReceiver.java')).toMatch(
+      /^package app.evenkeel;/,
+    );
+    expect(read('android/app/src/main/res/drawable/ic_reminder.xml')).toMatch(/^<vector/);
   });
 
   test('minSdk is 26', () => {

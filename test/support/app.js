@@ -51,6 +51,7 @@ export async function launch({ profile = {}, entries = [], locale = 'en-GB', sto
     openRepository: async () => repository,
     health: null,
     lock: null,
+    notifier: null,
     preferences: createPreferences('evenkeel'),
     files: deviceFiles,
     ...others,
@@ -137,7 +138,7 @@ export const setAppState = (state) =>
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
 
 export async function flip(name) {
-  const toggle = screen.getByLabelText(name);
+  const toggle = screen.getAllByLabelText(name).at(-1);
   fireEvent(toggle, 'valueChange', !toggle.props.value && !toggle.props.on);
   await settle();
 }

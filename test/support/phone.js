@@ -1,12 +1,13 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { NativeModules, Share } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { lastTap } from '@/services/taps';
 import { toast } from '@/services/toast';
 
 import { resetPhone, share } from './mocks/fileSystem';
+import { nativeNotifications, resetCentre } from './mocks/notifications';
 
 setUpTests();
 configure({ asyncUtilTimeout: 2000 });
@@ -52,6 +53,8 @@ jest.mock('expo-screen-capture', () =>
     ].map((name) => [`${name}Async`, jest.fn(async () => {})]),
   ),
 );
+NativeModules.NotifeeApiModule = nativeNotifications;
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
@@ -77,6 +80,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 beforeEach(() => {
   setTimeZone();
   resetPhone();
+  resetCentre();
   toast.withdrawAll();
   lastTap.set(null);
   jest.clearAllMocks();

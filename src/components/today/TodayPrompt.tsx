@@ -8,6 +8,7 @@ import { useRemember, useRemembered } from '@/hooks/data/preferences';
 import { useBackUp } from '@/hooks/useBackUp';
 
 import { Prompt } from './Prompt';
+import { ReminderOffer } from './ReminderOffer';
 
 /** The most pressing thing that there is to offer, if any. */
 export function TodayPrompt(): ReactElement | null {
@@ -44,5 +45,5 @@ export function TodayPrompt(): ReactElement | null {
       />
     );
   }
-  return null;
+  return <ReminderOffer />;
 }

@@ -6,6 +6,9 @@ import { report } from '@/services/report';
 /** The key of each mutation that changes what a backup holds. */
 export const WRITE = ['write'];
 
+/** The scope in which changes to the pending reminders take turns. A reset is one of them. */
+export const ALARMS = { id: 'alarms' };
+
 export function createQueryClient(): QueryClient {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

@@ -1,8 +1,11 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services';
+import type { BackupHead } from '@/domain/backup/format';
 import type { Preferences, Remembered } from '@/services/preferences';
 import { attempt } from '@/services/report';
+
+import { WRITE } from './client';
 
 const KEY = ['preferences'];
 
@@ -25,4 +28,9 @@ export function useRemember(): (facts: Remembered) => Promise<void> {
     client.setQueryData<Remembered>(KEY, (held) => ({ ...held, ...facts }));
     await attempt('keeping a preference', preferences.write(facts));
   };
+}
+
+/** The same, for a setting whose change is worth an automatic backup. */
+export function useChoose(): (settings: BackupHead['settings']) => Promise<void> {
+  return useMutation({ mutationKey: WRITE, mutationFn: useRemember() }).mutateAsync;
 }

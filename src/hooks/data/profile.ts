@@ -8,7 +8,7 @@ import type { Repository } from '@/services/database/repository';
 import { attempt } from '@/services/report';
 
 import { useFailure } from '../useFailure';
-import { WRITE } from './client';
+import { ALARMS, WRITE } from './client';
 
 const KEY = ['profile'];
 
@@ -92,14 +92,15 @@ export function useChangeSetting(): (setting: Setting) => void {
 
 /** Erases the profile and all that goes with it. Gives false if a cache could not be emptied. */
 export function useEraseEverything(): () => Promise<boolean> {
-  const { repository, preferences, files } = useServices();
+  const { repository, preferences, files, notifier } = useServices();
   const client = useQueryClient();
   return useMutation({
+    scope: ALARMS,
     mutationFn: async () => {
       await repository.clearAll();
       const emptied = await attempt(
         'emptying the caches',
-        Promise.all([preferences.clear(), files.removeCopies()]),
+        Promise.all([preferences.clear(), files.removeCopies(), notifier?.cancelAll()]),
       );
       client.setQueryData(KEY, null);
       client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== KEY[0] });

@@ -81,27 +81,31 @@ export function useReading<Result>(
   });
 }
 
+type BodySource = ProgressSource & { firstDay?: Day };
+
 /** What a body metric's chart is made from: its range, and the trend's reach around that. */
-export function useBodySource(
-  metric: Metric,
-  frame: Timeframe,
-): UseQueryResult<ProgressSource & { firstDay?: Day }> {
+export async function readBodySource(
+  repository: Repository,
+  { metric, field, frame }: { metric: Metric; field: BodyField; frame: Timeframe },
+  today: Day,
+): Promise<BodySource> {
+  const firstDay = await repository.firstDay(field);
+  const range = rangeOf(frame, today, firstDay);
+  const [days, [last], noted] = await Promise.all([
+    repository.dailyMeans(field, trendReach(range, today)),
+    repository.listMeasurements({ having: field, days: range, limit: 1 }),
+    grainOf(frame.period, range) === 'day'
+      ? repository.listMeasurements({ having: 'note', days: range })
+      : [],
+  ]);
+  return { metric, frame, firstDay, noted, readings: { days, newest: readingOf(last, field) } };
+}
+
+export function useBodySource(metric: Metric, frame: Timeframe): UseQueryResult<BodySource> {
   const { field } = METRICS[metric];
   return useReading(
     ['chart', metric, frame],
-    field &&
-      (async (repository, today) => {
-        const firstDay = await repository.firstDay(field);
-        const range = rangeOf(frame, today, firstDay);
-        const [days, [last], noted] = await Promise.all([
-          repository.dailyMeans(field, trendReach(range, today)),
-          repository.listMeasurements({ having: field, days: range, limit: 1 }),
-          grainOf(frame.period, range) === 'day'
-            ? repository.listMeasurements({ having: 'note', days: range })
-            : [],
-        ]);
-        return { metric, frame, firstDay, noted, readings: { days, newest: readingOf(last, field) } };
-      }),
+    field && ((repository, today) => readBodySource(repository, { metric, field, frame }, today)),
   );
 }
 

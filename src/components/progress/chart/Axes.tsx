@@ -3,7 +3,6 @@ import Svg, { Line, Rect, Text } from 'react-native-svg';
 
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
-import { dateAxis } from '@/domain/dateAxis';
 import { METRICS } from '@/domain/metrics';
 import type { Plot } from '@/domain/plot';
 import { clamp } from '@/domain/rounding';
@@ -12,7 +11,7 @@ import { FONTS } from '@/theme/type';
 
 import type { Progress } from '../useProgress';
 import { GoalMark } from './GoalMark';
-import { CHARACTER_WIDTH, COMPANION_PLOT, LABEL_GAP, NOTES_AT } from './layout';
+import { COMPANION_PLOT, dateLabels, LABEL_GAP, NOTES_AT } from './layout';
 
 interface Props {
   progress: Progress;
@@ -30,8 +29,7 @@ export function Axes({ progress, plot, below, width, height, fontSize }: Props):
   const palette = usePalette();
   const { t, format } = useLocale();
   const label = { fontSize, fontFamily: FONTS.regular, fill: palette.muted };
-  const { range } = series;
-  const dates = dateAxis(range, (plot.x(range.to + 1) - plot.x(range.from)) / (fontSize * CHARACTER_WIDTH));
+
   const band = METRICS[metric].healthyBand;
   const edge = (value: number): number => plot.y(clamp(value, plot.axis));
 
@@ -99,9 +97,9 @@ export function Axes({ progress, plot, below, width, height, fontSize }: Props):
           .map((tick) =>
             gridLine(below.plot.y(tick), tickLabel(tick, below.plot.axis, below.quantity), 'companion-'),
           )}
-      {dates.ticks.map((day) => (
+      {dateLabels(series.range, plot, fontSize, format).map(({ day, text }) => (
         <Text key={day} testID="date-label" {...label} x={plot.x(day)} y={height - 4} textAnchor="middle">
-          {format[dates.style](day)}
+          {text}
         </Text>
       ))}
     </Svg>

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocale } from '@/context/locale';
 import { shifted, type Timeframe } from '@/domain/periods';
@@ -7,23 +7,15 @@ import { createPlot } from '@/domain/plot';
 import type { Stop } from '@/domain/progress';
 import type { Summary } from '@/domain/summary';
 import { valueAxis } from '@/domain/valueAxis';
+import { useCardWidth } from '@/hooks/useCardWidth';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import { useQuantity } from '@/hooks/useQuantity';
-import { tickLabel } from '@/locales/quantity';
-import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { SIZES } from '@/theme/type';
 
 import type { Progress } from '../useProgress';
 import { Axes } from './Axes';
-import {
-  CHARACTER_WIDTH,
-  CHART_HEIGHT,
-  COMPANION_PLOT,
-  HEIGHT_WITH_COMPANION,
-  LABEL_GAP,
-  MAIN_PLOT,
-} from './layout';
+import { CHART_HEIGHT, COMPANION_PLOT, HEIGHT_WITH_COMPANION, MAIN_PLOT, widthBeside } from './layout';
 import { Marks } from './Marks';
 import { Scrubber } from './Scrubber';
 
@@ -39,18 +31,12 @@ export function Chart({ progress, summary, onZoom }: Props): ReactElement {
   const besideIn = useQuantity(companion?.metric ?? metric);
   const openDay = useOpenDay();
   const { t, format, today } = useLocale();
-  // Inside the page's gutters and the card's; known without a layout pass, so the chart draws in one frame.
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
+  const width = useCardWidth();
   const fontSize = SIZES.caption.fontSize * Math.min(useFontScale(), 1.25);
 
   const [plot, below] = useMemo(() => {
     const axis = valueAxis(metric, series.points, quantity.unit, goal);
-    // Spaces and units are narrower than digits.
-    const characters = Math.max(
-      3,
-      ...axis.ticks.map((tick) => tickLabel(tick, axis, quantity).replace(/ (?=\D)/g, '').length),
-    );
-    const across = width - LABEL_GAP - characters * fontSize * CHARACTER_WIDTH - 4;
+    const across = widthBeside(axis, quantity, width, fontSize);
     const other = companion?.series.points.length
       ? valueAxis(companion.metric, companion.series.points, besideIn.unit)
       : null;
