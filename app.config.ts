@@ -4,6 +4,8 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { NATIVE_WORDS } from './plugins/nativeWords';
+import { words } from './src/locales/words/en';
 
 const PAGE = { light: '#F9F7F5', dark: '#000000' };
 
@@ -35,6 +37,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: NATIVE_WORDS,
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: 'app.evenkeel',
@@ -80,10 +83,9 @@ const config: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         background: false,
-        NSHealthShareUsageDescription:
-          'Evenkeel reads your steps, active energy, distance and heart rates to show them beside your weight. They never leave this device.',
+        NSHealthShareUsageDescription: words.permissions.NSHealthShareUsageDescription,
         // The App Store refuses a HealthKit app without this text, even one that only reads.
-        NSHealthUpdateUsageDescription: 'Evenkeel never writes to or changes your health data.',
+        NSHealthUpdateUsageDescription: words.permissions.NSHealthUpdateUsageDescription,
       },
     ],
     [
@@ -93,11 +95,8 @@ const config: ExpoConfig = {
         ios: { enableSceneSupport: true, privacyManifestAggregationEnabled: false },
       },
     ],
-    [
-      'expo-local-authentication',
-      { faceIDPermission: 'Evenkeel uses Face ID to unlock, if you turn on its app lock.' },
-    ],
-    ['expo-localization', { supportsRTL: false }],
+    ['expo-local-authentication', { faceIDPermission: words.permissions.NSFaceIDUsageDescription }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: Object.keys(NATIVE_WORDS) }],
     ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',

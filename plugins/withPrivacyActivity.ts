@@ -1,6 +1,7 @@
 import { AndroidConfig, withAndroidManifest, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
 
-import { en } from '../src/locales/words/en';
+import { words } from '../src/locales/words/en';
+import { privacyNote } from './nativeWords';
 import { withAndroidFiles } from './withAndroidFiles';
 
 const ACTIVITY = '.PrivacyActivity';
@@ -56,9 +57,7 @@ const USAGE = {
  */
 const withPrivacyActivity: ConfigPlugin = (config) => {
   const packageName = config.android?.package ?? '';
-  const text = Object.values(en.privacy.note)
-    .map(({ title, detail }) => `${title}\n${detail}`)
-    .join('\n\n');
+  const text = privacyNote(words.privacy);
   const withSource = withAndroidFiles(config, {
     [`main/java/${packageName.replaceAll('.', '/')}/PrivacyActivity.kt`]: source(packageName),
   });

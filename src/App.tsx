@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ConfirmProvider } from '@/components/shell/ConfirmProvider';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { Fault } from '@/components/shell/Fault';
+import { FollowLanguage } from '@/components/shell/FollowLanguage';
 import { Frame } from '@/components/shell/Frame';
 import { LockGate } from '@/components/shell/LockGate';
 import { useLaunch } from '@/components/shell/useLaunch';
@@ -20,7 +21,9 @@ function Screens(): ReactElement {
   return (
     <ProfileContext value={useStoredProfile()}>
       <Frame>
+        <FollowLanguage />
         <CrashBoundary>
+          {' '}
           <LockGate>
             <PickedFileProvider>
               <ConfirmProvider>

@@ -1,4 +1,5 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { dayOf, type Day } from '@/domain/days';
 import type { Conventions } from '@/locales/conventions';
@@ -7,10 +8,13 @@ import { createNumberFormat, type NumberFormat } from '@/locales/numberFormat';
 import { createTranslate, type Translate } from '@/locales/translate';
 import { deviceZone, watchClock } from '@/services/clock';
 import { deviceConventions } from '@/services/conventions';
+import { appLanguage } from '@/services/language';
 
 import { useRequired } from './required';
 
 interface Locale extends Conventions {
+  /** The language's tag. */
+  language: string;
   today: Day;
   zone: string | null;
   t: Translate;
@@ -23,13 +27,15 @@ function currentLocale(): Locale {
   const conventions = deviceConventions();
   const today = dayOf(new Date());
   const numbers = createNumberFormat(conventions);
-  const t = createTranslate(numbers);
+  const language = appLanguage.get();
+  const t = createTranslate(language, numbers);
   return {
     ...conventions,
+    language: language.tag,
     t,
     today,
     zone: deviceZone(),
-    format: { ...numbers, ...createDateFormat(conventions, today, t) },
+    format: { ...numbers, ...createDateFormat(conventions, today, t, language) },
   };
 }
 
@@ -44,6 +50,11 @@ export function LocaleProvider({ children }: PropsWithChildren): ReactElement {
       }),
     [locale],
   );
+
+  useEffect(() => appLanguage.subscribe(() => setLocale(currentLocale())), []);
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = locale.language;
+  }, [locale.language]);
 
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }

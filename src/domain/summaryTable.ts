@@ -2,7 +2,7 @@ import { dayOf, yearOf, type Day, type DayRange } from './days';
 import { slotsOf } from './periods';
 
 const MOST_MONTHS = 15;
-const MOST_ROWS = 31;
+const MOST_ROWS = 25;
 
 interface SummaryRows {
   by: 'month' | 'year';

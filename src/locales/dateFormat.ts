@@ -5,6 +5,7 @@ import { dayOf, firstOfMonth, noonOf, yearOf, type Day, type DayRange } from '@/
 import type { Instant } from '@/domain/model';
 
 import type { Conventions } from './conventions';
+import type { Language } from './languages';
 import type { Translate } from './translate';
 
 export interface DateFormat extends Record<DateStyle, (day: Day) => string> {
@@ -24,17 +25,22 @@ export interface DateFormat extends Record<DateStyle, (day: Day) => string> {
   moment(instant: Instant): string;
 }
 
-export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Day, t: Translate): DateFormat {
+export function createDateFormat(
+  { monthFirst, clock24 }: Conventions,
+  today: Day,
+  t: Translate,
+  { dateNames: locale }: Language,
+): DateFormat {
   const as =
     (pattern: string) =>
     (day: Day): string =>
-      format(noonOf(day), pattern);
+      format(noonOf(day), pattern, { locale });
   const order = t(monthFirst ? 'dates.monthFirst' : 'dates.dayFirst');
   const clock = t(clock24 ? 'dates.clock24' : 'dates.clock12');
   const [weekday, month, year, date, fullDate] = [
-    as('EEE'),
+    as(t('dates.weekday')),
     as('LLL'),
-    as('y'),
+    as(t('dates.year')),
     as(order.date),
     as(order.fullDate),
   ];
@@ -43,7 +49,7 @@ export function createDateFormat({ monthFirst, clock24 }: Conventions, today: Da
   const pastDate = (day: Day): string => (isRecent(day) ? date(day) : fullDate(day));
   const weekdayDate = (day: Day): string =>
     t('dates.withWeekday', { weekday: weekday(day), date: pastDate(day) });
-  const time = (instant: Instant): string => format(instant, clock);
+  const time = (instant: Instant): string => format(instant, clock, { locale });
 
   return {
     weekday,

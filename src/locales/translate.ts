@@ -2,12 +2,13 @@ import './plurals';
 
 import { createInstance, type TFunction } from 'i18next';
 
+import { codeOf, type Language } from './languages';
 import type { NumberFormat } from './numberFormat';
-import { en } from './words/en';
+import type * as english from './words/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof english.words };
     returnObjects: true;
   }
 }
@@ -15,11 +16,12 @@ declare module 'i18next' {
 /** Keys and placeholders are typed. A key that names a group gives the whole group. */
 export type Translate = TFunction;
 
-export function createTranslate(format: NumberFormat): Translate {
+export function createTranslate({ tag, words }: Language, format: NumberFormat): Translate {
   const i18n = createInstance();
   void i18n.init({
-    lng: 'en',
-    resources: { en: { translation: en } },
+    // With a region, the plural rules would look for Intl.Locale, which Hermes lacks.
+    lng: codeOf(tag),
+    resources: { [codeOf(tag)]: { translation: words } },
     initAsync: false,
     returnObjects: true,
     // Sentences go into text views, never into markup.

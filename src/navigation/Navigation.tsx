@@ -20,6 +20,7 @@ import { EditorScreen } from '@/screens/EditorScreen';
 import { GoalScreen } from '@/screens/GoalScreen';
 import { HeightScreen } from '@/screens/HeightScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
+import { LanguageScreen } from '@/screens/LanguageScreen';
 import { MonthScreen } from '@/screens/MonthScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
@@ -45,6 +46,7 @@ function presented(as: 'card' | 'fullScreenModal', still: boolean): NativeStackN
   };
 }
 
+/** With inline requires, `getComponent` leaves a screen's code unrun until it is opened. */
 export function Navigation(): ReactElement {
   const palette = usePalette();
   const still = useReducedMotion();
@@ -82,23 +84,24 @@ export function Navigation(): ReactElement {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Editor" component={EditorScreen} options={modal} />
-            <Stack.Screen name="Height" component={HeightScreen} options={modal} />
-            <Stack.Screen name="Month" component={MonthScreen} options={modal} />
-            <Stack.Screen name="Day" component={DayScreen} />
-            <Stack.Screen name="Goal" component={GoalScreen} options={modal} />
-            <Stack.Screen name="Units" component={UnitsScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="Reminder" component={ReminderScreen} />
-            <Stack.Screen name="Summary" component={SummaryScreen} />
-            <Stack.Screen name="AboutBmi" component={AboutBmiScreen} />
-            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Editor" getComponent={() => EditorScreen} options={modal} />
+            <Stack.Screen name="Height" getComponent={() => HeightScreen} options={modal} />
+            <Stack.Screen name="Month" getComponent={() => MonthScreen} options={modal} />
+            <Stack.Screen name="Day" getComponent={() => DayScreen} />
+            <Stack.Screen name="Goal" getComponent={() => GoalScreen} options={modal} />
+            <Stack.Screen name="Units" getComponent={() => UnitsScreen} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+            <Stack.Screen name="Reminder" getComponent={() => ReminderScreen} />
+            <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
+            <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
+            <Stack.Screen name="AboutBmi" getComponent={() => AboutBmiScreen} />
+            <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} options={modal} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} options={modal} />
         )}
-        <Stack.Screen name="Import" navigationKey={String(onboarded)} component={ImportScreen} />
+        <Stack.Screen name="Import" navigationKey={String(onboarded)} getComponent={() => ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

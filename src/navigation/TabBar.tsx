@@ -70,7 +70,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 <Icon name={selected ? icon : `${icon}-outline`} size={22} tone={tone} />
                 <Text
                   size="caption"
-                  weight={selected ? 'semibold' : 'medium'}
+                  weight={selected ? 'semibold' : 'regular'}
                   tone={tone}
                   maxScale={1}
                   style={styles.label}

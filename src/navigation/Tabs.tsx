@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { Chores } from '@/components/shell/Chores';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { ProgressScreen } from '@/screens/ProgressScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -22,11 +23,13 @@ export function Tabs(): ReactElement {
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="Progress" component={ProgressScreen} />
-        <Tab.Screen name="History" component={HistoryScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
+        <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+        <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
-      <Chores />
+      <AfterFirstPaint>
+        <Chores />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -20,6 +20,7 @@ export type StackRoutes = {
   Day: { day: Day };
   Goal: undefined;
   Backup: undefined;
+  Language: undefined;
   Reminder: undefined;
   Summary: undefined;
   Units: undefined;

@@ -19,6 +19,7 @@ export function SettingsScreen({ route }: { route: { params?: { show: 'health' }
       <TabTitle title={t('common.tabs.Settings')} />
       <SectionLabel title={t('settings.body')} />
       <BodySettings />
+      <SectionLabel title={t('settings.app')} />
       <AppSettings />
       {link && <HealthSettings link={link} cue={route.params} />}
       <SectionLabel title={t('settings.theme')} />

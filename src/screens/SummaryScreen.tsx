@@ -20,14 +20,14 @@ import { printPage } from '@/services/print';
 const SUMMARY_PERIODS = ['3M', '1Y', 'All'] as const;
 
 export function SummaryScreen(): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const [period, setPeriod] = useState<(typeof SUMMARY_PERIODS)[number]>('3M');
   const [withNotes, setWithNotes] = useState(false);
   const source = useSummarySource(period);
   const sheet = useSheet(source.data);
   const notes = useSheetNotes(withNotes ? source.data?.range : undefined);
   const print = useAction(
-    async (page: SummarySheet) => printPage(sheetHtml(page, await notes.readAll(), 'en')),
+    async (page: SummarySheet) => printPage(sheetHtml(page, await notes.readAll(), language)),
     t('summary.failed'),
   );
 

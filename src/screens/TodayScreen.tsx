@@ -10,6 +10,7 @@ import { TodayPrompt } from '@/components/today/TodayPrompt';
 import { TrendCard } from '@/components/today/TrendCard';
 import { WaistHero } from '@/components/today/WaistHero';
 import { WeekStrip } from '@/components/today/WeekStrip';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { ReadFailure } from '@/components/ui/Notice';
 import { CardRow } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -55,8 +56,10 @@ export function TodayScreen(): ReactElement {
       <TodayHeader />
       <WeekStrip loggedDays={data ? [...data.weightKg.days, ...data.waistCm.days] : []} />
       {body()}
-      <TodayPrompt />
-      <HealthCards />
+      <AfterFirstPaint>
+        <TodayPrompt />
+        <HealthCards />
+      </AfterFirstPaint>
     </TabPage>
   );
 }

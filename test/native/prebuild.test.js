@@ -47,6 +47,16 @@ beforeAll(() => {
 
 afterAll(() => rmSync(project, { recursive: true }));
 
+test('the system’s texts are in each language', () => {
+  expect(read('ios/Evenkeel/Supporting/ja.lproj/InfoPlist.strings')).toMatch(
+    /NSHealthShareUsageDescription.*歩数/,
+  );
+  expect(
+    readdirSync(path.join(project, 'ios/Evenkeel/Supporting')).filter((name) => name.endsWith('.lproj')),
+  ).toHaveLength(readdirSync('src/locales/words').length);
+  expect(read('android/app/src/main/res/values-b+fr/strings.xml')).toContain('"privacy_note">"Rien');
+});
+
 describe('Android', () => {
   const MAIN = 'android/app/src/main/AndroidManifest.xml';
 

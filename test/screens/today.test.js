@@ -122,6 +122,7 @@ test.each([
 ])('separators, date order and clock follow %s', async (locale, texts, row) => {
   await launch({
     locale,
+    storage: { 'evenkeel.language': 'en' },
     entries: [daysAgo(0, 70)],
     profile: { healthConnected: true },
     health: createFakeHealthStore('granted'),

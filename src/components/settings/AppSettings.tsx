@@ -1,28 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ReminderRow } from '@/components/reminder/ReminderRow';
 import { IconTile } from '@/components/ui/Icon';
-import { RowGroup } from '@/components/ui/Row';
-import { SectionLabel } from '@/components/ui/Section';
+import { RowButton, RowGroup } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
+import { codeOf, LANGUAGES } from '@/locales/languages';
 
 import { useLockSetting } from './useLockSetting';
 
-export function AppSettings(): ReactElement | null {
-  const { t } = useLocale();
+export function AppSettings(): ReactElement {
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
   const { notifier } = useServices();
   const lock = useLockSetting();
   return (
-    (lock ?? notifier) && (
-      <>
-        <SectionLabel title={t('settings.app')} />
-        <RowGroup>
-          {notifier && <ReminderRow />}
-          {lock && <SwitchRow lead={<IconTile name="finger-print" />} title={t('lock.title')} {...lock} />}
-        </RowGroup>
-      </>
-    )
+    <RowGroup>
+      {notifier && <ReminderRow />}
+      {lock && <SwitchRow lead={<IconTile name="finger-print" />} title={t('lock.title')} {...lock} />}
+      <RowButton
+        lead={<IconTile name="language" />}
+        title={t('language.title')}
+        value={LANGUAGES.find(({ code }) => code === codeOf(language))?.name}
+        onPress={() => navigation.navigate('Language')}
+      />
+    </RowGroup>
   );
 }

@@ -11,6 +11,7 @@ import { profileQuery } from '@/hooks/data/profile';
 import { overviewQuery } from '@/hooks/data/readings';
 import { StorageError } from '@/services/database/repository';
 import type { Environment } from '@/services/environment';
+import { applyLanguage } from '@/services/language';
 import { attempt, report } from '@/services/report';
 import { FONT_FILES } from '@/theme/fonts';
 
@@ -18,14 +19,20 @@ type Opened = { services: Services; queryClient: QueryClient } | StorageError;
 
 async function open({ openRepository, ...others }: Environment): Promise<Opened> {
   void attempt('removing copies of files', others.files.removeCopies());
+  const queryClient = createQueryClient();
+  const remembered = queryClient.fetchQuery(preferencesQuery(others.preferences));
+  // A fault is told in the person's language too.
+  await attempt(
+    'loading the language',
+    remembered.then(({ language }) => applyLanguage(language)),
+  );
   try {
     const repository = await openRepository();
-    const queryClient = createQueryClient();
     await Promise.all([
       queryClient.fetchQuery(profileQuery(repository)),
       queryClient.prefetchQuery(overviewQuery(repository, dayOf(new Date()))),
       // Without these it is not known whether the app is locked.
-      queryClient.fetchQuery(preferencesQuery(others.preferences)),
+      remembered,
     ]);
     return { services: { ...others, repository }, queryClient };
   } catch (error) {

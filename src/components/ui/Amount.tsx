@@ -27,7 +27,7 @@ export function Amount({ parts, note, size }: Props): ReactElement {
             {small ? (
               <Text
                 size={size === 'title' ? 'caption' : 'small'}
-                weight="medium"
+
                 tone="muted"
                 style={INHERITED_LINE}
               >{` ${small}`}</Text>

@@ -57,7 +57,7 @@ export function BigInput({ unit, value, onChangeText, ...rest }: Props): ReactEl
           {...rest}
         />
       </View>
-      <Text aria-hidden size="title" weight="medium" tone="muted" maxScale={1.2}>
+      <Text aria-hidden size="title" tone="muted" maxScale={1.2}>
         {unit}
       </Text>
     </View>

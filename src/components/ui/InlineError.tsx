@@ -19,7 +19,7 @@ export function InlineError({
   return (
     <View style={[styles.line, centered && styles.centered]}>
       <Icon name="alert-circle" size={16} tone="danger" />
-      <Text role="alert" size="small" weight="medium" tone="danger" style={styles.text}>
+      <Text role="alert" size="small" weight="semibold" tone="danger" style={styles.text}>
         {message}
       </Text>
     </View>

@@ -22,7 +22,7 @@ export function ToastCard({ kind, message, detail, children }: PropsWithChildren
     <View role="alert" style={[styles.toast, { backgroundColor: palette.card, borderColor: palette.edge }]}>
       <IconDisc icon={failed ? 'alert' : 'checkmark'} tint={failed ? 'coral' : 'green'} />
       <View style={styles.words}>
-        <Text size="small" weight="medium" maxScale={1.5}>
+        <Text size="small" weight="semibold" maxScale={1.5}>
           {message}
         </Text>
         {detail ? (

@@ -2,7 +2,14 @@ import type { Instant, Measurement, Profile } from '../model';
 
 export const BACKUP_VERSION = 1;
 /** The preferences that a backup holds. The others belong to one device. */
-export const BACKED_UP_SETTINGS = ['healthHidden', 'metric', 'period', 'companion', 'reminder'] as const;
+export const BACKED_UP_SETTINGS = [
+  'healthHidden',
+  'metric',
+  'period',
+  'companion',
+  'reminder',
+  'language',
+] as const;
 
 export type BackedUpEntry = Omit<Measurement, 'inLastImport'>;
 

@@ -1,4 +1,8 @@
-export const de = {
+export { de as dateNames } from 'date-fns/locale/de';
+
+export const tag = 'de';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: 'Heute', Progress: 'Trends', History: 'Verlauf', Settings: 'Optionen' },
@@ -32,6 +36,8 @@ export const de = {
     yesterday: 'Gestern',
     dayFirst: { date: 'd. MMM', fullDate: 'd. MMM y', days: '#. – d. MMM', daysOfYear: '#. – d. MMM y' },
     monthFirst: { date: 'd. MMM', fullDate: 'd. MMM y', days: '#. – d. MMM', daysOfYear: '#. – d. MMM y' },
+    weekday: 'EEEEEE',
+    year: 'y',
     monthYear: 'LLL y',
     monthName: 'LLLL',
     monthHeading: 'LLLL y',

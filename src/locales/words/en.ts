@@ -1,4 +1,8 @@
-export const en = {
+export { enUS as dateNames } from 'date-fns/locale/en-US';
+
+export const tag = 'en';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: 'Today', Progress: 'Progress', History: 'History', Settings: 'Settings' },
@@ -33,6 +37,8 @@ export const en = {
     // date-fns patterns. The device's region picks the order and the clock. # is a range's first day.
     dayFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
     monthFirst: { date: 'MMM d', fullDate: 'MMM d, y', days: 'MMM # – d', daysOfYear: 'MMM # – d, y' },
+    weekday: 'EEE',
+    year: 'y',
     monthYear: 'LLL y',
     monthName: 'LLLL',
     monthHeading: 'LLLL y',

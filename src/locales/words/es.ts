@@ -1,4 +1,8 @@
-export const es = {
+export { es as dateNames } from 'date-fns/locale/es';
+
+export const tag = 'es';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: 'Hoy', Progress: 'Progreso', History: 'Historial', Settings: 'Ajustes' },
@@ -32,6 +36,8 @@ export const es = {
     yesterday: 'Ayer',
     dayFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
     monthFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
+    weekday: 'EEE',
+    year: 'y',
     monthYear: 'LLL y',
     monthName: 'LLLL',
     monthHeading: "LLLL 'de' y",

@@ -1,4 +1,8 @@
-export const fr = {
+export { fr as dateNames } from 'date-fns/locale/fr';
+
+export const tag = 'fr';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: 'Ce jour', Progress: 'Suivi', History: 'Journal', Settings: 'Réglages' },
@@ -32,6 +36,8 @@ export const fr = {
     yesterday: 'Hier',
     dayFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
     monthFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
+    weekday: 'EEE',
+    year: 'y',
     monthYear: 'LLL y',
     monthName: 'LLLL',
     monthHeading: 'LLLL y',

@@ -1,4 +1,8 @@
-export const ja = {
+export { ja as dateNames } from 'date-fns/locale/ja';
+
+export const tag = 'ja';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: '今日', Progress: '推移', History: '履歴', Settings: '設定' },
@@ -31,6 +35,8 @@ export const ja = {
     yesterday: '昨日',
     dayFirst: { date: 'M/d', fullDate: 'y/M/d', days: 'M/# – M/d', daysOfYear: 'y/M/# – M/d' },
     monthFirst: { date: 'M/d', fullDate: 'y/M/d', days: 'M/# – M/d', daysOfYear: 'y/M/# – M/d' },
+    weekday: 'EEE',
+    year: 'y年',
     monthYear: 'y年M月',
     monthName: 'M月',
     monthHeading: 'y年M月',

@@ -1,4 +1,8 @@
-export const pt = {
+export { ptBR as dateNames } from 'date-fns/locale/pt-BR';
+
+export const tag = 'pt-BR';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: 'Hoje', Progress: 'Evolução', History: 'Histórico', Settings: 'Ajustes' },
@@ -32,6 +36,8 @@ export const pt = {
     yesterday: 'Ontem',
     dayFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
     monthFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
+    weekday: 'EEEEEE',
+    year: 'y',
     monthYear: 'LLL y',
     monthName: 'LLLL',
     monthHeading: "LLLL 'de' y",

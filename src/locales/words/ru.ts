@@ -1,4 +1,8 @@
-export const ru = {
+export { ru as dateNames } from 'date-fns/locale/ru';
+
+export const tag = 'ru';
+
+export const words = {
   common: {
     appName: 'Evenkeel',
     tabs: { Today: 'Сегодня', Progress: 'Динамика', History: 'История', Settings: 'Настройки' },
@@ -30,6 +34,8 @@ export const ru = {
     yesterday: 'Вчера',
     dayFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
     monthFirst: { date: 'd MMM', fullDate: 'd MMM y', days: '# – d MMM', daysOfYear: '# – d MMM y' },
+    weekday: 'EEEEEE',
+    year: 'y',
     monthYear: 'LLL y',
     monthName: 'LLLL',
     monthHeading: 'LLLL y',
