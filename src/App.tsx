@@ -5,7 +5,7 @@ import { ConfirmProvider } from '@/components/shell/ConfirmProvider';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { Fault } from '@/components/shell/Fault';
 import { FollowLanguage } from '@/components/shell/FollowLanguage';
-import { Frame } from '@/components/shell/Frame';
+import { Frame, Ground } from '@/components/shell/Frame';
 import { LockGate } from '@/components/shell/LockGate';
 import { useLaunch } from '@/components/shell/useLaunch';
 import { PickedFileProvider } from '@/context/pickedFile';
@@ -20,7 +20,7 @@ import type { Environment } from '@/services/environment';
 function Screens(): ReactElement {
   return (
     <ProfileContext value={useStoredProfile()}>
-      <Frame>
+      <Ground>
         <FollowLanguage />
         <CrashBoundary>
           {' '}
@@ -32,20 +32,18 @@ function Screens(): ReactElement {
             </PickedFileProvider>
           </LockGate>
         </CrashBoundary>
-      </Frame>
+      </Ground>
     </ProfileContext>
   );
 }
 
-export function App({ environment }: { environment: Environment }): ReactElement | null {
-  const { opened, retry } = useLaunch(environment);
-
+function Launch({ opened, retry }: ReturnType<typeof useLaunch>): ReactElement | null {
   if (!opened) return null;
   if (opened instanceof StorageError) {
     return (
-      <Frame>
+      <Ground>
         <Fault fault={isOutOfSpace(opened) ? 'space' : opened.fault} cause={opened.message} onRetry={retry} />
-      </Frame>
+      </Ground>
     );
   }
 
@@ -55,5 +53,14 @@ export function App({ environment }: { environment: Environment }): ReactElement
         <Screens />
       </QueryClientProvider>
     </ServicesContext>
+  );
+}
+
+export function App({ environment }: { environment: Environment }): ReactElement {
+  const launch = useLaunch(environment);
+  return (
+    <Frame>
+      <Launch {...launch} />
+    </Frame>
   );
 }

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useStillness } from '@/hooks/useStillness';
 
 import { TapShield } from '@/components/shell/TapShield';
 import { Toaster } from '@/components/shell/Toaster';
@@ -49,7 +49,7 @@ function presented(as: 'card' | 'fullScreenModal', still: boolean): NativeStackN
 /** With inline requires, `getComponent` leaves a screen's code unrun until it is opened. */
 export function Navigation(): ReactElement {
   const palette = usePalette();
-  const still = useReducedMotion();
+  const still = useStillness();
   const onboarded = useProfileIfAny() !== null;
   const modal = presented('fullScreenModal', still);
   const theme = {

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Fade } from '@/components/ui/Fade';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +15,8 @@ import { haptics } from '@/services/haptics';
 import { GUTTER, RADIUS, TAB_BAR_HEIGHT } from '@/theme/layout';
 import { SHADOWS } from '@/theme/palette';
 
+import { TabIndicator } from './TabIndicator';
+
 const TABS = [
   { name: 'Today', icon: 'home' },
   { name: 'Progress', icon: 'stats-chart' },
@@ -28,7 +29,6 @@ const FADE = [
   [0.45, 0.88],
   [0.8, 1],
 ] as const;
-const SPRING = { duration: 300, dampingRatio: 0.8 };
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useLocale();
@@ -36,9 +36,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const open = useOpen();
   const { below } = useTabBarSpace();
   const current = state.index;
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(`${current * 100}%` as const, SPRING) }],
-  }));
 
   function choose(index: number): void {
     const route = state.routes[index];
@@ -53,7 +50,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       <Fade downward color={palette.page} stops={FADE} style={[styles.fade, { bottom: -below }]} />
       <View style={[styles.pill, { backgroundColor: palette.card, borderColor: palette.hairline }]}>
         <View role="tablist" style={styles.tabs}>
-          <Animated.View style={[styles.indicator, { backgroundColor: palette.fill }, slide]} />
+          <TabIndicator index={current} of={TABS.length} />
           {TABS.map(({ name, icon }, index) => {
             const selected = index === current;
             const tone = selected ? 'ink' : 'muted';
@@ -105,12 +102,7 @@ const styles = StyleSheet.create({
   fade: { top: -GUTTER, left: -GUTTER, right: -GUTTER },
   pill: { flex: 1, padding: 3, borderWidth: 1, borderRadius: RADIUS.pill, boxShadow: SHADOWS.floating },
   tabs: { flex: 1, flexDirection: 'row' },
-  indicator: {
-    position: 'absolute',
-    width: `${100 / TABS.length}%`,
-    height: '100%',
-    borderRadius: RADIUS.pill,
-  },
+
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   label: { letterSpacing: -0.3 },
   add: {

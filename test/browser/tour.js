@@ -1,5 +1,3 @@
-const { drive } = require('./app');
-
 const UNCLEAR_FILE =
   'Date,Weight,Note\n02/03/2026,81.5,After a run\n04/03/2026,80.25,\n05/03/2026,815,\n06/03/2026,,';
 
@@ -20,7 +18,7 @@ async function firstRun(app, stop) {
   await stop('progress-empty', 'Not enough data for this period.');
   await app.press('Summary page');
   await stop('summary-empty', 'No entries in this period');
-  await app.press('Back');
+  await app.press('Back$');
   await app.choose('Steps');
   await stop('progress-not-connected', 'Not connected');
   await app.tab('History');
@@ -35,7 +33,7 @@ async function firstRun(app, stop) {
   await stop('import-questions', 'How are the dates written?');
   await app.choose('kg');
   await app.choose('Day first');
-  await app.text('Line 4 · 815').scrollIntoViewIfNeeded();
+  await app.text(/ · 815$/).scrollIntoViewIfNeeded();
   await stop('import-preview');
   await app.press('Weight unit');
   await stop('import-read-as', 'lb');
@@ -61,7 +59,7 @@ async function firstRun(app, stop) {
 
 async function everyday(app, stop) {
   await app.openDemo();
-  await stop('today', '8,000');
+  await stop('today', /^8.000$/);
   await app.press('Goal');
   await app.field('Goal weight').fill('80');
   await stop('goal', 'Trend now');
@@ -69,7 +67,7 @@ async function everyday(app, stop) {
   await app.answer('Discard');
   await app.press('About BMI');
   await stop('about-bmi', 'The bands are for adults');
-  await app.press('Back');
+  await app.press('Back$');
   await app.press('Add measurement');
   await stop('editor-new', 'Save');
   await app.field('Weight').fill('74.1');
@@ -88,23 +86,24 @@ async function everyday(app, stop) {
   await app.tab('Progress');
   for (const metric of ['Weight', 'BMI', 'Waist', 'Steps', 'Resting HR']) {
     await app.choose(metric);
-    await app.page.getByRole('img', { name: `${metric} chart` }).waitFor();
+    await app.chart(metric).waitFor();
     await stop(`progress-${metric.toLowerCase().replace(' ', '-')}`);
   }
   await app.choose('Weight');
   await app.press('Earlier');
   await app.text('Back to today').waitFor();
-  await app.page.getByRole('img', { name: 'Weight chart' }).press('ArrowLeft');
+  await app.chart().press('ArrowLeft');
   await stop('progress-earlier');
   await app.press('Go to month');
-  await stop('months', 'Jan');
+  await stop('months', 'Each month’s average weight.');
   await app.press('Cancel');
   await app.tab('Settings');
   await stop('settings', 'Units');
   for (const [row, back] of [
     ['Height', 'Cancel'],
-    ['Privacy', 'Back'],
-    ['Disclaimer', 'Back'],
+    ['Language', 'Back$'],
+    ['Privacy', 'Back$'],
+    ['Disclaimer', 'Back$'],
   ]) {
     await app.press(row);
     await app.button(back).waitFor();
@@ -142,9 +141,9 @@ async function inStones(app, stop) {
   await app.openDemo();
   await app.tab('Settings');
   await app.press('Each unit');
-  await app.choose('st');
+  await app.choose(/^st\b/);
   await stop('each-unit', 'Stones and pounds');
-  await app.press('Back');
+  await app.press('Back$');
   await app.press('Add measurement');
   await stop('stones-editor-new', 'Save');
   await app.field('Stones').fill('20');
@@ -154,19 +153,18 @@ async function inStones(app, stop) {
   await app.answer('Save anyway');
   for (const tab of ['Progress', 'History', 'Today']) {
     await app.tab(tab);
-    await stop(`stones-${tab.toLowerCase()}`, '20 st 10.8 lb');
+    await stop(`stones-${tab.toLowerCase()}`, /^20 st 10.8 lb$/);
   }
   await app.press('About BMI');
   await stop('stones-about-bmi', 'The bands are for adults');
-  await app.press('Back');
+  await app.press('Back$');
   await app.tab('Progress');
   await app.press('Summary page');
   await app.flip('Include notes');
   await stop('summary', 'Notes');
-  await app.press('Back');
-  for (const key of ['ArrowLeft', 'Enter'])
-    await app.page.getByRole('img', { name: 'Weight chart' }).press(key);
-  await stop('day', '20 st 10.8 lb');
+  await app.press('Back$');
+  for (const key of ['ArrowLeft', 'Enter']) await app.chart().press(key);
+  await stop('day', /^20 st 10.8 lb$/);
 }
 
 async function keeping(app, stop) {
@@ -176,15 +174,15 @@ async function keeping(app, stop) {
   await stop('backup', 'No backup yet');
   await app.pickFile(await app.exportFile('Back up now'), 'Restore or import');
   await stop('restore', 'Restore 365 entries');
-  await app.press(/^Back$/);
+  await app.press('Back$');
   await app.pickFile('{"evenkeelBackup":1,"madeAt"', 'Restore or import');
   await stop('restore-refused', 'This backup cannot be restored');
-  for (let screen = 0; screen < 2; screen += 1) await app.press(/^Back$/);
+  for (let screen = 0; screen < 2; screen += 1) await app.press('Back$');
   await app.press('Reminder');
   await stop('reminder', 'Days');
   await app.flip('Reminder');
   await stop('reminder-refused', 'Open Settings');
-  await app.press(/^Back$/);
+  await app.press('Back$');
   await app.flip('App lock');
   await stop('settings-lock');
   await app.page.reload();
@@ -227,8 +225,8 @@ async function troubles(app, stop) {
 
   await app.openDemo();
   await app.tab('Progress');
-  await page.getByRole('img', { name: 'Weight chart' }).waitFor();
-  await page.getByRole('tablist').locator('[style*="translateX(100%)"]').waitFor();
+  await app.chart().waitFor();
+  await page.waitForTimeout(1500);
   // With the tab indicator's spring at rest, only the trend calls it.
   await page.evaluate(() => void (Math.exp = undefined));
   await app.choose('3M');
@@ -239,22 +237,13 @@ async function troubles(app, stop) {
   await stop('unopened', 'Your data could not be opened');
 }
 
-/** Visits every screen, state and dialog of the demo, each part in a fresh context from `newContext`. */
-exports.tour = async (newContext, visit) => {
-  const stopOn = (app) => async (name, text) => {
-    if (text) await app.text(text).waitFor();
-    await app.page.waitForTimeout(500);
-    await visit(name, app.page);
-  };
-  for (const part of [firstRun, everyday, inStones, keeping, troubles]) {
-    const context = await newContext();
-    const app = drive(await context.newPage());
-    await part(app, stopOn(app));
-    if (part === everyday) {
-      const second = drive(await context.newPage());
-      await second.page.goto(process.env.DEMO_URL);
-      await stopOn(second)('other-tab', 'Evenkeel is open in another tab');
-    }
-    await context.close();
-  }
-};
+async function secondTab(app, stop) {
+  const first = await app.page.context().newPage();
+  await first.goto(process.env.DEMO_URL);
+  await first.getByRole('tablist').waitFor();
+  await app.page.goto(process.env.DEMO_URL);
+  await stop('other-tab', 'Evenkeel is open in another tab');
+}
+
+/** Together they visit every screen, state and dialog of the demo. Each needs a fresh context. */
+exports.PARTS = [firstRun, everyday, inStones, keeping, troubles, secondTab];

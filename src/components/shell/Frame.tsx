@@ -1,38 +1,42 @@
 import { hide } from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { KeyboardProvider } from '@/components/ui/keyboard';
 import { LocaleProvider } from '@/context/locale';
 import { ThemeProvider, usePalette } from '@/context/theme';
 import { COLUMN_WIDTH } from '@/theme/layout';
 
-/** The themed ground, with a centred column on a wide screen. The splash lifts once it is laid out. */
-function Ground({ children }: PropsWithChildren): ReactElement {
+import { InputRoot } from './InputRoot';
+
+function Column({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
   return (
-    <GestureHandlerRootView style={[styles.ground, { backgroundColor: palette.page }]}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <View onLayout={() => hide()} style={styles.column}>
-            {children}
-          </View>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <View style={[styles.ground, { backgroundColor: palette.page }]}>
+      <View onLayout={() => hide()} style={styles.column}>
+        {children}
+      </View>
+    </View>
   );
 }
 
-/** What every screen needs, a fault's too. */
-export function Frame({ children }: PropsWithChildren): ReactElement {
+/** The themed ground, with a centred column on a wide screen. The splash lifts once it is laid out. */
+export function Ground({ children }: PropsWithChildren): ReactElement {
   return (
     <ThemeProvider>
-      <LocaleProvider>
-        <Ground>{children}</Ground>
-      </LocaleProvider>
+      <Column>{children}</Column>
     </ThemeProvider>
+  );
+}
+
+/** What every screen needs and no data decides, so that it is set up while the database opens. */
+export function Frame({ children }: PropsWithChildren): ReactElement {
+  return (
+    <LocaleProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <InputRoot>{children}</InputRoot>
+      </SafeAreaProvider>
+    </LocaleProvider>
   );
 }
 

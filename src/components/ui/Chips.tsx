@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useStillness } from '@/hooks/useStillness';
 
 import { usePalette } from '@/context/theme';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/layout';
@@ -28,7 +28,7 @@ export function Chips<Option extends string | number>({
   onChange,
 }: Props<Option>): ReactElement {
   const palette = usePalette();
-  const still = useReducedMotion();
+  const still = useStillness();
   const scroll = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<Option, number>>>({});
   const offset = offsets[value] ?? 0;

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useStillness } from '@/hooks/useStillness';
 
 import { acceptTap } from '@/services/taps';
 
@@ -21,7 +21,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 export function Touchable({ label, onPress, repeats, style, ...rest }: TouchableProps): ReactElement {
-  const still = useReducedMotion();
+  const still = useStillness();
 
   // A key or a screen reader presses from no spot.
   function press(event?: GestureResponderEvent): void {

@@ -1,5 +1,1 @@
-export {
-  KeyboardAwareScrollView,
-  KeyboardProvider,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+export { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';

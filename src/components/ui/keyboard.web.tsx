@@ -1,3 +1,2 @@
 // A browser makes room for its keyboard, and keeps the focused field in view, by itself.
-export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';

@@ -1,0 +1,1 @@
+export { useReducedMotion as useStillness } from 'react-native-reanimated';
