@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: 'app.evenkeel',
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.evenkeel',
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     permissions: HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
     blockedPermissions: [

@@ -22,7 +22,9 @@ const scenario = SCENARIOS.find((name) => name === query.get('health')) ?? 'gran
 async function seed(repository: Repository): Promise<Repository> {
   if (count > 0 && !(await AsyncStorage.getItem(SEEDED)) && !(await repository.getProfile())) {
     const now = new Date();
-    await repository.addMeasurements(inBatches(sampleEntries(count, now), randomUUID, now));
+    await repository.addMeasurements(
+      inBatches(sampleEntries(count, now, query.get('shape') ?? ''), randomUUID, now),
+    );
     await repository.saveProfile(sampleProfile(now));
   }
   await AsyncStorage.setItem(SEEDED, 'true');

@@ -4,7 +4,6 @@ import { round } from '@/domain/rounding';
 
 import { noise } from './noise';
 
-const TEN_YEARS = 3650;
 const NOTES = ['After a long walk', 'Back from holiday', 'New scale', 'Slept badly', 'Before breakfast'];
 
 export function sampleProfile(now: Date): Profile {
@@ -23,19 +22,32 @@ export function sampleProfile(now: Date): Profile {
   };
 }
 
-/** Invented entries, oldest first, ending today: most days have one, or several once ten years are full. */
-export function sampleEntries(count: number, now: Date): EntryValues[] {
-  const daysApart = Math.min(1.2, TEN_YEARS / count);
+/** Other kinds of history than the usual one, for the benchmark. */
+const SHAPES: Partial<Record<string, { gap?: number; years?: number; longNotes?: boolean }>> = {
+  weekly: { gap: 7, years: 70 },
+  thirtyYears: { years: 30 },
+  longNotes: { longNotes: true },
+};
+
+/** Invented entries, oldest first, ending today: most days have one, or several once the years are full. */
+export function sampleEntries(count: number, now: Date, shape = ''): EntryValues[] {
+  const { gap = 1.2, years = 10, longNotes } = SHAPES[shape] ?? {};
+  const daysApart = Math.min(gap, (years * 365) / count);
   return Array.from({ length: count }, (_, index) => {
     const age = index * daysApart;
     const takenAt = startOf(dayOf(now) - Math.floor(age));
     takenAt.setHours(7, round(15 + noise(index) * 20 + (daysApart < 1 ? (1 - (age % 1)) * 800 : 0), 0));
+    const note = NOTES[index % NOTES.length] ?? null;
     const drift = 8 * (1 - Math.exp(-age / 110)) + 1.1 * Math.sin(age / 47) + 2.5 * Math.sin(age / 420);
     return {
       takenAt: new Date(Math.min(takenAt.getTime(), now.getTime() - (index + 1) * 60_000)).toISOString(),
       weightKg: index % 40 === 12 ? null : round(74.4 + drift + noise(index * 3) * 0.35, 1),
       waistCm: index % 4 === 0 ? round(84.5 + drift * 0.9 + noise(index * 7) * 0.3, 1) : null,
-      note: index % 17 === 2 ? (NOTES[index % NOTES.length] ?? null) : null,
+      note: longNotes
+        ? `${'A long day, and a long note about it. '.repeat(12)}${note}`
+        : index % 17 === 2
+          ? note
+          : null,
     };
   }).reverse();
 }

@@ -1,7 +1,8 @@
 // Makes the README's pictures from the demo build.
 const { chromium } = require('@playwright/test');
 
-const { tour } = require('../test/browser/tour');
+const { drive } = require('../test/browser/app');
+const { PARTS } = require('../test/browser/tour');
 const { launchOptions, PHONE } = require('../test/support/chromium');
 const { serve } = require('../test/support/serve');
 
@@ -12,12 +13,11 @@ async function main() {
   const browser = await chromium.launch(launchOptions);
   for (const colorScheme of ['light', 'dark']) {
     const shots = {};
-    await tour(
-      () => browser.newContext({ ...PHONE, colorScheme, deviceScaleFactor: 2 }),
-      async (name, page) => {
-        if (SHOWN.includes(name)) shots[name] = (await page.screenshot()).toString('base64');
-      },
-    );
+    const page = await browser.newPage({ ...PHONE, colorScheme, deviceScaleFactor: 2 });
+    await PARTS.everyday(drive(page), async (name) => {
+      await page.waitForTimeout(800);
+      if (SHOWN.includes(name)) shots[name] = (await page.screenshot()).toString('base64');
+    });
     const sheet = await browser.newPage({ viewport: { width: 2040, height: 846 } });
     await sheet.setContent(
       `<body style="margin:0;display:flex;justify-content:space-between">${SHOWN.map(

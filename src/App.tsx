@@ -23,7 +23,6 @@ function Screens(): ReactElement {
       <Ground>
         <FollowLanguage />
         <CrashBoundary>
-          {' '}
           <LockGate>
             <PickedFileProvider>
               <ConfirmProvider>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Fade } from '@/components/ui/Fade';
 import { Icon } from '@/components/ui/Icon';
@@ -36,6 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const open = useOpen();
   const { below } = useTabBarSpace();
   const current = state.index;
+  const narrow = useWindowDimensions().width < 375;
 
   function choose(index: number): void {
     const route = state.routes[index];
@@ -70,7 +71,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                   weight={selected ? 'semibold' : 'regular'}
                   tone={tone}
                   maxScale={1}
-                  style={styles.label}
+                  style={[styles.label, narrow && styles.narrow]}
                 >
                   {t(`common.tabs.${name}`)}
                 </Text>
@@ -105,6 +106,7 @@ const styles = StyleSheet.create({
 
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   label: { letterSpacing: -0.3 },
+  narrow: { fontSize: 10 },
   add: {
     width: TAB_BAR_HEIGHT,
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from '@/components/editor/DateTimeField';
 import { WeekdayChips } from '@/components/reminder/WeekdayChips';
@@ -8,6 +9,7 @@ import { Page, PageHeader } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { momentAt, timeOf } from '@/domain/reminder';
 import { useReminder } from '@/hooks/data/reminder';
@@ -21,13 +23,13 @@ export function ReminderScreen(): ReactElement {
         <SwitchRow
           lead={<IconDisc icon="notifications" tint="blue" />}
           title={t('reminder.title')}
-          caption={t('reminder.detail')}
+
           value={reminder.on}
           onChange={(on) => change({ on })}
         />
         {blocked && (
           <Row title={t('reminder.blocked')} tone="danger">
-            <PillButton label={t('progress.openSettings')} onPress={unblock} />
+            <PillButton label={t('reminder.unblock')} onPress={unblock} />
           </Row>
         )}
         <Row lead={<IconDisc icon="time" tint="orange" />} title={t('editor.time')}>
@@ -43,6 +45,11 @@ export function ReminderScreen(): ReactElement {
       </RowGroup>
       <SectionLabel title={t('reminder.days')} />
       <WeekdayChips chosen={reminder.weekdays} onChange={(weekdays) => change({ weekdays })} />
+      <Text size="small" tone="muted" centered style={styles.detail}>
+        {t('reminder.detail')}
+      </Text>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ detail: { padding: 12 } });

@@ -64,7 +64,7 @@ for (const [locale, colorScheme, percent] of [
   ['ru-RU', 'light', 200],
   ['ja-JP', 'dark', 200],
 ]) {
-  for (const part of PARTS) {
+  for (const part of Object.values(PARTS)) {
     test(`${part.name} in ${locale}, ${colorScheme}, text at ${percent}%: passes axe, clips, sends and logs nothing`, async ({
       playwright,
     }) => {

@@ -40,7 +40,7 @@ async function firstRun(app, stop) {
   await app.press('Import 2 entries');
   await app.tab('Settings');
   await app.press('Connect health data');
-  await app.press('Manage');
+  await app.press('Manage health data');
   await stop('manage-dialog', 'Change what is shared');
   await app.answer('Cancel');
   await app.tab('Today');
@@ -85,7 +85,7 @@ async function everyday(app, stop) {
   await app.answer('Discard');
   await app.tab('Progress');
   for (const metric of ['Weight', 'BMI', 'Waist', 'Steps', 'Resting HR']) {
-    await app.choose(metric);
+    await app.radio(`${metric}$`).last().click();
     await app.chart(metric).waitFor();
     await stop(`progress-${metric.toLowerCase().replace(' ', '-')}`);
   }
@@ -115,23 +115,23 @@ async function everyday(app, stop) {
   await stop('reset-dialog');
   await app.answer('Cancel');
   await app.tab('History');
-  await app.button('Today, ').waitFor();
+  await app.rows().first().waitFor();
   await stop('history');
   await app.field('Search notes').fill('holiday');
   await stop('history-search', 'holiday');
   await app.field('Search notes').fill('marathon');
   await stop('history-not-found', 'Nothing found');
   await app.press('Clear the search');
-  await app.press('Today, ');
+  await app.rows().first().click();
   await stop('editor-edit', 'Edit measurement');
   await app.press('Cancel');
-  await app.drag(app.button('Today, '), { dx: -110 });
+  await app.drag(app.rows().first(), { dx: -110 });
   await stop('history-swiped', 'Delete');
   await app.press('Delete');
   await stop('delete-dialog', 'Delete this entry?');
   await app.answer('Delete');
   await stop('undo-toast', 'Undo');
-  await app.button('Yesterday, ').press('Delete');
+  await app.rows().first().press('Delete');
   await app.answer('Delete');
   await app.press('Add measurement');
   await stop('undo-in-editor', 'Undo');
@@ -178,6 +178,10 @@ async function keeping(app, stop) {
   await app.pickFile('{"evenkeelBackup":1,"madeAt"', 'Restore or import');
   await stop('restore-refused', 'This backup cannot be restored');
   for (let screen = 0; screen < 2; screen += 1) await app.press('Back$');
+  await app.tab('Today');
+  await app.text('No thanks').scrollIntoViewIfNeeded();
+  await stop('reminder-offer');
+  await app.tab('Settings');
   await app.press('Reminder');
   await stop('reminder', 'Days');
   await app.flip('Reminder');
@@ -188,8 +192,6 @@ async function keeping(app, stop) {
   await app.page.reload();
   await stop('locked', 'Evenkeel is locked');
   await app.press('Unlock');
-  await app.text('No thanks').scrollIntoViewIfNeeded();
-  await stop('reminder-offer');
 }
 
 /** Makes the page's SQLite worker refuse every statement, or never answer. */
@@ -246,4 +248,4 @@ async function secondTab(app, stop) {
 }
 
 /** Together they visit every screen, state and dialog of the demo. Each needs a fresh context. */
-exports.PARTS = [firstRun, everyday, inStones, keeping, troubles, secondTab];
+exports.PARTS = { firstRun, everyday, inStones, keeping, troubles, secondTab };

@@ -175,3 +175,14 @@ test('an import is undone from its toast, or after a restart from Settings, whic
   expect('2 entries removed. 1 that you edited was kept.').toBeShown();
   expect([await repository.countMeasurements(), controls('button', 'Undo')]).toEqual([1, []]);
 });
+
+test('an export of 1.0.0 imports whole, with no question', async () => {
+  const { repository } = await launch();
+  await tab('Settings');
+  await pickFile(require('node:fs').readFileSync('test/fixtures/export-1.0.0.csv', 'utf8'));
+  await press('Import 2 entries');
+  expect(await repository.listMeasurements()).toMatchObject([
+    { takenAt: '2027-01-07T12:00:00.000Z', weightKg: 70.125, waistCm: null, note: '=1+1' },
+    { takenAt: '2026-06-21T11:00:00.000Z', weightKg: null, waistCm: 85, note: null },
+  ]);
+});

@@ -24,8 +24,19 @@ test('every generated migration is applied', () => {
   expect(MIGRATIONS).toEqual(files.map((name) => readFileSync(`drizzle/${name}`, 'utf8')));
 });
 
-test('a version 1 database opens whole', async () => {
-  expect(await contents((await openSqlite(VERSION_1)).repository)).toEqual(HELD_IN_VERSION_1);
+test.each(MIGRATIONS.map((_, index) => index + 1))('a format %i database opens whole', async (format) => {
+  const { repository } = await openSqlite(readFileSync(`test/fixtures/databases/v${format}.db`));
+  expect(await contents(repository)).toEqual({
+    profile: {
+      ...HELD_IN_VERSION_1.profile,
+      ...(format >= 3 && { ownUnits: { weight: 'st' } }),
+      ...(format >= 5 && { goal: { weightKg: 65, since: '2026-11-02', startKg: 70 } }),
+    },
+    entries: HELD_IN_VERSION_1.entries.map((entry) => ({
+      ...entry,
+      ...(format >= 6 && { importKey: '2026-11-02 weightKg', inLastImport: true }),
+    })),
+  });
 });
 
 test.each([

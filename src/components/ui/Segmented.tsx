@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/context/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { RADIUS, TOUCH_TARGET } from '@/theme/layout';
 
 import { Radio } from './Radio';
@@ -27,6 +28,7 @@ export function Segmented<Option extends string>({
   style,
 }: Props<Option>): ReactElement {
   const palette = usePalette();
+  const large = useFontScale() > 1.1;
   return (
     <View
       role="radiogroup"
@@ -41,7 +43,7 @@ export function Segmented<Option extends string>({
             label={(spokenOf ?? titleOf)(option)}
             checked={checked}
             onPress={() => onChange(option)}
-            style={styles.target}
+            style={[styles.target, { flexBasis: large ? 'auto' : 0 }]}
           >
             <View style={[styles.segment, checked && { backgroundColor: palette.ink }]}>
               <Text size="small" weight="semibold" tone={checked ? 'onInk' : 'muted'} centered maxScale={1.4}>
@@ -57,6 +59,6 @@ export function Segmented<Option extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.pill, overflow: 'hidden' },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/context/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ToastKind } from '@/services/toast';
 import { GUTTER, RADIUS } from '@/theme/layout';
 import { SHADOWS } from '@/theme/palette';
@@ -17,11 +18,12 @@ interface Props {
 
 export function ToastCard({ kind, message, detail, children }: PropsWithChildren<Props>): ReactElement {
   const palette = usePalette();
+  const scale = Math.min(useFontScale(), 1.5);
   const failed = kind === 'error';
   return (
     <View role="alert" style={[styles.toast, { backgroundColor: palette.card, borderColor: palette.edge }]}>
       <IconDisc icon={failed ? 'alert' : 'checkmark'} tint={failed ? 'coral' : 'green'} />
-      <View style={styles.words}>
+      <View style={[styles.words, { minWidth: 105 * scale }]}>
         <Text size="small" weight="semibold" maxScale={1.5}>
           {message}
         </Text>
@@ -31,7 +33,7 @@ export function ToastCard({ kind, message, detail, children }: PropsWithChildren
           </Text>
         ) : null}
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -40,6 +42,8 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: 54,
     alignSelf: 'stretch',
     marginHorizontal: GUTTER,
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: SHADOWS.floating,
   },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   words: { flex: 1, paddingVertical: 8, paddingLeft: 10, paddingRight: 8 },
 });

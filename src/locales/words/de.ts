@@ -374,6 +374,7 @@ export const words = {
     detail: 'Sie zeigt keine Zahlen und entfällt an Tagen mit einem Eintrag.',
     days: 'Tage',
     off: 'Aus',
+    unblock: 'Einstellungen öffnen',
     blocked: 'Mitteilungen für Evenkeel sind aus',
     failed: 'Die Erinnerung konnte nicht eingerichtet werden. Versuche es erneut.',
     offer: 'Möchtest du ans Wiegen erinnert werden?',

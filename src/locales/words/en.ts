@@ -365,6 +365,7 @@ export const words = {
     detail: 'It shows no figures, and skips a day that you have logged.',
     days: 'Days',
     off: 'Off',
+    unblock: 'Open Settings',
     blocked: 'Notifications are off for Evenkeel',
     failed: 'The reminder could not be set. Try again.',
     offer: 'Would you like a reminder to weigh?',

@@ -368,6 +368,7 @@ export const words = {
     detail: 'No muestra cifras y omite los días que ya tienen registro.',
     days: 'Días',
     off: 'Apagado',
+    unblock: 'Abrir ajustes',
     blocked: 'Los avisos de Evenkeel están desactivados',
     failed: 'No se pudo programar el aviso. Inténtalo de nuevo.',
     offer: '¿Quieres un aviso para pesarte?',

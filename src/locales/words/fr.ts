@@ -388,6 +388,7 @@ export const words = {
     detail: 'Il n’affiche aucun chiffre et saute les jours déjà notés.',
     days: 'Jours',
     off: 'Désactivé',
+    unblock: 'Ouvrir les réglages',
     blocked: 'Les notifications d’Evenkeel sont désactivées',
     failed: 'Le rappel n’a pas pu être programmé. Réessayez.',
     offer: 'Voulez-vous un rappel de pesée ?',

@@ -370,6 +370,7 @@ export const words = {
     detail: 'Ele não mostra números e pula os dias que você já registrou.',
     days: 'Dias',
     off: 'Desativado',
+    unblock: 'Abrir ajustes',
     blocked: 'As notificações do Evenkeel estão desativadas',
     failed: 'Não foi possível definir o lembrete. Tente de novo.',
     offer: 'Quer um lembrete para se pesar?',
