@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// The version is compiled into the browser build.
+config.cacheVersion = require('./package.json').version;
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 

@@ -11,16 +11,23 @@ import { useLaunch } from '@/components/shell/useLaunch';
 import { PickedFileProvider } from '@/context/pickedFile';
 import { ProfileContext } from '@/context/profile';
 import { ServicesContext } from '@/context/services';
+import { THEME_CHOICES } from '@/domain/model';
+import { useRemembered } from '@/hooks/data/preferences';
 import { useStoredProfile } from '@/hooks/data/profile';
 import { Navigation } from '@/navigation/Navigation';
 import { StorageError } from '@/services/database/repository';
 import { isOutOfSpace } from '@/services/database/space';
 import type { Environment } from '@/services/environment';
 
-function Screens(): ReactElement {
+function Screens({ ready }: { ready: boolean }): ReactElement {
+  const profile = useStoredProfile(ready);
+  const { theme } = useRemembered();
   return (
-    <ProfileContext value={useStoredProfile()}>
-      <Ground>
+    <ProfileContext value={profile}>
+      <Ground
+        unseen={!ready}
+        theme={ready ? profile?.theme : THEME_CHOICES.find((choice) => choice === theme)}
+      >
         <FollowLanguage />
         <CrashBoundary>
           <LockGate>
@@ -49,7 +56,7 @@ function Launch({ opened, retry }: ReturnType<typeof useLaunch>): ReactElement |
   return (
     <ServicesContext value={opened.services}>
       <QueryClientProvider client={opened.queryClient}>
-        <Screens />
+        <Screens ready={opened.ready} />
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -3,16 +3,18 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
+import type { ThemeChoice } from '@/domain/model';
 import { applyAppearance } from '@/services/appearance';
 import { PALETTES, type Palette } from '@/theme/palette';
 
-import { useProfileIfAny } from './profile';
 import { useRequired } from './required';
 
 const ThemeContext = createContext<Palette | null>(null);
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const choice = useProfileIfAny()?.theme ?? 'system';
+export function ThemeProvider({
+  choice,
+  children,
+}: PropsWithChildren<{ choice: ThemeChoice }>): ReactElement {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = PALETTES[choice === 'system' ? system : choice];
 

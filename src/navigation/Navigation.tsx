@@ -5,31 +5,17 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useStillness } from '@/hooks/useStillness';
 
 import { TapShield } from '@/components/shell/TapShield';
 import { Toaster } from '@/components/shell/Toaster';
 import { Travel } from '@/components/shell/Travel';
 import { useProfileIfAny } from '@/context/profile';
 import { usePalette } from '@/context/theme';
-import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
-import { BackupScreen } from '@/screens/BackupScreen';
-import { DayScreen } from '@/screens/DayScreen';
-import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
-import { EditorScreen } from '@/screens/EditorScreen';
-import { GoalScreen } from '@/screens/GoalScreen';
-import { HeightScreen } from '@/screens/HeightScreen';
-import { ImportScreen } from '@/screens/ImportScreen';
-import { LanguageScreen } from '@/screens/LanguageScreen';
-import { MonthScreen } from '@/screens/MonthScreen';
-import { OnboardingScreen } from '@/screens/OnboardingScreen';
-import { PrivacyScreen } from '@/screens/PrivacyScreen';
-import { ReminderScreen } from '@/screens/ReminderScreen';
-import { SummaryScreen } from '@/screens/SummaryScreen';
-import { UnitsScreen } from '@/screens/UnitsScreen';
+import { useStillness } from '@/hooks/useStillness';
 import { checkClock } from '@/services/clock';
 import { SCREEN_MS } from '@/theme/layout';
 
+import { later } from './later';
 import type { StackRoutes } from './routes';
 import { Scene } from './Scene';
 import { Tabs } from './Tabs';
@@ -46,7 +32,6 @@ function presented(as: 'card' | 'fullScreenModal', still: boolean): NativeStackN
   };
 }
 
-/** With inline requires, `getComponent` leaves a screen's code unrun until it is opened. */
 export function Navigation(): ReactElement {
   const palette = usePalette();
   const still = useStillness();
@@ -84,24 +69,24 @@ export function Navigation(): ReactElement {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Editor" getComponent={() => EditorScreen} options={modal} />
-            <Stack.Screen name="Height" getComponent={() => HeightScreen} options={modal} />
-            <Stack.Screen name="Month" getComponent={() => MonthScreen} options={modal} />
-            <Stack.Screen name="Day" getComponent={() => DayScreen} />
-            <Stack.Screen name="Goal" getComponent={() => GoalScreen} options={modal} />
-            <Stack.Screen name="Units" getComponent={() => UnitsScreen} />
-            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
-            <Stack.Screen name="Reminder" getComponent={() => ReminderScreen} />
-            <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
-            <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
-            <Stack.Screen name="AboutBmi" getComponent={() => AboutBmiScreen} />
-            <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
-            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+            <Stack.Screen name="Editor" getComponent={later('Editor')} options={modal} />
+            <Stack.Screen name="Height" getComponent={later('Height')} options={modal} />
+            <Stack.Screen name="Month" getComponent={later('Month')} options={modal} />
+            <Stack.Screen name="Day" getComponent={later('Day')} />
+            <Stack.Screen name="Goal" getComponent={later('Goal')} options={modal} />
+            <Stack.Screen name="Units" getComponent={later('Units')} />
+            <Stack.Screen name="Backup" getComponent={later('Backup')} />
+            <Stack.Screen name="Reminder" getComponent={later('Reminder')} />
+            <Stack.Screen name="Summary" getComponent={later('Summary')} />
+            <Stack.Screen name="Language" getComponent={later('Language')} />
+            <Stack.Screen name="AboutBmi" getComponent={later('AboutBmi')} />
+            <Stack.Screen name="Disclaimer" getComponent={later('Disclaimer')} />
+            <Stack.Screen name="Privacy" getComponent={later('Privacy')} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} options={modal} />
+          <Stack.Screen name="Onboarding" getComponent={later('Onboarding')} options={modal} />
         )}
-        <Stack.Screen name="Import" navigationKey={String(onboarded)} getComponent={() => ImportScreen} />
+        <Stack.Screen name="Import" navigationKey={String(onboarded)} getComponent={later('Import')} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Chores } from '@/components/shell/Chores';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
-import { HistoryScreen } from '@/screens/HistoryScreen';
-import { ProgressScreen } from '@/screens/ProgressScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
+import { useProfileIfAny } from '@/context/profile';
 import { TodayScreen } from '@/screens/TodayScreen';
 
+import { FetchLaterScreens, later } from './later';
 import type { TabRoutes } from './routes';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
@@ -15,6 +14,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
+  const profile = useProfileIfAny();
   return (
     <>
       <Tab.Navigator
@@ -23,13 +23,16 @@ export function Tabs(): ReactElement {
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
-        <Tab.Screen name="History" getComponent={() => HistoryScreen} />
-        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Tab.Screen name="Progress" getComponent={later('Progress')} />
+        <Tab.Screen name="History" getComponent={later('History')} />
+        <Tab.Screen name="Settings" getComponent={later('Settings')} />
       </Tab.Navigator>
-      <AfterFirstPaint>
-        <Chores />
-      </AfterFirstPaint>
+      {profile && (
+        <AfterFirstPaint>
+          <Chores />
+          <FetchLaterScreens />
+        </AfterFirstPaint>
+      )}
     </>
   );
 }

@@ -16,18 +16,19 @@ import { CardRow } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabPage } from '@/components/ui/TabPage';
 import { useLocale } from '@/context/locale';
-import { useProfile } from '@/context/profile';
+import { useProfileIfAny } from '@/context/profile';
 import { standingOf } from '@/domain/goal';
 import { useOverview } from '@/hooks/data/readings';
 
 export function TodayScreen(): ReactElement {
   const { data, isError, refetch } = useOverview();
   const { today } = useLocale();
-  const { goal } = useProfile();
+  const profile = useProfileIfAny();
 
   function body(): ReactElement {
     if (isError) return <ReadFailure onRetry={refetch} />;
-    if (!data) return <Skeleton card height={340} />;
+    if (!data || !profile) return <Skeleton card height={340} />;
+    const { goal } = profile;
     const { weightKg: weight, waistCm: waist } = data;
     const standing = standingOf(weight, today);
     if (weight.newest && standing) {
@@ -56,10 +57,12 @@ export function TodayScreen(): ReactElement {
       <TodayHeader />
       <WeekStrip loggedDays={data ? [...data.weightKg.days, ...data.waistCm.days] : []} />
       {body()}
-      <AfterFirstPaint>
-        <TodayPrompt />
-        <HealthCards />
-      </AfterFirstPaint>
+      {profile && (
+        <AfterFirstPaint>
+          <TodayPrompt />
+          <HealthCards />
+        </AfterFirstPaint>
+      )}
     </TabPage>
   );
 }

@@ -5,6 +5,8 @@ import type { Profile } from '@/domain/model';
 
 const NAMES = [
   ...BACKED_UP_SETTINGS,
+  'onboarded',
+  'theme',
   'lastExport',
   'lock',
   'lastBackup',
@@ -43,6 +45,6 @@ export function createPreferences(namespace: string): Preferences {
           value ?? undefined,
         ]),
       ),
-    clear: () => AsyncStorage.multiRemove(['onboarded', 'theme', ...NAMES].map(keyOf)),
+    clear: () => AsyncStorage.multiRemove(NAMES.map(keyOf)),
   };
 }

@@ -49,7 +49,7 @@ for (const [reducedMotion, glides] of [
     await app.openDemo('entries=5');
     await app.tab('Settings');
     const indicator = page.getByRole('tablist').locator('div').first();
-    await expect(indicator).toHaveAttribute('style', /translateX\(300%\)/);
+    await expect(indicator).toHaveAttribute('style', /translateX\(210px\)/);
     await indicator.evaluate((element) => {
       window.places = new Set();
       new MutationObserver(() => window.places.add(element.style.transform)).observe(element, {
@@ -57,8 +57,8 @@ for (const [reducedMotion, glides] of [
       });
     });
     await app.tab('Today');
-    await expect(indicator).toHaveAttribute('style', /translateX\(0%\)/);
-    expect(await page.evaluate(() => [...window.places].some((place) => !/\((0|300)%/.test(place)))).toBe(
+    await expect(indicator).toHaveAttribute('style', /translateX\(0px\)/);
+    expect(await page.evaluate(() => [...window.places].some((place) => !/\((0|210)px/.test(place)))).toBe(
       glides,
     );
   });

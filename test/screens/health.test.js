@@ -204,7 +204,7 @@ test('today’s sum stays out of every figure, on its chart and under the weight
   expect('300 so far').toBeShown();
   expect(names('radio', 'All')).toEqual([]);
   await choose('Weight');
-  expect(names('group', '(This period|Period before)')).toEqual([
+  expect(names('group', /^(This period|Period before), \d/)).toEqual([
     'This period, 9,000, 4 – 6 Jan',
     'Period before, 7,000, 1 Dec',
   ]);

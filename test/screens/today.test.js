@@ -1,3 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
 import {
   controls,
   field,
@@ -130,4 +133,27 @@ test.each([
   for (const text of texts) expect(text).toBeShown();
   await tab('History');
   expect(row).toBeShown();
+});
+
+test('no tab has text outside a Text, which a phone cannot draw', async () => {
+  const strays = ({ type, children }) =>
+    /Text|TSpan/.test(type)
+      ? []
+      : (children ?? []).flatMap((child) => (typeof child === 'string' ? child : strays(child)));
+  await launch({ entries: [daysAgo(0, 70), daysAgo(1, 71)] });
+  for (const name of ['Progress', 'History', 'Settings']) await tab(name);
+  expect(strays({ children: [screen.toJSON()].flat() })).toEqual([]);
+});
+
+test('while a slow database opens nothing shows or is forgotten, and one that fails is named', async () => {
+  let fail;
+  await launch({
+    storage: { 'evenkeel.onboarded': 'true' },
+    openRepository: () => new Promise((_, reject) => (fail = reject)),
+  });
+  expect('Today').not.toBeShown();
+  fail(new Error('gone'));
+  await settle();
+  expect('Your data could not be opened').toBeShown();
+  expect(await AsyncStorage.getItem('evenkeel.onboarded')).toBe('true');
 });

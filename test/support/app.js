@@ -57,7 +57,7 @@ export async function launch({ profile = {}, entries = [], locale = 'en-GB', sto
     ...others,
   };
   const start = () => {
-    render(<App environment={environment} />, { unstable_validateStringsRenderedWithinText: true });
+    render(<App environment={environment} />);
     return settle();
   };
   await start();

@@ -34,7 +34,7 @@ export function ThemePicker(): ReactElement {
                 <ThemeMiniature choice={choice} />
               </View>
             </View>
-            <Text size="small" weight={checked ? 'semibold' : 'regular'} centered maxScale={1.5}>
+            <Text size="small" weight={checked ? 'semibold' : 'regular'} centered maxScale={1.3}>
               {t(`settings.themes.${choice}`)}
             </Text>
           </Radio>

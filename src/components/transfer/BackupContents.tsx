@@ -8,7 +8,7 @@ import { useLocale } from '@/context/locale';
 import { useProfileIfAny } from '@/context/profile';
 import { dayOf } from '@/domain/days';
 import { UNIT_KINDS, unitsOf } from '@/domain/unitChoice';
-import type { RestorePlan } from '@/hooks/data/backup';
+import type { RestorePlan } from '@/hooks/data/restore';
 import { useMeasure } from '@/hooks/useQuantity';
 
 export function BackupContents({

@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/context/locale';
 import type { HeldFile } from '@/context/pickedFile';
 import { BackupRefusal } from '@/domain/backup/read';
-import { useRestore, useRestorePlan } from '@/hooks/data/backup';
+import { useRestore, useRestorePlan } from '@/hooks/data/restore';
 import { usePickFile } from '@/hooks/usePickFile';
 import { useSave } from '@/hooks/useSave';
 

@@ -1,22 +1,11 @@
-import { skipToken, useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { HeldFile } from '@/context/pickedFile';
 import { useServices } from '@/context/services';
-import { BACKED_UP_SETTINGS, type Backup } from '@/domain/backup/format';
 import type { OwnBackup, Unsaved } from '@/domain/backup/keeping';
-import { entriesToRestore, mergedProfile } from '@/domain/backup/merge';
-import { readBackup } from '@/domain/backup/read';
 import { dayOf } from '@/domain/days';
-import type { Measurement } from '@/domain/model';
-import { round } from '@/domain/rounding';
-import { batchesOf } from '@/domain/transfer/batches';
-import { addToFolder, backupFile, sha256 } from '@/services/backup';
-import { runJob } from '@/services/runJob';
+import { addToFolder, backupFile } from '@/services/backup';
 
-import { WRITE } from './client';
-import { useEntriesChanged } from './entries';
 import { useRemember, useRemembered } from './preferences';
-import { profileQuery } from './profile';
 import { useReading } from './readings';
 
 export function useUnsaved(): Unsaved | undefined {
@@ -65,57 +54,5 @@ export function useBackUpToFolder(): (folder: string) => Promise<boolean> {
       return true;
     },
     onSettled: () => client.invalidateQueries({ queryKey: ['backupFolder'] }),
-  }).mutateAsync;
-}
-
-export interface RestorePlan {
-  backup: Backup;
-  entries: Measurement[];
-  /** Whether the backup will then hold every entry here. */
-  coversAll: boolean;
-}
-
-export function useRestorePlan(file: HeldFile): UseQueryResult<RestorePlan> {
-  const { repository } = useServices();
-  return useQuery({
-    queryKey: ['restorePlan', file.id],
-    gcTime: 0,
-    structuralSharing: false,
-    queryFn: async () => {
-      const backup = await readBackup(await file.read(), sha256, runJob);
-      const stored = (await repository.mapMeasurements((page) => page)).flat();
-      return {
-        backup,
-        entries: await runJob(entriesToRestore(backup.entries, stored)),
-        coversAll: stored.length === 0,
-      };
-    },
-  });
-}
-
-export function useRestore(onProgress: (share: number) => void): (plan: RestorePlan) => Promise<void> {
-  const { repository } = useServices();
-  const client = useQueryClient();
-  const remembered = useRemembered();
-  const remember = useRemember();
-  const changed = useEntriesChanged();
-  return useMutation({
-    mutationKey: WRITE,
-    scope: { id: 'profile' },
-    mutationFn: async ({ backup: { profile, settings, madeAt }, entries, coversAll }: RestorePlan) => {
-      const merged = mergedProfile(await repository.getProfile(), profile);
-      await repository.restore(merged, batchesOf(entries), (written) =>
-        onProgress(round(written / entries.length, 2)),
-      );
-      const unset = BACKED_UP_SETTINGS.filter(
-        (name) => settings[name] !== undefined && remembered[name] === undefined,
-      );
-      await remember({
-        ...Object.fromEntries(unset.map((name) => [name, settings[name]])),
-        lastBackup: coversAll ? madeAt : (remembered.lastBackup ?? ''),
-      });
-      await changed();
-      client.setQueryData(profileQuery(repository).queryKey, merged);
-    },
   }).mutateAsync;
 }

@@ -25,12 +25,14 @@ export function profileQuery(repository: Repository): {
 }
 
 /** For the root, which hands it down as context, so that no screen outlives the profile. */
-export function useStoredProfile(): Profile | null {
+export function useStoredProfile(ready: boolean): Profile | null | undefined {
   const { repository, preferences } = useServices();
-  const profile = useQuery(profileQuery(repository)).data ?? null;
+  const { data } = useQuery({ ...profileQuery(repository), subscribed: ready });
+  const profile = ready ? data : undefined;
   // The profile always wins over the onboarded flag, so a flag that cannot be written does no harm.
   useEffect(() => {
-    void attempt('mirroring the profile', profile ? preferences.mirror(profile) : preferences.clear());
+    if (profile !== undefined)
+      void attempt('mirroring the profile', profile ? preferences.mirror(profile) : preferences.clear());
   }, [preferences, profile]);
   return profile;
 }

@@ -72,7 +72,7 @@ export const words = {
     bpm: 'bpm',
   },
   categories: {
-    under: 'Insuffisance pondérale',
+    under: 'Sous-poids',
     healthy: 'Poids normal',
     over: 'Surpoids',
     obese: 'Obésité',

@@ -29,10 +29,17 @@ export function createSqliteRepository(connection: Connection): Repository {
 
   // On one connection, a call made during another's transaction would become part of it.
   let queue: Promise<unknown> = Promise.resolve();
+  let lastTurn = queue;
   function inTurn<Result>(work: () => PromiseLike<Result>): Promise<Result> {
     const result = queue.then(work).catch(throwCause);
     // The caller gets the error; the next call only waits.
-    queue = Promise.allSettled([result]);
+    queue = lastTurn = Promise.allSettled([result]);
+    return result;
+  }
+  /** Reads that follow one another share a turn. */
+  function read<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+    const result = lastTurn.then(work).catch(throwCause);
+    queue = Promise.allSettled([queue, result]).then(() => {});
     return result;
   }
   const write = async (work: () => PromiseLike<unknown>): Promise<void> => void (await inTurn(work));
@@ -51,10 +58,10 @@ export function createSqliteRepository(connection: Connection): Repository {
     inTurn(() => connection.query('select total_changes()', [])).then(String);
 
   return {
-    getProfile: () => inTurn(async () => (await db.select().from(profile))[0] ?? null),
+    getProfile: () => read(async () => (await db.select().from(profile))[0] ?? null),
     saveProfile: (row) => write(() => putProfile(row)),
-    listMeasurements: (filter = {}) => inTurn(() => selectEntries(db, filter)),
-    listCompared: (filter) => inTurn(() => selectCompared(db, filter)),
+    listMeasurements: (filter = {}) => read(() => selectEntries(db, filter)),
+    listCompared: (filter) => read(() => selectCompared(db, filter)),
     async mapMeasurements(map, giveWay) {
       if (!giveWay) return inTurn(() => mapPages((filter) => selectEntries(db, filter), map));
       for (;;) {
@@ -63,9 +70,9 @@ export function createSqliteRepository(connection: Connection): Repository {
         if (before === (await changesSoFar())) return results;
       }
     },
-    firstDay: (having) => inTurn(() => selectFirstDay(db, having)),
-    countMeasurements: (filter = {}) => inTurn(() => countOf(filter)),
-    dailyMeans: (field, days) => inTurn(() => selectDailyMeans(db, field, days)),
+    firstDay: (having) => read(() => selectFirstDay(db, having)),
+    countMeasurements: (filter = {}) => read(() => countOf(filter)),
+    dailyMeans: (field, days) => read(() => selectDailyMeans(db, field, days)),
     saveMeasurement: (row) =>
       write(() =>
         db.insert(measurement).values(row).onConflictDoUpdate({ target: measurement.id, set: row }),
@@ -108,7 +115,7 @@ export function createSqliteRepository(connection: Connection): Repository {
           await bulkInsert(connection, 'replace', batches, onProgress);
         }),
       ),
-    changedSince: (moment) => inTurn(() => selectChanged(db, moment)),
+    changedSince: (moment) => read(() => selectChanged(db, moment)),
     clearAll: () =>
       write(async () => {
         await inTransaction(connection, async () => {
