@@ -79,6 +79,7 @@ const config: ExpoConfig = {
     './plugins/withNoICloudBackup',
     './plugins/withPrivacyActivity',
     './plugins/withReminders',
+    './plugins/withLeanBytecode',
     [
       '@kingstinct/react-native-healthkit',
       {

@@ -127,7 +127,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\.|date-fns/|(papaparse|valibot|fflate|read-excel-file/universal)$)',
+              regex: '^(?!\\.|date-fns/|(papaparse|superstruct|fflate|read-excel-file/universal)$)',
               message: 'The domain is pure: no React and no I/O.',
             },
           ],

@@ -2,7 +2,7 @@ const shared = {
   testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|@formatjs))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/reports.js'],
 };

@@ -6,6 +6,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/serveBuilds.js',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',

@@ -1,7 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 const scriptsOf = (folder) =>
-  Buffer.concat(readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`)));
+  Buffer.concat(
+    readdirSync(folder)
+      .filter((name) => !name.endsWith('.map'))
+      .map((name) => readFileSync(`${folder}/${name}`)),
+  );
 const bundle = (build, platform) => scriptsOf(`dist/${build}/_expo/static/js/${platform}`);
 
 /** A text from each file of dev/ that has any. */

@@ -57,6 +57,10 @@ test('the system’s texts are in each language', () => {
   expect(read('android/app/src/main/res/values-b+fr/strings.xml')).toContain('"privacy_note">"Rien');
 });
 
+test('an iOS release compiles its bytecode as `build:native` does', () => {
+  expect(read('ios/Evenkeel.xcodeproj/project.pbxproj')).toContain('SOURCEMAP_FILE = "$(TEMP_DIR)/');
+});
+
 describe('Android', () => {
   const MAIN = 'android/app/src/main/AndroidManifest.xml';
 

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as is from 'superstruct';
 
 import { forEachSliced, type Job, type JobRunner } from '../job';
 import { THEME_CHOICES, UNIT_OPTIONS, UNIT_SYSTEMS } from '../model';
@@ -12,49 +12,46 @@ export class BackupRefusal extends Error {
   }
 }
 
-const instant = v.pipe(v.string(), v.isoTimestamp());
-const limited = (field: Limited): v.GenericSchema<number> =>
-  v.pipe(
-    v.number(),
-    v.check((value) => withinLimits(field, value)),
-  );
+const instant = is.refine(is.string(), 'instant', (text) => new Date(text).toJSON() === text);
+const limited = (field: Limited): is.Struct<number, null> =>
+  is.refine(is.number(), field, (value) => withinLimits(field, value));
 const { weight, waist, height, distance } = UNIT_OPTIONS;
 
-const HEAD = v.object({
+const HEAD = is.object({
   madeAt: instant,
-  profile: v.object({
+  profile: is.object({
     heightCm: limited('heightCm'),
-    unitSystem: v.picklist(UNIT_SYSTEMS),
-    ownUnits: v.partial(
-      v.object({
-        weight: v.picklist(weight),
-        waist: v.picklist(waist),
-        height: v.picklist(height),
-        distance: v.picklist(distance),
+    unitSystem: is.enums(UNIT_SYSTEMS),
+    ownUnits: is.partial(
+      is.object({
+        weight: is.enums(weight),
+        waist: is.enums(waist),
+        height: is.enums(height),
+        distance: is.enums(distance),
       }),
     ),
-    goal: v.nullable(
-      v.object({
+    goal: is.nullable(
+      is.object({
         weightKg: limited('weightKg'),
-        since: v.pipe(v.string(), v.isoDate()),
-        startKg: v.nullable(v.number()),
+        since: is.pattern(is.string(), /^\d{4}-\d\d-\d\d$/),
+        startKg: is.nullable(is.number()),
       }),
     ),
-    theme: v.picklist(THEME_CHOICES),
+    theme: is.enums(THEME_CHOICES),
     disclaimerAcceptedAt: instant,
     createdAt: instant,
     updatedAt: instant,
   }),
-  settings: v.record(v.string(), v.string()),
+  settings: is.record(is.string(), is.string()),
 });
 
-const ENTRY = v.object({
-  id: v.string(),
+const ENTRY = is.object({
+  id: is.string(),
   takenAt: instant,
-  weightKg: v.nullable(limited('weightKg')),
-  waistCm: v.nullable(limited('waistCm')),
-  note: v.nullable(v.string()),
-  importKey: v.nullable(v.string()),
+  weightKg: is.nullable(limited('weightKg')),
+  waistCm: is.nullable(limited('waistCm')),
+  note: is.nullable(is.string()),
+  importKey: is.nullable(is.string()),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -66,9 +63,9 @@ function* readBody(body: string): Job<Backup> {
   const entries: BackedUpEntry[] = [];
   yield* forEachSliced(
     lines,
-    (line) => void entries.push(v.parse(ENTRY, JSON.parse(line.replace(/,$/, '')))),
+    (line) => void entries.push(is.mask(JSON.parse(line.replace(/,$/, '')), ENTRY)),
   );
-  return { ...v.parse(HEAD, JSON.parse(`${head}]}`)), entries };
+  return { ...is.mask(JSON.parse(`${head}]}`), HEAD), entries };
 }
 
 /** Rejects with a `BackupRefusal` unless the file is whole and as it was written. */

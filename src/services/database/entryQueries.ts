@@ -18,12 +18,16 @@ const midnight = (day: Day): Instant => startOf(day).toISOString();
 const placeOf = (entry: Record<keyof EntryCursor, string | SQLiteColumn>): SQL =>
   sql`(${entry.takenAt}, ${entry.createdAt}, ${entry.id})`;
 
-/** LIKE ignores the case of ASCII alone, so each letter becomes a GLOB class of its spellings. */
-function globFor(search: string): string {
-  const classes = searchLetters(search).map((found) =>
+/** SQLite folds the case of ASCII alone. For any other note, each letter becomes a GLOB class of its spellings. */
+function noteHolding(search: string): SQL {
+  const { note } = measurement;
+  const letters = searchLetters(search);
+  const plain = letters.map((found) => found.find((letter) => letter < '\x80') ?? found[0]);
+  const classes = letters.map((found) =>
     found.length > 1 || '*?['.includes(found.join()) ? `[${found.join('')}]` : found.join(),
   );
-  return `*${classes.join('')}*`;
+  return sql`iif(length(${note}) = length(cast(${note} as blob)),
+    instr(lower(${note}), lower(${plain.join('')})), ${note} glob ${`*${classes.join('')}*`})`;
 }
 
 export function matching({
@@ -37,7 +41,7 @@ export function matching({
 }: EntryFilter): SQL | undefined {
   return and(
     having && isNotNull(measurement[having]),
-    search ? and(isNotNull(measurement.note), sql`${measurement.note} glob ${globFor(search)}`) : undefined,
+    search ? and(isNotNull(measurement.note), noteHolding(search)) : undefined,
     days.from === undefined ? undefined : gte(takenAt, midnight(days.from)),
     days.to === undefined ? undefined : lt(takenAt, midnight(days.to + 1)),
     before && sql`${placeOf(measurement)} < ${placeOf(before)}`,

@@ -15,8 +15,9 @@ export async function openRepository(
     const connection = await connect();
     await orCleanUp(
       async () => {
-        // With the default journal (never WAL), this overwrites whatever is deleted.
-        await connection.exec('pragma secure_delete = on');
+        // With the default journal (never WAL), the first overwrites whatever is deleted. The second lets a long
+        // history's indexes stay in memory, up to 16 MB.
+        await connection.exec('pragma secure_delete = on; pragma cache_size = -16000');
         await migrate(connection, migrations);
       },
       () => connection.close(),
