@@ -33,11 +33,13 @@ async function turnOn(options) {
   await settle();
   expect([centre.asked, pending()]).toEqual([0, []]);
   await flip('Reminder');
+  await settle(3000);
   return app;
 }
 
 test('it follows its time, its days and today’s entry, holds no figure, and ends with a reset', async () => {
   await turnOn();
+  expect(pending()).toHaveLength(63);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Fri' }));
   await press('Back$');
   expect(names('button', 'Reminder')).toEqual(['Reminder, 20:15, Mon Tue Wed Thu Sat Sun']);

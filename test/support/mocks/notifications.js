@@ -22,8 +22,10 @@ export const nativeNotifications = {
   addListener() {},
   removeListeners() {},
   getNotificationSettings: settings,
-  requestPermission() {
-    if ((centre.asked += 1) === 1) centre.status = Number(centre.grants);
+  async requestPermission() {
+    // The prompt shows once, and takes a moment to answer.
+    if ((centre.asked += 1) === 1)
+      centre.status = await new Promise((answer) => setTimeout(answer, 3000, Number(centre.grants)));
     return settings();
   },
   openNotificationSettings: jest.fn(async () => {}),
