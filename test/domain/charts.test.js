@@ -6,6 +6,7 @@ import { rateOf } from '@/domain/rate';
 import { trendLine, trendOn } from '@/domain/trend';
 import { valueAxis } from '@/domain/valueAxis';
 import { createDateFormat } from '@/locales/dateFormat';
+import { ENGLISH } from '@/locales/languages';
 
 import { t } from '../support/english';
 import { TODAY } from '../support/records';
@@ -94,7 +95,7 @@ test('a value axis holds its data, on few round ticks, and BMI’s shows some of
 });
 
 test('date labels never touch or leave the plot', () => {
-  const format = createDateFormat({ monthFirst: false }, TODAY, t);
+  const format = createDateFormat({ monthFirst: false }, TODAY, t, ENGLISH);
   fc.assert(
     fc.property(
       fc.oneof(fc.integer({ min: 7, max: 1200 }), fc.integer({ min: 7, max: 20_000 })),

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { onKeys } from '@/components/ui/keys';
 import { Text } from '@/components/ui/Text';
@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import type { Weekday } from '@/domain/periods';
-import { TOUCH_TARGET } from '@/theme/layout';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { useWeekdays } from './useWeekdays';
 
@@ -20,6 +20,7 @@ interface Props {
 export function WeekdayChips({ chosen, onChange }: Props): ReactElement {
   const { t } = useLocale();
   const palette = usePalette();
+  const inOneRow = useWindowDimensions().width / useFontScale() >= 358;
   return (
     <View role="group" aria-label={t('reminder.days')} style={styles.chips}>
       {useWeekdays().map(({ weekday, name }) => {
@@ -34,7 +35,11 @@ export function WeekdayChips({ chosen, onChange }: Props): ReactElement {
             aria-checked={checked}
             onPress={toggle}
             {...onKeys({ ' ': toggle })}
-            style={[styles.chip, { backgroundColor: checked ? palette.ink : palette.card }]}
+            style={[
+              styles.chip,
+              inOneRow ? styles.ofSeven : styles.ofFour,
+              { backgroundColor: checked ? palette.ink : palette.card },
+            ]}
           >
             <Text size="caption" weight="semibold" tone={checked ? 'onInk' : 'muted'}>
               {name}
@@ -48,12 +53,10 @@ export function WeekdayChips({ chosen, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 3 },
+  ofSeven: { flex: 1 },
+  ofFour: { width: '24%' },
   chip: {
-    flexGrow: 1,
-    minWidth: TOUCH_TARGET,
-    maxWidth: 72,
     minHeight: 48,
-    paddingHorizontal: 6,
     borderRadius: 24,
     alignItems: 'center',
     justifyContent: 'center',

@@ -37,7 +37,7 @@ export function SheetPreview({ sheet, notes }: { sheet: SummarySheet; notes: She
             <View key={title} accessible style={{ width: large ? '100%' : '48%' }}>
               <Small>{title}</Small>
               <Text size="small" weight="bold">
-                {value}
+                {value.replace(' (', '\n(')}
               </Text>
               {caption ? <Small>{caption}</Small> : null}
             </View>
