@@ -39,7 +39,7 @@ test('once mended, opening touches no entry', async () => {
   const spies = [jest.spyOn(connection, 'exec'), jest.spyOn(connection, 'query')];
   await openRepository(async () => connection);
   expect(spies.flatMap((spy) => spy.mock.calls.map(([statement]) => statement))).toEqual([
-    'pragma secure_delete = on',
+    expect.stringMatching(/^pragma secure_delete = on; pragma cache_size = -\d+$/),
     'pragma user_version',
   ]);
 });
