@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from '@/components/editor/DateTimeField';
 import { WeekdayChips } from '@/components/reminder/WeekdayChips';
@@ -7,9 +6,8 @@ import { PillButton } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/Icon';
 import { Page, PageHeader } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { SectionLabel } from '@/components/ui/Section';
+import { Footnote, SectionLabel } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { momentAt, timeOf } from '@/domain/reminder';
 import { useReminder } from '@/hooks/data/reminder';
@@ -45,11 +43,7 @@ export function ReminderScreen(): ReactElement {
       </RowGroup>
       <SectionLabel title={t('reminder.days')} />
       <WeekdayChips chosen={reminder.weekdays} onChange={(weekdays) => change({ weekdays })} />
-      <Text size="small" tone="muted" centered style={styles.detail}>
-        {t('reminder.detail')}
-      </Text>
+      <Footnote text={t('reminder.detail')} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ detail: { padding: 12 } });

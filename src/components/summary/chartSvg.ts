@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-import { dateLabels, LABEL_GAP, widthBeside } from '@/components/progress/chart/layout';
+import { dateLabels, LABEL_GAP, ROOM_FOR_A_DOT, widthBeside } from '@/components/progress/chart/layout';
 import { METRICS } from '@/domain/metrics';
 import { createPlot } from '@/domain/plot';
 import type { ProgressModel } from '@/domain/progress';
@@ -44,7 +44,7 @@ export function chartSvg(
       label(text, x(day), SHEET_CHART_HEIGHT - 4, 'middle'),
     ),
     `<polyline points="${series.points.map(({ at, value, trend }) => `${x(at)},${y(trend ?? value)}`).join(' ')}" fill="none" stroke="${tint}" stroke-width="2" stroke-linejoin="round"/>`,
-    ...(series.trended || series.points.length < plot.width / 7 ? series.points : []).map(
+    ...(series.trended || series.points.length < plot.width / ROOM_FOR_A_DOT ? series.points : []).map(
       ({ at, value }) =>
         `<circle cx="${x(at)}" cy="${y(value)}" r="1.7" fill="none" opacity="0.7" stroke="${tint}"/>`,
     ),

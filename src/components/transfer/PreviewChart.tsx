@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
 import { CHARACTER_WIDTH, LABEL_GAP } from '@/components/progress/chart/layout';
@@ -11,9 +11,9 @@ import type { EntryValues } from '@/domain/model';
 import { createPlot } from '@/domain/plot';
 import { toUnit } from '@/domain/units';
 import { valueAxis } from '@/domain/valueAxis';
+import { useCardWidth } from '@/hooks/useCardWidth';
 import { useQuantity } from '@/hooks/useQuantity';
 import { tickLabel } from '@/locales/quantity';
-import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 import { TINTS } from '@/theme/palette';
 import { FONTS, SIZES } from '@/theme/type';
 
@@ -33,7 +33,8 @@ export function PreviewChart({
   const metric = entries.some(({ weightKg }) => weightKg !== null) ? 'weight' : 'waist';
   const { field = 'weightKg', tint } = METRICS[metric];
   const quantity = useQuantity(metric);
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 2 - 40;
+  // Its card has 4 more of padding on each side.
+  const width = useCardWidth() - 8;
 
   const values = entries.flatMap((entry) =>
     entry[field] === null ? [] : { day: dayOf(entry.takenAt), value: entry[field] },

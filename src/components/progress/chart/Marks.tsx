@@ -10,6 +10,8 @@ import type { Series } from '@/domain/series';
 import { toUnit, type Unit } from '@/domain/units';
 import { TINTS } from '@/theme/palette';
 
+import { ROOM_FOR_A_DOT } from './layout';
+
 /**
  * The padding that chart-kit keeps around its plot when it has no labels. It has no option for this and reports
  * it for lines only, so its version is pinned and a browser test holds the marks to our axes.
@@ -18,7 +20,7 @@ const PADDING = {
   line: { top: 16, right: 18, bottom: 12, left: 10 },
   bars: { top: 18, right: 14, bottom: 34, left: 10 },
 };
-const ROOM_FOR_A_DOT = 7;
+
 const STILL_GROWING = 0.45;
 
 const CLEAR = { background: 'transparent', plotBackground: 'transparent' };

@@ -17,6 +17,7 @@ export const HEIGHT_WITH_COMPANION = 320;
 /** Of the font size. Inter's digits are a little narrower. */
 export const CHARACTER_WIDTH = 0.6;
 export const LABEL_GAP = 8;
+export const ROOM_FOR_A_DOT = 7;
 
 /** What an axis's labels leave of a width. */
 export function widthBeside(axis: ValueAxis, quantity: Quantity, width: number, fontSize: number): number {
