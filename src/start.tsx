@@ -4,6 +4,7 @@ import { lazy } from 'react';
 
 import type { Environment } from '@/services/environment';
 import { attempt } from '@/services/report';
+import { whenLoaded } from '@/services/whenLoaded';
 
 /** The database opens, off the JavaScript thread, while the screens' code is still loading. */
 export function start(device: Environment): void {
@@ -14,8 +15,6 @@ export function start(device: Environment): void {
     openRepository: () => headStart.pop() ?? device.openRepository(),
   };
 
-  const App = lazy(async () => ({ default: (await screens).App }));
-  registerRootComponent(() => <App environment={environment} />);
-  // Last, because a browser can fetch a split bundle only once `expo` has run, which it does on first use.
-  const screens = import('./App');
+  const App = lazy(async () => ({ default: (await import('./App')).App }));
+  whenLoaded(() => registerRootComponent(() => <App environment={environment} />));
 }

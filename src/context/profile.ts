@@ -4,13 +4,13 @@ import type { Profile } from '@/domain/model';
 
 import { useRequired } from './required';
 
-/** Null until onboarding is done, and undefined while the database opens. */
-export const ProfileContext = createContext<Profile | null | undefined>(null);
+/** Null until onboarding is done. */
+export const ProfileContext = createContext<Profile | null>(null);
 
 export function useProfile(): Profile {
   return useRequired(ProfileContext);
 }
 
-export function useProfileIfAny(): Profile | null | undefined {
+export function useProfileIfAny(): Profile | null {
   return use(ProfileContext);
 }

@@ -5,7 +5,7 @@ import type { Environment } from '@/services/environment';
 
 import { useRequired } from './required';
 
-export interface Services extends Omit<Environment, 'openRepository'> {
+interface Services extends Omit<Environment, 'openRepository'> {
   repository: Repository;
 }
 

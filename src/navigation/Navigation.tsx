@@ -1,32 +1,25 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
+import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { TapShield } from '@/components/shell/TapShield';
-import { Toaster } from '@/components/shell/Toaster';
 import { Travel } from '@/components/shell/Travel';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { useProfileIfAny } from '@/context/profile';
 import { usePalette } from '@/context/theme';
 import { useStillness } from '@/hooks/useStillness';
 import { checkClock } from '@/services/clock';
 import { SCREEN_MS } from '@/theme/layout';
 
-import { later } from './later';
-import type { StackRoutes } from './routes';
-import { Scene } from './Scene';
+import { later, LaterToaster } from './later';
+import { Stack } from './navigators';
 import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator<StackRoutes>();
 
 function presented(as: 'card' | 'fullScreenModal', still: boolean): NativeStackNavigationOptions {
   return {
     headerShown: false,
-    // In a browser, any other presentation throws away the layout of the screen beneath.
-    presentation: Platform.OS === 'web' ? 'transparentModal' : as,
+    presentation: as,
     animation: still ? 'none' : as === 'card' ? 'default' : 'slide_from_bottom',
     animationDuration: SCREEN_MS,
   };
@@ -44,25 +37,22 @@ export function Navigation(): ReactElement {
   };
 
   return (
-    <NavigationContainer
-      theme={theme}
-
-      documentTitle={{ enabled: false }}
-      onStateChange={checkClock}
-    >
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={checkClock}>
       <Stack.Navigator
         layout={({ state, children }) => (
           <>
             {children}
-            <Toaster overTabs={state.index === 0} />
+            <AfterFirstPaint>
+              <LaterToaster overTabs={state.index === 0} />
+            </AfterFirstPaint>
             <Travel onTabs={onboarded && state.index === 0} />
           </>
         )}
         screenLayout={({ children }) => (
-          <Scene>
+          <CrashBoundary>
             {children}
             <TapShield />
-          </Scene>
+          </CrashBoundary>
         )}
         screenOptions={presented('card', still)}
       >

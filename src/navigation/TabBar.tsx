@@ -51,7 +51,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       <Fade downward color={palette.page} stops={FADE} style={[styles.fade, { bottom: -below }]} />
       <View style={[styles.pill, { backgroundColor: palette.card, borderColor: palette.hairline }]}>
         <View role="tablist" style={styles.tabs}>
-          <TabIndicator index={current} of={TABS.length} />
+          <TabIndicator index={current} style={[styles.indicator, { backgroundColor: palette.fill }]} />
           {TABS.map(({ name, icon }, index) => {
             const selected = index === current;
             const tone = selected ? 'ink' : 'muted';
@@ -103,7 +103,12 @@ const styles = StyleSheet.create({
   fade: { top: -GUTTER, left: -GUTTER, right: -GUTTER },
   pill: { flex: 1, padding: 3, borderWidth: 1, borderRadius: RADIUS.pill, boxShadow: SHADOWS.floating },
   tabs: { flex: 1, flexDirection: 'row' },
-
+  indicator: {
+    position: 'absolute',
+    width: `${100 / TABS.length}%`,
+    height: '100%',
+    borderRadius: RADIUS.pill,
+  },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   label: { letterSpacing: -0.3 },
   narrow: { fontSize: 10 },

@@ -1,13 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import { Animated, type StyleProp, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/context/theme';
 import { useStillness } from '@/hooks/useStillness';
-import { RADIUS } from '@/theme/layout';
 
-/** On React Native's own driver, so that Today starts without Reanimated's styles. */
-export function TabIndicator({ index, of }: { index: number; of: number }): ReactElement {
-  const palette = usePalette();
+/** Springs on React Native's own driver, so that Today starts without Reanimated's styles. */
+export function TabIndicator({ index, style }: { index: number; style: StyleProp<ViewStyle> }): ReactElement {
   const still = useStillness();
   const [position] = useState(() => new Animated.Value(index));
   const [width, setWidth] = useState(0);
@@ -18,24 +15,13 @@ export function TabIndicator({ index, of }: { index: number; of: number }): Reac
         toValue: index,
         stiffness: 400,
         damping: 32,
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: true,
       }).start();
   }, [index, position, still]);
   return (
     <Animated.View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[
-        styles.indicator,
-        {
-          width: `${100 / of}%`,
-          backgroundColor: palette.fill,
-          transform: [{ translateX: Animated.multiply(position, width) }],
-        },
-      ]}
+      style={[style, { transform: [{ translateX: Animated.multiply(position, width) }] }]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { position: 'absolute', height: '100%', borderRadius: RADIUS.pill },
-});

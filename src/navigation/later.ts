@@ -1,10 +1,8 @@
 import { LATER_SCREENS, type LaterName, type Screen } from './laterScreens';
 
+// A phone has all its code in one bundle.
+export { Toaster as LaterToaster } from '@/components/shell/Toaster';
+
 export function later(name: LaterName): () => Screen {
   return LATER_SCREENS[name];
-}
-
-/** A phone has every screen in its one bundle. */
-export function FetchLaterScreens(): null {
-  return null;
 }

@@ -1,23 +1,31 @@
-import { lazy, useEffect } from 'react';
+import { createElement, lazy, useEffect, useSyncExternalStore, type ReactElement } from 'react';
 
 import { attempt } from '@/services/report';
+import { createSignal } from '@/services/signal';
 
 import type { LaterName, Screen } from './laterScreens';
 
-let fetched: Record<LaterName, () => Screen> | undefined;
+type Screens = Record<LaterName, () => Screen>;
+
+const fetched = createSignal<Screens | null>(null);
 const screens: Partial<Record<LaterName, Screen>> = {};
 
-async function fetchScreens(): Promise<NonNullable<typeof fetched>> {
-  return (fetched = (await import('./laterScreens')).LATER_SCREENS);
+async function fetchScreens(): Promise<Screens> {
+  const { LATER_SCREENS } = await import('./laterScreens');
+  fetched.set(LATER_SCREENS);
+  return LATER_SCREENS;
 }
 
 /** A screen that is opened before its code has come waits for it. */
 export function later(name: LaterName): () => Screen {
   return () =>
-    (screens[name] ??= fetched?.[name]() ?? lazy(async () => ({ default: (await fetchScreens())[name]() })));
+    (screens[name] ??=
+      fetched.get()?.[name]() ?? lazy(async () => ({ default: (await fetchScreens())[name]() })));
 }
 
-export function FetchLaterScreens(): null {
+/** Fetches the other screens' code, which holds its own. */
+export function LaterToaster(props: object): ReactElement | null {
   useEffect(() => void attempt('fetching the screens', fetchScreens()), []);
-  return null;
+  const code = useSyncExternalStore(fetched.subscribe, fetched.get);
+  return code && createElement(code.Toaster(), props);
 }

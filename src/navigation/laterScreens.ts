@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { Toaster } from '@/components/shell/Toaster';
 import { AboutBmiScreen } from '@/screens/AboutBmiScreen';
 import { BackupScreen } from '@/screens/BackupScreen';
 import { DayScreen } from '@/screens/DayScreen';
@@ -39,6 +40,7 @@ export const LATER_SCREENS = {
   Progress: (): Screen => ProgressScreen,
   History: (): Screen => HistoryScreen,
   Settings: (): Screen => SettingsScreen,
+  Toaster: (): Screen => Toaster,
 };
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- Each has its own route's props.

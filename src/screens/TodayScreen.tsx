@@ -16,19 +16,19 @@ import { CardRow } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabPage } from '@/components/ui/TabPage';
 import { useLocale } from '@/context/locale';
-import { useProfileIfAny } from '@/context/profile';
+import { useProfile } from '@/context/profile';
 import { standingOf } from '@/domain/goal';
 import { useOverview } from '@/hooks/data/readings';
 
 export function TodayScreen(): ReactElement {
   const { data, isError, refetch } = useOverview();
   const { today } = useLocale();
-  const profile = useProfileIfAny();
+  const { goal } = useProfile();
 
   function body(): ReactElement {
     if (isError) return <ReadFailure onRetry={refetch} />;
-    if (!data || !profile) return <Skeleton card height={340} />;
-    const { goal } = profile;
+    if (!data) return <Skeleton card height={340} />;
+
     const { weightKg: weight, waistCm: waist } = data;
     const standing = standingOf(weight, today);
     if (weight.newest && standing) {
@@ -57,12 +57,10 @@ export function TodayScreen(): ReactElement {
       <TodayHeader />
       <WeekStrip loggedDays={data ? [...data.weightKg.days, ...data.waistCm.days] : []} />
       {body()}
-      {profile && (
-        <AfterFirstPaint>
-          <TodayPrompt />
-          <HealthCards />
-        </AfterFirstPaint>
-      )}
+      <AfterFirstPaint>
+        <TodayPrompt />
+        <HealthCards />
+      </AfterFirstPaint>
     </TabPage>
   );
 }

@@ -1,5 +1,4 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { createSignal } from './signal';
 
@@ -17,12 +16,15 @@ interface Offer {
   run(): void;
 }
 
+/** The latest toast, which waits here if the toaster is not there yet. */
+export const notice = createSignal<{ type: ToastKind; message: string } | null>(null);
+
 /** Newest first. */
 export const offers = createSignal<readonly Offer[]>([]);
 let made = 0;
 
 function show(type: ToastKind, message: string): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2200 });
+  notice.set({ type, message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -40,7 +42,7 @@ function offer(words: Omit<Offer, 'id'>): void {
 export const toast = {
   done: (message: string): void => show('success', message),
   failed: (message: string): void => show('error', message),
-  hide: (): void => Toast.hide(),
+  hide: (): void => notice.set(null),
   offer,
   withdraw,
   withdrawAll: (): void => offers.set([]),

@@ -47,19 +47,15 @@ for (const [reducedMotion, glides] of [
   test(`the tab indicator ${glides ? 'glides' : 'jumps under reduced motion'}`, async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion });
     await app.openDemo('entries=5');
-    await app.tab('Settings');
     const indicator = page.getByRole('tablist').locator('div').first();
-    await expect(indicator).toHaveAttribute('style', /translateX\(210px\)/);
     await indicator.evaluate((element) => {
-      window.places = new Set();
-      new MutationObserver(() => window.places.add(element.style.transform)).observe(element, {
-        attributes: true,
-      });
+      window.glided = false;
+      element.addEventListener('transitionstart', () => (window.glided = true));
     });
-    await app.tab('Today');
-    await expect(indicator).toHaveAttribute('style', /translateX\(0px\)/);
-    expect(await page.evaluate(() => [...window.places].some((place) => !/\((0|210)px/.test(place)))).toBe(
-      glides,
-    );
+    await app.tab('Settings');
+    await expect
+      .poll(() => indicator.boundingBox())
+      .toEqual(await page.getByRole('tab', { name: 'Settings' }).boundingBox());
+    expect(await page.evaluate(() => window.glided)).toBe(glides);
   });
 }

@@ -229,7 +229,7 @@ async function troubles(app, stop) {
   await app.tab('Progress');
   await app.chart().waitFor();
   await page.waitForTimeout(1500);
-  // With the tab indicator's spring at rest, only the trend calls it.
+  // Once the chart is at rest, only the trend calls it.
   await page.evaluate(() => void (Math.exp = undefined));
   await app.choose('3M');
   await stop('crash', 'Something went wrong');

@@ -55,7 +55,7 @@ jest.mock('expo-screen-capture', () =>
 );
 NativeModules.NotifeeApiModule = nativeNotifications;
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 jest.mock('expo-haptics', () => ({

@@ -1,16 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Platform } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { Modal } from 'react-native';
 
-/** Covers every screen. iOS cannot present a Modal from under a modal screen, so it draws on the window. */
+/** Covers every screen. */
 export function Overlay({
   label,
   onDismiss,
   children,
 }: PropsWithChildren<{ label: string; onDismiss: () => void }>): ReactElement {
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay>{children}</FullWindowOverlay>
-  ) : (
+  return (
     <Modal
       aria-label={label}
       transparent

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { Offers } from '@/components/ui/Offers';
 import { ToastCard } from '@/components/ui/ToastCard';
-import type { ToastKind } from '@/services/toast';
+import { notice, toast, type ToastKind } from '@/services/toast';
 
 // A hidden toast would otherwise stay within reach of screen readers.
 const render = ({ isVisible, type, text1 }: ToastConfigParams<unknown>): ReactElement | null =>
@@ -15,6 +15,13 @@ const KINDS: Record<ToastKind, typeof render> = { success: render, error: render
 /** Offers float here over the tabs alone. A page has buttons at its top, and shows them at its foot. */
 export function Toaster({ overTabs }: { overTabs: boolean }): ReactElement {
   const { top } = useSafeAreaInsets();
+  const due = useSyncExternalStore(notice.subscribe, notice.get);
+  useEffect(() => {
+    if (due)
+      Toast.show({ type: due.type, text1: due.message, visibilityTime: due.type === 'error' ? 5000 : 2200 });
+    else Toast.hide();
+  }, [due]);
+  useEffect(() => toast.hide, []);
   return (
     <View style={[styles.stack, { top }]}>
       {overTabs && <Offers />}

@@ -8,9 +8,9 @@ import { ChangePill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { METRICS } from '@/domain/metrics';
-import type { Recent } from '@/hooks/data/readings';
 import { useOpen } from '@/hooks/useOpen';
 import { useQuantity } from '@/hooks/useQuantity';
+import type { Recent } from '@/services/database/overview';
 import { TINTS } from '@/theme/palette';
 
 import { Sparkline } from './Sparkline';

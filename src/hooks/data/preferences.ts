@@ -2,22 +2,16 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services';
 import type { BackupHead } from '@/domain/backup/format';
-import type { Preferences, Remembered } from '@/services/preferences';
+import type { Remembered } from '@/services/preferences';
 import { attempt } from '@/services/report';
 
 import { WRITE } from './client';
 
-const KEY = ['preferences'];
-
-export function preferencesQuery(preferences: Preferences): {
-  queryKey: string[];
-  queryFn(): Promise<Remembered>;
-} {
-  return { queryKey: KEY, queryFn: () => preferences.read() };
-}
+export const PREFERENCES = ['preferences'];
 
 export function useRemembered(): Remembered {
-  return useQuery(preferencesQuery(useServices().preferences)).data ?? {};
+  const { preferences } = useServices();
+  return useQuery({ queryKey: PREFERENCES, queryFn: () => preferences.read() }).data ?? {};
 }
 
 /** Shows at once, and is kept for the next launch. */
@@ -25,7 +19,7 @@ export function useRemember(): (facts: Remembered) => Promise<void> {
   const { preferences } = useServices();
   const client = useQueryClient();
   return async (facts) => {
-    client.setQueryData<Remembered>(KEY, (held) => ({ ...held, ...facts }));
+    client.setQueryData<Remembered>(PREFERENCES, (held) => ({ ...held, ...facts }));
     await attempt('keeping a preference', preferences.write(facts));
   };
 }

@@ -4,35 +4,25 @@ import { useEffect } from 'react';
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
 import type { Profile } from '@/domain/model';
-import type { Repository } from '@/services/database/repository';
 import { attempt } from '@/services/report';
 
 import { useFailure } from '../useFailure';
 import { ALARMS, WRITE } from './client';
 
-const KEY = ['profile'];
+export const PROFILE = ['profile'];
 
 type Fields = Partial<Omit<Profile, 'id' | 'disclaimerAcceptedAt' | 'createdAt' | 'updatedAt'>>;
 /** New values, or how to get them from what is stored by then. */
 type Setting = Fields | ((stored: Profile) => Fields);
 type FirstProfile = Pick<Profile, 'heightCm' | 'unitSystem' | 'healthConnected' | 'disclaimerAcceptedAt'>;
 
-export function profileQuery(repository: Repository): {
-  queryKey: string[];
-  queryFn(): Promise<Profile | null>;
-} {
-  return { queryKey: KEY, queryFn: () => repository.getProfile() };
-}
-
 /** For the root, which hands it down as context, so that no screen outlives the profile. */
-export function useStoredProfile(ready: boolean): Profile | null | undefined {
+export function useStoredProfile(): Profile | null {
   const { repository, preferences } = useServices();
-  const { data } = useQuery({ ...profileQuery(repository), subscribed: ready });
-  const profile = ready ? data : undefined;
+  const profile = useQuery({ queryKey: PROFILE, queryFn: () => repository.getProfile() }).data ?? null;
   // The profile always wins over the onboarded flag, so a flag that cannot be written does no harm.
   useEffect(() => {
-    if (profile !== undefined)
-      void attempt('mirroring the profile', profile ? preferences.mirror(profile) : preferences.clear());
+    void attempt('mirroring the profile', profile ? preferences.mirror(profile) : preferences.clear());
   }, [preferences, profile]);
   return profile;
 }
@@ -47,7 +37,7 @@ function useProfileChange(): (change: (stored: Profile | null) => Profile | null
     mutationFn: async (change: (stored: Profile | null) => Profile | null) => {
       const profile = change(await repository.getProfile());
       if (profile) await repository.saveProfile(profile);
-      client.setQueryData(KEY, profile);
+      client.setQueryData(PROFILE, profile);
     },
   }).mutateAsync;
 }
@@ -104,8 +94,8 @@ export function useEraseEverything(): () => Promise<boolean> {
         'emptying the caches',
         Promise.all([preferences.clear(), files.removeCopies(), notifier?.cancelAll()]),
       );
-      client.setQueryData(KEY, null);
-      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== KEY[0] });
+      client.setQueryData(PROFILE, null);
+      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== PROFILE[0] });
       return emptied;
     },
   }).mutateAsync;

@@ -3,64 +3,29 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tan
 
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { dayOf, isWithin, lastDays, noonOf, type Day, type DayRange, type DayValue } from '@/domain/days';
+import { dayOf, isWithin, noonOf, type Day, type DayRange } from '@/domain/days';
 import { cursorAfter } from '@/domain/entryOrder';
 import { METRICS, type Metric } from '@/domain/metrics';
 import type { BodyField } from '@/domain/model';
 import { grainOf, rangeOf, slotsOf, type Timeframe } from '@/domain/periods';
 import type { ProgressSource } from '@/domain/progress';
-import { NO_READINGS, readingOf, type Readings } from '@/domain/readings';
-import { mean, trendLine, trendOn, trendReach } from '@/domain/trend';
+import { readingOf } from '@/domain/readings';
+import { mean, trendOn, trendReach } from '@/domain/trend';
+import { readOverview, type Overview } from '@/services/database/overview';
 import type { EntryFilter, Repository } from '@/services/database/repository';
 
 import { ENTRIES, readNeighbour } from './entries';
 
-const SPARKLINE_DAYS = 30;
 const CHANGE_SPANS = { week: 7, month: 30, quarter: 90, year: 365 } as const;
 
-/** A value's newest two readings, and the days that its trend over the month up to the newest depends on. */
-export interface Recent extends Readings {
-  previous: DayValue | null;
-  /** That month's trend or, with too few days for one, the days themselves. */
-  line: DayValue[];
-}
-
-type Overview = Record<BodyField, Recent>;
-
-async function readRecent(repository: Repository, field: BodyField, today: Day): Promise<Recent> {
-  const [last, beforeLast] = await repository.listMeasurements({
-    having: field,
-    days: { to: today },
-    limit: 2,
-  });
-  const newest = readingOf(last, field);
-  if (!newest) return { ...NO_READINGS, previous: null, line: [] };
-  const month = lastDays(SPARKLINE_DAYS, newest.day);
-  const days = await repository.dailyMeans(field, trendReach(month, newest.day));
-  const line = trendLine(days, month) ?? days.filter(({ day }) => isWithin(day, month));
-  return { newest, previous: readingOf(beforeLast, field), days, line };
-}
-
-/** All that Today needs, at a cost that does not grow with the history. */
-export function overviewQuery(
-  repository: Repository,
-  today: Day,
-): { queryKey: unknown[]; queryFn(): Promise<Overview> } {
-  return {
-    queryKey: [ENTRIES, 'overview', today],
-    queryFn: async () => {
-      const [weightKg, waistCm] = await Promise.all([
-        readRecent(repository, 'weightKg', today),
-        readRecent(repository, 'waistCm', today),
-      ]);
-      return { weightKg, waistCm };
-    },
-  };
-}
+export const overviewKey = (today: Day): unknown[] => [ENTRIES, 'overview', today];
 
 export function useOverview(): UseQueryResult<Overview> {
+  const { repository } = useServices();
+  const { today } = useLocale();
   return useQuery({
-    ...overviewQuery(useServices().repository, useLocale().today),
+    queryKey: overviewKey(today),
+    queryFn: () => readOverview(repository, today),
     placeholderData: keepPreviousData,
   });
 }

@@ -14,7 +14,7 @@ import { runJob } from '@/services/runJob';
 import { WRITE } from './client';
 import { useEntriesChanged } from './entries';
 import { useRemember, useRemembered } from './preferences';
-import { profileQuery } from './profile';
+import { PROFILE } from './profile';
 
 export interface RestorePlan {
   backup: Backup;
@@ -63,7 +63,7 @@ export function useRestore(onProgress: (share: number) => void): (plan: RestoreP
         lastBackup: coversAll ? madeAt : (remembered.lastBackup ?? ''),
       });
       await changed();
-      client.setQueryData(profileQuery(repository).queryKey, merged);
+      client.setQueryData(PROFILE, merged);
     },
   }).mutateAsync;
 }

@@ -1,7 +1,7 @@
+import { whenLoaded } from '../whenLoaded';
 import { orCleanUp, type Connection } from './connection';
 import { migrate, MIGRATIONS } from './migrations';
 import { StorageError, type Repository } from './repository';
-import { createSqliteRepository } from './sqliteRepository';
 
 /** A browser gives a database's files to one tab at a time. */
 const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError/;
@@ -12,7 +12,11 @@ export async function openRepository(
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Repository> {
   try {
-    const connection = await connect();
+    // Drizzle's code loads while the database opens.
+    const [connection, { createSqliteRepository }] = await Promise.all([
+      connect(),
+      new Promise<void>(whenLoaded).then(() => import('./sqliteRepository')),
+    ]);
     await orCleanUp(
       async () => {
         // With the default journal (never WAL), the first overwrites whatever is deleted. The second lets a long

@@ -1,27 +1,14 @@
-import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { dayOf, type Day } from '@/domain/days';
-import type { Conventions } from '@/locales/conventions';
-import { createDateFormat, type DateFormat } from '@/locales/dateFormat';
-import { createNumberFormat, type NumberFormat } from '@/locales/numberFormat';
-import { createTranslate, type Translate } from '@/locales/translate';
+import { LocaleContext, type Locale } from '@/context/locale';
+import { dayOf } from '@/domain/days';
+import { createDateFormat } from '@/locales/dateFormat';
+import { createNumberFormat } from '@/locales/numberFormat';
+import { createTranslate } from '@/locales/translate';
 import { deviceZone, watchClock } from '@/services/clock';
 import { deviceConventions } from '@/services/conventions';
 import { appLanguage } from '@/services/language';
-
-import { useRequired } from './required';
-
-interface Locale extends Conventions {
-  /** The language's tag. */
-  language: string;
-  today: Day;
-  zone: string | null;
-  t: Translate;
-  format: NumberFormat & DateFormat;
-}
-
-const LocaleContext = createContext<Locale | null>(null);
 
 function currentLocale(): Locale {
   const conventions = deviceConventions();
@@ -57,8 +44,4 @@ export function LocaleProvider({ children }: PropsWithChildren): ReactElement {
   }, [locale.language]);
 
   return <LocaleContext value={locale}>{children}</LocaleContext>;
-}
-
-export function useLocale(): Locale {
-  return useRequired(LocaleContext);
 }
