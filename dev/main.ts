@@ -6,6 +6,7 @@ import type { Repository } from '@/services/database/repository';
 import { deviceEnvironment } from '@/services/environment';
 import { start } from '@/start';
 
+import { createFakeFolders } from './fakeFolders';
 import { createFakeHealthStore, SCENARIOS } from './fakeHealthStore';
 import { createFakeLock } from './fakeLock';
 import { createFakeNotifier } from './fakeNotifier';
@@ -16,6 +17,7 @@ const SEEDED = `${NAME}.seeded`;
 
 const query = new URLSearchParams(globalThis.location?.search);
 const count = Number(query.get('entries') ?? 365);
+const folder = query.get('folder');
 const scenario = SCENARIOS.find((name) => name === query.get('health')) ?? 'granted';
 
 /** Once, so that a reload keeps what was changed and a reset stays a reset. */
@@ -35,6 +37,7 @@ const device = deviceEnvironment(NAME);
 start({
   ...device,
   openRepository: () => device.openRepository().then(seed),
+  files: { ...device.files, folders: folder ? createFakeFolders(folder) : device.files.folders },
   lock: createFakeLock(),
   notifier: createFakeNotifier(query.get('notifications') === 'refused'),
   health: createFakeHealthStore(scenario),

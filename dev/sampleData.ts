@@ -6,6 +6,8 @@ import { noise } from './noise';
 
 const NOTES = ['After a long walk', 'Back from holiday', 'New scale', 'Slept badly', 'Before breakfast'];
 
+const LONG_NOTES = ['A long day, and a long note about it. ', 'Долгий день и длинная заметка о нём. '];
+
 export function sampleProfile(now: Date): Profile {
   const at = now.toISOString();
   return {
@@ -43,11 +45,7 @@ export function sampleEntries(count: number, now: Date, shape = ''): EntryValues
       takenAt: new Date(Math.min(takenAt.getTime(), now.getTime() - (index + 1) * 60_000)).toISOString(),
       weightKg: index % 40 === 12 ? null : round(74.4 + drift + noise(index * 3) * 0.35, 1),
       waistCm: index % 4 === 0 ? round(84.5 + drift * 0.9 + noise(index * 7) * 0.3, 1) : null,
-      note: longNotes
-        ? `${'A long day, and a long note about it. '.repeat(12)}${note}`
-        : index % 17 === 2
-          ? note
-          : null,
+      note: longNotes ? `${LONG_NOTES[index % 2]?.repeat(12)}${note}` : index % 17 === 2 ? note : null,
     };
   }).reverse();
 }

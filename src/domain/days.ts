@@ -67,3 +67,17 @@ export function daysIn({ from, to }: DayRange): Day[] {
 export function isWithin(day: Day, { from, to }: DayRange): boolean {
   return day >= from && day <= to;
 }
+
+/** The values that fall in a range, of a list that is oldest first. */
+export function valuesIn(days: readonly DayValue[], { from, to }: DayRange): DayValue[] {
+  function countBefore(day: Day): number {
+    let [low, high] = [0, days.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((days[middle]?.day ?? day) < day) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+  return days.slice(countBefore(from), countBefore(to + 1));
+}

@@ -1,4 +1,4 @@
-import { isWithin, lastDays, type Day, type DayRange, type DayValue } from './days';
+import { lastDays, valuesIn, type Day, type DayRange, type DayValue } from './days';
 import { round } from './rounding';
 import { mean } from './trend';
 
@@ -28,7 +28,7 @@ export interface Pace {
 
 /** The slope of the last four weeks, once three of their days have data and span a fortnight. */
 export function paceOf(allDays: readonly DayValue[], today: Day): Pace | null {
-  const days = allDays.filter(({ day }) => isWithin(day, lastDays(28, today)));
+  const days = valuesIn(allDays, lastDays(28, today));
   if (days.length < 3 || (days.at(-1)?.day ?? 0) - (days[0]?.day ?? 0) < 13) return null;
   const { slope, error } = fitLine(days);
   const perWeek = slope * DAYS_IN.week;

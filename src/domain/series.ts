@@ -1,4 +1,4 @@
-import { isWithin, type Day, type DayRange, type DayValue } from './days';
+import { valuesIn, type Day, type DayRange, type DayValue } from './days';
 import { isActivity, isHealthMetric, type Metric } from './metrics';
 import { slotsOf, type Grain, type Weekday } from './periods';
 import { rateOf, type Rate } from './rate';
@@ -48,8 +48,10 @@ export function dailyAverage(
   range: DayRange,
   today: Day,
 ): Average | null {
-  const growing = isActivity(metric) ? today : null;
-  const counted = days.filter(({ day }) => day !== growing && isWithin(day, range));
+  const counted = valuesIn(
+    days,
+    isActivity(metric) ? { ...range, to: Math.min(range.to, today - 1) } : range,
+  );
   const [first, last] = [counted[0], counted.at(-1)];
   return first && last ? { from: first.day, to: last.day, value: mean(counted, ({ value }) => value) } : null;
 }
@@ -72,7 +74,7 @@ export function buildSeries(
   { today, firstWeekday }: Calendar,
 ): Series {
   const spans = slotsOf(range, grain, firstWeekday);
-  const days = allDays.filter(({ day }) => isWithin(day, range));
+  const days = valuesIn(allDays, range);
   const trend = grain === 'day' && !isHealthMetric(metric) ? trendLine(allDays, range) : null;
 
   const slots = groupBySlot(days, spans).map(([slot, members]): Point | null => {

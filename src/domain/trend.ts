@@ -1,4 +1,4 @@
-import { isWithin, type Day, type DayRange, type DayValue } from './days';
+import { valuesIn, type Day, type DayRange, type DayValue } from './days';
 
 /** The trend on a day looks this many days to either side, and no further. */
 const REACH = 42;
@@ -19,7 +19,7 @@ export function trendReach({ from, to }: DayRange, today: Day): DayRange {
 }
 
 function inReach(days: readonly DayValue[], on: Day): DayValue[] {
-  return days.filter(({ day }) => Math.abs(day - on) <= REACH);
+  return valuesIn(days, { from: on - REACH, to: on + REACH });
 }
 
 /** The value on a day of a weighted straight line through the daily means around it. Null with none in reach. */
@@ -41,7 +41,7 @@ export function trendOn(days: readonly DayValue[], on: Day): number | null {
 
 /** The trend on each of a range's days with data, or null where there are too few for a line of its own. */
 export function trendLine(days: readonly DayValue[], range: DayRange): DayValue[] | null {
-  const inside = days.filter(({ day }) => isWithin(day, range));
+  const inside = valuesIn(days, range);
   return inside.some(({ day }) => inReach(days, day).length >= LEAST_DAYS)
     ? inside.map(({ day, value }) => ({ day, value: trendOn(days, day) ?? value }))
     : null;

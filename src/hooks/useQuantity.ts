@@ -13,7 +13,9 @@ const MEASURES = { weightKg: 'weight', waistCm: 'waist', heightCm: 'height' } as
 /** Shows a metric in the user's unit. */
 export function useQuantity(metric: Metric): Quantity {
   const locale = useLocale();
-  return createQuantity(METRICS[metric].unit(unitsOf(useProfile())), locale);
+  // Inside the call below, this would keep the React Compiler from memoizing it, and so every chart.
+  const profile = useProfile();
+  return createQuantity(METRICS[metric].unit(unitsOf(profile)), locale);
 }
 
 /** A quantity that a person enters. */

@@ -7,6 +7,8 @@ export interface Language {
   tag: string;
   dateNames: DateNames;
   words: object;
+  /** Shortens an axis's numbers, where readers know such a sign. */
+  thousands?: string;
 }
 
 export const ENGLISH: Language = english;

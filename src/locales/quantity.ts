@@ -63,21 +63,21 @@ export function createQuantity(
   trimmed = false,
 ): Quantity {
   const { minor } = UNITS[unit];
-  const symbolOf = (of: Unit): string => t(`units.${of}`);
+  const symbols = shownParts(0, unit).map((part) => t(`units.${part.unit}`));
   const parts = (stored: number, trim = trimmed): Part[] =>
-    shownParts(stored, unit).map((part) => ({
+    shownParts(stored, unit).map((part, index) => ({
       value: format.number(part.value, trim && Number.isInteger(part.value) ? 0 : part.decimals),
-      symbol: symbolOf(part.unit),
+      symbol: symbols[index] ?? '',
     }));
   const text = (stored: number): string => joinParts(parts(stored));
   const brief = (stored: number): string => (minor ? text(stored) : (parts(stored)[0]?.value ?? ''));
-  const difference = (value: string): Part[] => [{ value, symbol: symbolOf(minor?.unit ?? unit) }];
+  const difference = (value: string): Part[] => [{ value, symbol: symbols.at(-1) ?? '' }];
   const changeParts = (from: number, to: number): Part[] =>
     difference(format.signed(shownChange(from, to, unit), decimalsOf(unit)));
 
   return {
     unit,
-    symbols: parts(0).map(({ symbol }) => symbol),
+    symbols,
     parts: (stored) => parts(stored),
     text,
     brief,

@@ -12,7 +12,7 @@ import { TabFrame, TabTitle } from '@/components/ui/TabPage';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import type { Day } from '@/domain/days';
-import { useHistory } from '@/hooks/data/history';
+import { useHistory, useSearch } from '@/hooks/data/history';
 import { useEntryCount } from '@/hooks/data/readings';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { CARD_GAP, GUTTER } from '@/theme/layout';
@@ -29,7 +29,7 @@ export function HistoryScreen({ route: { params } }: { route: { params?: { month
     if (params?.month !== undefined) setTyped('');
   }
 
-  const search = typed.trim();
+  const search = useSearch(typed.trim());
   const history = useHistory({ search, start: params?.month, visit: visit.number });
   const { items, view, retry } = history;
   const found = useEntryCount(search ? { search } : undefined);

@@ -24,6 +24,8 @@ export function SummaryScreen(): ReactElement {
   const [period, setPeriod] = useState<(typeof SUMMARY_PERIODS)[number]>('3M');
   const [withNotes, setWithNotes] = useState(false);
   const source = useSummarySource(period);
+  // The longest is read while the first is being looked at.
+  useSummarySource(source.data && 'All');
   const sheet = useSheet(source.data);
   const notes = useSheetNotes(withNotes ? source.data?.range : undefined);
   const print = useAction(

@@ -7,7 +7,7 @@ const { expect, test } = require('./fixtures');
 const { PARTS } = require('./tour');
 
 const OWN_FILES =
-  /^GET \/((assets|_expo\/static)\/[^?]+|favicon\.ico|\??(entries=0&)?((health|notifications)=\w+)?)$/;
+  /^GET \/((assets|_expo\/static)\/[^?]+|favicon\.ico|\??(entries=0&)?((health|notifications|folder)=\w+)?)$/;
 
 function watch(context) {
   const seen = { requests: [], logs: [] };

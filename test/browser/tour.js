@@ -194,6 +194,22 @@ async function keeping(app, stop) {
   await app.press('Unlock');
 }
 
+async function withFolder(app, stop) {
+  await app.openDemo('folder=full');
+  await app.tab('Settings');
+  await app.press('Backup');
+  await app.flip('Automatic');
+  await stop('backup-automatic', 'Choose a folder');
+  await app.press('Back$');
+  await app.tab('Today');
+  await app.log({ Weight: '74' });
+  await app.button('Back up now').scrollIntoViewIfNeeded();
+  await stop('today-backup-failed');
+  await app.openDemo('folder=gone');
+  await app.button('Choose a folder').scrollIntoViewIfNeeded();
+  await stop('today-folder-gone');
+}
+
 /** Makes the page's SQLite worker refuse every statement, or never answer. */
 function breakDatabase(how) {
   const post = Worker.prototype.postMessage;
@@ -211,10 +227,13 @@ async function troubles(app, stop) {
   ]) {
     await app.openDemo();
     await page.evaluate(breakDatabase, how);
-    for (const tab of ['Progress', 'History']) {
+    const text = how === 'fail' && 'Your entries could not be read';
+    for (const tab of ['History', 'Progress']) {
       await app.tab(tab);
-      await stop(`${tab.toLowerCase()}-${state}`, how === 'fail' && 'Your entries could not be read');
+      await stop(`${tab.toLowerCase()}-${state}`, text);
     }
+    await app.press('Summary page');
+    await stop(`summary-${state}`, text);
   }
 
   await app.openDemo();
@@ -248,4 +267,4 @@ async function secondTab(app, stop) {
 }
 
 /** Together they visit every screen, state and dialog of the demo. Each needs a fresh context. */
-exports.PARTS = { firstRun, everyday, inStones, keeping, troubles, secondTab };
+exports.PARTS = { firstRun, everyday, inStones, keeping, withFolder, troubles, secondTab };

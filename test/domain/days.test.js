@@ -1,4 +1,4 @@
-import { dayOf, daysIn, fromIsoDate, startOf, toIsoDate } from '@/domain/days';
+import { dayOf, daysIn, fromIsoDate, startOf, toIsoDate, valuesIn } from '@/domain/days';
 import { pickedMoment } from '@/domain/moments';
 import { rangeOf, shifted } from '@/domain/periods';
 import { modelProgress } from '@/domain/progress';
@@ -155,4 +155,11 @@ test.each([
   const utc = (time) => `2026-11-01T${time}:00.000Z`;
   expect(pickedMoment(new Date(`2026-11-01T${clock}`), utc(was), new Date(utc('08:15')))).toBe(utc(stored));
   setTimeZone();
+});
+
+test('a range takes exactly its days’ values, at either end or past both', () => {
+  const days = [2, 3, 5, 8].map((day) => ({ day, value: day }));
+  for (const from of daysIn({ from: 0, to: 10 }))
+    for (const to of daysIn({ from: 0, to: 10 }))
+      expect(valuesIn(days, { from, to })).toEqual(days.filter(({ day }) => day >= from && day <= to));
 });

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { createDateFormat } from '@/locales/dateFormat';
 import { ENGLISH, LANGUAGES } from '@/locales/languages';
+import { createNumberFormat } from '@/locales/numberFormat';
 import { createTranslate } from '@/locales/translate';
 
 import { format } from '../support/english';
@@ -48,4 +49,11 @@ test('each language counts, and writes dates, in its own way', async () => {
     '1 запись | 22 записи | 1 – 7 янв. 2027 | январь 2027 | ср, 24 дек. 2025, 6:00 ПП',
     '1件の記録 | 22件の記録 | 2027/1/1 – 1/7 | 2027年1月 | 2025/12/24(水) 午後6:00',
   ]);
+});
+
+test('an axis shortens its thousands in English alone', async () => {
+  const ticks = LANGUAGES.map(async ({ load }) =>
+    createNumberFormat({ decimal: ',', grouping: '.' }, (await load()).thousands).short(12_500),
+  );
+  expect(await Promise.all(ticks)).toEqual(['12.500', '12,5k', ...Array(5).fill('12.500')]);
 });

@@ -136,3 +136,23 @@ test('a search counts what it finds, compares with the whole history, and outlas
   await press('Clear the search');
   expect(rows()).toHaveLength(3);
 });
+
+test('letters typed during a slow search share the next one', async () => {
+  const { repository } = await openHistory([
+    daysAgo(1, 79, { note: 'Home' }),
+    daysAgo(0, 78, { note: 'Holiday' }),
+  ]);
+  const count = repository.countMeasurements;
+  const passes = jest.spyOn(repository, 'countMeasurements').mockImplementation(async (filter) => {
+    await new Promise((resume) => setTimeout(resume, 500));
+    return count(filter);
+  });
+  for (const text of ['h', 'ho', 'hol', 'holi']) {
+    fill('Search notes', text);
+    await settle(100);
+  }
+  for (const ms of [500, 500]) await settle(ms);
+  expect(passes.mock.calls.map(([{ search }]) => search)).toEqual(['h', 'holi']);
+  expect('1 entry').toBeShown();
+  expect(rows()).toHaveLength(1);
+});

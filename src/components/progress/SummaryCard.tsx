@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/context/locale';
 import { isActivity, isHealthMetric } from '@/domain/metrics';
 import { endsOnReading, FIGURES, type Figure, type Summary } from '@/domain/summary';
+import { useCardWidth } from '@/hooks/useCardWidth';
 import { useFontScale } from '@/hooks/useFontScale';
 import { joinParts, type Part } from '@/locales/quantity';
-import { COLUMN_WIDTH, GUTTER } from '@/theme/layout';
 
 import type { Progress } from './useProgress';
 
@@ -25,7 +25,7 @@ export function SummaryCard({
 }): ReactElement {
   const { t, format, today } = useLocale();
   const scale = useFontScale();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTER * 4;
+  const width = useCardWidth();
   const partsOf = (figure: Figure): Part[] =>
     figure === 'change'
       ? quantity.changeParts(summary.start, summary.latest)

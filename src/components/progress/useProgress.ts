@@ -57,20 +57,21 @@ export function useProgress(metric: Metric, frame: Timeframe): ProgressState {
     fromStore ? range : withBefore,
   );
   const state = health.states[0] ?? 'loading';
-  const quantity = useQuantity(stored?.metric ?? metric);
+  const shownMetric = stored?.metric ?? metric;
+  const quantity = useQuantity(shownMetric);
 
   const progress = useMemo((): Progress => {
     const readings = readingsIn(state);
     const source = stored
       ? { ...stored, beside: companion && { metric: companion, days: readings.days } }
-      : { metric, frame: shownFrame, readings };
+      : { metric: shownMetric, frame: shownFrame, readings };
     return {
       ...modelProgress(source, profile, calendar),
       quantity,
       absence: stored ? null : absenceOf(state),
       companionAbsence: absenceOf(state),
     };
-  }, [calendar, companion, metric, profile, quantity, shownFrame, state, stored]);
+  }, [calendar, companion, profile, quantity, shownFrame, shownMetric, state, stored]);
 
   return {
     progress,

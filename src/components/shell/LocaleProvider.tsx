@@ -13,8 +13,8 @@ import { appLanguage } from '@/services/language';
 function currentLocale(): Locale {
   const conventions = deviceConventions();
   const today = dayOf(new Date());
-  const numbers = createNumberFormat(conventions);
   const language = appLanguage.get();
+  const numbers = createNumberFormat(conventions, language.thousands);
   const t = createTranslate(language, numbers);
   return {
     ...conventions,

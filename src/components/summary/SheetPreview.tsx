@@ -11,6 +11,8 @@ import { PALETTES } from '@/theme/palette';
 
 import type { SummarySheet, SheetNotes } from './sheet';
 
+const INSIDE_AN_AMOUNT = /(?<=\d) |(?<!–) (?=\d)/g;
+
 function Small({ children }: PropsWithChildren): ReactElement {
   return (
     <Text size="caption" tone="muted">
@@ -37,7 +39,7 @@ export function SheetPreview({ sheet, notes }: { sheet: SummarySheet; notes: She
             <View key={title} accessible style={{ width: large ? '100%' : '48%' }}>
               <Small>{title}</Small>
               <Text size="small" weight="bold">
-                {value.replace(' (', '\n(')}
+                {value.replace(' (', '\n(').replace(INSIDE_AN_AMOUNT, '\u00a0')}
               </Text>
               {caption ? <Small>{caption}</Small> : null}
             </View>

@@ -20,10 +20,13 @@ export function useSheet(read: SummarySource | undefined): SummarySheet | null {
   const profile = useProfile();
   const { heightCm } = profile;
   const height = useMeasure('heightCm');
-  const quantities = { weight: useQuantity('weight'), waist: useQuantity('waist') };
-  const pace = paceOf(useOverview().data?.weightKg.days ?? [], today);
+  const weightIn = useQuantity('weight');
+  const waistIn = useQuantity('waist');
+  const overview = useOverview().data;
 
   if (!read) return null;
+  const quantities = { weight: weightIn, waist: waistIn };
+  const pace = paceOf(overview?.weightKg.days ?? [], today);
   const { range, measured } = read;
   const models = measured.flatMap(({ oldest, ...source }) => {
     const model = modelProgress(source, profile, locale);

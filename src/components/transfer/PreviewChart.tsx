@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
-import { CHARACTER_WIDTH, LABEL_GAP } from '@/components/progress/chart/layout';
+import { widthBeside } from '@/components/progress/chart/layout';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { dayOf, type DayRange } from '@/domain/days';
@@ -51,9 +51,12 @@ export function PreviewChart({
   const labels = axis.ticks
     .filter((_, index) => axis.ticks.length <= 4 || index % 2 === 0)
     .map((tick) => ({ tick, text: tickLabel(tick, axis, quantity) }));
-  const room =
-    Math.max(...labels.map(({ text }) => text.length)) * FONT_SIZE * CHARACTER_WIDTH + LABEL_GAP + 2;
-  const plot = createPlot({ top: 8, bottom: HEIGHT - 8, width: width - room }, range, axis);
+
+  const plot = createPlot(
+    { top: 8, bottom: HEIGHT - 8, width: widthBeside(axis, quantity, width, FONT_SIZE) },
+    range,
+    axis,
+  );
   const dots = new Set(
     values.map(
       ({ day, value }) =>

@@ -1,4 +1,11 @@
-import { keepPreviousData, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useIsFetching,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useServices } from '@/context/services';
 import { startOf, type Day } from '@/domain/days';
@@ -117,4 +124,14 @@ export function useHistory(view: HistoryView): History {
     loadMore: (direction) => void orRestart(client, loadMore(direction)),
     retry: isError ? () => void refetch() : undefined,
   };
+}
+
+/** What was typed, once the search before it has ended. Letters typed meanwhile share one pass over the notes. */
+export function useSearch(typed: string): string {
+  const [search, setSearch] = useState(typed);
+  const reading = useIsFetching({
+    predicate: ({ queryKey: [key, kind] }) => key === HISTORY || kind === 'count',
+  });
+  if (search !== typed && (reading === 0 || !typed)) setSearch(typed);
+  return search;
 }

@@ -3,7 +3,7 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tan
 
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { dayOf, isWithin, noonOf, type Day, type DayRange } from '@/domain/days';
+import { dayOf, noonOf, valuesIn, type Day, type DayRange } from '@/domain/days';
 import { cursorAfter } from '@/domain/entryOrder';
 import { METRICS, type Metric } from '@/domain/metrics';
 import type { BodyField } from '@/domain/model';
@@ -56,21 +56,27 @@ export async function readBodySource(
 ): Promise<BodySource> {
   const firstDay = await repository.firstDay(field);
   const range = rangeOf(frame, today, firstDay);
-  const [days, [last], noted] = await Promise.all([
+  const [days, [last]] = await Promise.all([
     repository.dailyMeans(field, trendReach(range, today)),
     repository.listMeasurements({ having: field, days: range, limit: 1 }),
-    grainOf(frame.period, range) === 'day'
-      ? repository.listMeasurements({ having: 'note', days: range })
-      : [],
   ]);
-  return { metric, frame, firstDay, noted, readings: { days, newest: readingOf(last, field) } };
+  return { metric, frame, firstDay, readings: { days, newest: readingOf(last, field) } };
 }
 
 export function useBodySource(metric: Metric, frame: Timeframe): UseQueryResult<BodySource> {
   const { field } = METRICS[metric];
   return useReading(
     ['chart', metric, frame],
-    field && ((repository, today) => readBodySource(repository, { metric, field, frame }, today)),
+    field &&
+      (async (repository, today) => {
+        const source = await readBodySource(repository, { metric, field, frame }, today);
+        const days = rangeOf(frame, today, source.firstDay);
+        const noted =
+          grainOf(frame.period, days) === 'day'
+            ? await repository.listMeasurements({ having: 'note', days })
+            : [];
+        return { ...source, noted };
+      }),
   );
 }
 
@@ -146,7 +152,7 @@ export function useMonths(
     const range = { from: dayOf(new Date(year, 0, 1, 12)), to: dayOf(new Date(year, 11, 31, 12)) };
     const days = await repository.dailyMeans(field, { from: range.from, to: Math.min(range.to, today) });
     const months = slotsOf(range, 'month', 0).map(async (month) => {
-      const inside = days.filter(({ day }) => isWithin(day, month));
+      const inside = valuesIn(days, month);
       return {
         ...month,
         entries: await repository.countMeasurements({

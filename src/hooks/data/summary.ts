@@ -18,23 +18,27 @@ export interface SummarySource {
   measured: (ProgressSource & { metric: 'weight' | 'waist'; oldest: DayValue | null })[];
 }
 
-export function useSummarySource(period: Period): UseQueryResult<SummarySource> {
-  return useReading(['summary', period], async (repository, today) => {
-    const frame = { period };
-    const range = rangeOf(frame, today, await repository.firstDay());
-    const measured = MEASURED.map(async ({ metric, field }) => {
-      const [first] = await repository.listMeasurements({
-        having: field,
-        days: range,
-        after: cursorAfter(noonOf(range.from - 1).toISOString()),
-        limit: 1,
-      });
-      return {
-        ...(await readBodySource(repository, { metric, field, frame }, today)),
-        metric,
-        oldest: readingOf(first, field),
-      };
-    });
-    return { range, measured: await Promise.all(measured) };
-  });
+export function useSummarySource(period: Period | undefined): UseQueryResult<SummarySource> {
+  return useReading(
+    ['summary', period],
+    period &&
+      (async (repository, today) => {
+        const frame = { period };
+        const range = rangeOf(frame, today, await repository.firstDay());
+        const measured = MEASURED.map(async ({ metric, field }) => {
+          const [first] = await repository.listMeasurements({
+            having: field,
+            days: range,
+            after: cursorAfter(noonOf(range.from - 1).toISOString()),
+            limit: 1,
+          });
+          return {
+            ...(await readBodySource(repository, { metric, field, frame }, today)),
+            metric,
+            oldest: readingOf(first, field),
+          };
+        });
+        return { range, measured: await Promise.all(measured) };
+      }),
+  );
 }

@@ -1,6 +1,7 @@
 export { enUS as dateNames } from 'date-fns/locale/en-US';
 
 export const tag = 'en';
+export const thousands = 'k';
 
 export const words = {
   common: {

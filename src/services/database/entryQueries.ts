@@ -90,24 +90,26 @@ export async function selectFirstDay(db: SqliteRemoteDatabase, having?: BodyFiel
 }
 
 /**
- * SQLite does not know the device's calendar, so it is handed each day's two midnights. The means come back
- * as one JSON row, which costs far less than a row a day.
+ * SQLite does not know the device's calendar, so it is handed each day's two midnights, in seconds. The means
+ * come back as one JSON row, which costs far less than a row a day.
  */
 export async function selectDailyMeans(
   db: SqliteRemoteDatabase,
   field: BodyField,
   { from, to }: DayRange,
 ): Promise<DayValue[]> {
-  const edges = daysIn({ from, to: to + 1 }).map(midnight);
+  const edges = daysIn({ from, to: to + 1 }).map((day) => startOf(day).getTime() / 1000);
   const endByStart = `{${edges
     .slice(1)
-    .map((end, index) => `"${edges[index]}":"${end}"`)
+    .map((end, index) => `"${edges[index]}":${end}`)
     .join()}}`;
   const column = measurement[field];
+  const instant = (seconds: SQL): SQL => sql`replace(datetime(${seconds}, 'unixepoch'), ' ', 'T')`;
   const [row] = await db.values<[string]>(sql`
     select json_group_array((
       select avg(${column}) from ${measurement}
-      where ${column} is not null and ${takenAt} >= day.key and ${takenAt} < day.value
+      where ${column} is not null
+        and ${takenAt} >= ${instant(sql`day.key`)} and ${takenAt} < ${instant(sql`day.value`)}
     )) from json_each(${endByStart}) as day`);
   const means: (number | null)[] = JSON.parse(row?.[0] ?? '[]');
   return means.flatMap((value, index) => (value === null ? [] : { day: from + index, value }));

@@ -1,4 +1,4 @@
-import { isWithin, lastDays, type Day, type DayValue } from '@/domain/days';
+import { lastDays, valuesIn, type Day, type DayValue } from '@/domain/days';
 import type { BodyField } from '@/domain/model';
 import { NO_READINGS, readingOf, type Readings } from '@/domain/readings';
 import { trendLine, trendReach } from '@/domain/trend';
@@ -26,7 +26,7 @@ async function readRecent(repository: Repository, field: BodyField, today: Day):
   if (!newest) return { ...NO_READINGS, previous: null, line: [] };
   const month = lastDays(SPARKLINE_DAYS, newest.day);
   const days = await repository.dailyMeans(field, trendReach(month, newest.day));
-  const line = trendLine(days, month) ?? days.filter(({ day }) => isWithin(day, month));
+  const line = trendLine(days, month) ?? valuesIn(days, month);
   return { newest, previous: readingOf(beforeLast, field), days, line };
 }
 

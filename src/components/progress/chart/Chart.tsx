@@ -36,10 +36,14 @@ export function Chart({ progress, summary, onZoom }: Props): ReactElement {
 
   const [plot, below] = useMemo(() => {
     const axis = valueAxis(metric, series.points, quantity.unit, goal);
-    const across = widthBeside(axis, quantity, width, fontSize);
+
     const other = companion?.series.points.length
       ? valueAxis(companion.metric, companion.series.points, besideIn.unit)
       : null;
+    const across = Math.min(
+      widthBeside(axis, quantity, width, fontSize),
+      other ? widthBeside(other, besideIn, width, fontSize) : width,
+    );
     return [
       createPlot({ ...MAIN_PLOT, width: across }, series.extent, axis),
       other && {

@@ -1,0 +1,17 @@
+import type { Folders } from '@/services/files/exchange';
+
+/** Android's folders, in memory. In one that is `gone` or `full`, only the first backup succeeds. */
+export function createFakeFolders(scenario: string): Folders {
+  const files = new Map<string, string>();
+  return {
+    pick: async () => 'Documents',
+    exists: async () => scenario !== 'gone',
+    async create(folder, { name, text }) {
+      if (scenario === 'full' && files.size > 0) throw new Error('No space left on device');
+      files.set(`${folder}/${name}`, text);
+      return `${folder}/${name}`;
+    },
+    read: async (file) => files.get(file) ?? '',
+    remove: async (file) => void files.delete(file),
+  };
+}
