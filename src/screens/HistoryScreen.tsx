@@ -32,7 +32,8 @@ export function HistoryScreen({ route: { params } }: { route: { params?: { month
   const search = useSearch(typed.trim());
   const history = useHistory({ search, start: params?.month, visit: visit.number });
   const { items, view, retry } = history;
-  const found = useEntryCount(search ? { search } : undefined);
+  // Counting reads every note, so the first rows go before it.
+  const found = useEntryCount(view?.search ? { search: view.search } : undefined);
   const blank = items?.length === 0 && !typed && !view?.search;
   const toToday = (): void => navigation.dispatch(CommonActions.setParams({ month: undefined }));
 

@@ -151,7 +151,7 @@ test('letters typed during a slow search share the next one', async () => {
     fill('Search notes', text);
     await settle(100);
   }
-  for (const ms of [500, 500]) await settle(ms);
+  for (const ms of [500, 500, 500]) await settle(ms);
   expect(passes.mock.calls.map(([{ search }]) => search)).toEqual(['h', 'holi']);
   expect('1 entry').toBeShown();
   expect(rows()).toHaveLength(1);

@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import { daysIn, fromIsoDate, startOf } from '@/domain/days';
+import { findInNote, LONGEST_SEARCH } from '@/domain/search';
 
 import { createMemoryRepository } from '../support/memoryRepository';
 import { daysAgo, entry, profile, TODAY } from '../support/records';
@@ -100,11 +103,26 @@ describe.each([
     ['[X]*?^', ['[x]*?^']],
     ['?', ['[x]*?^']],
     ["' or 1=1 --", []],
+    ['o'.repeat(LONGEST_SEARCH), []],
   ])('a search for %s finds %j', async (search, found) => {
     const notes = ['Café', 'Отпуск', 'Łódź', '家族旅行 🙂', '100%', 'a_b', '[x]*?^', null];
     await repository.addMeasurements([notes.map((note, age) => daysAgo(age, 70, { note }))]);
     expect((await repository.listMeasurements({ search })).map(({ note }) => note)).toEqual(found);
     expect(await repository.countMeasurements({ search })).toBe(found.length);
+  });
+
+  test('a search finds exactly the notes that it can be marked in', async () => {
+    const text = (maxLength) =>
+      fc.string({ unit: fc.constantFrom(..."eEéẾêëçhĤŻkЕё-]^'’;"), minLength: 1, maxLength });
+    const notes = fc.sample(text(8), 200);
+    await repository.addMeasurements([notes.map((note, age) => daysAgo(age, 70, { note }))]);
+    await fc.assert(
+      fc.asyncProperty(text(2), async (search) => {
+        expect((await repository.listMeasurements({ search })).map(({ note }) => note)).toEqual(
+          notes.filter((note) => findInNote(note, search)),
+        );
+      }),
+    );
   });
 
   test('undoing removes the last import alone, once, and keeps what was edited', async () => {

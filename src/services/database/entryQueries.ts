@@ -5,8 +5,8 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { dayOf, daysIn, startOf, type Day, type DayRange, type DayValue } from '@/domain/days';
 import type { ComparedEntry } from '@/domain/history';
 import type { BodyField, EntryCursor, Instant, Measurement } from '@/domain/model';
-import { searchLetters } from '@/domain/search';
 
+import { noteHolding } from './noteSearch';
 import type { EntryFilter, Repository } from './repository';
 import { measurement } from './schema';
 
@@ -17,18 +17,6 @@ const midnight = (day: Day): Instant => startOf(day).toISOString();
 
 const placeOf = (entry: Record<keyof EntryCursor, string | SQLiteColumn>): SQL =>
   sql`(${entry.takenAt}, ${entry.createdAt}, ${entry.id})`;
-
-/** SQLite folds the case of ASCII alone. For any other note, each letter becomes a GLOB class of its spellings. */
-function noteHolding(search: string): SQL {
-  const { note } = measurement;
-  const letters = searchLetters(search);
-  const plain = letters.map((found) => found.find((letter) => letter < '\x80') ?? found[0]);
-  const classes = letters.map((found) =>
-    found.length > 1 || '*?['.includes(found.join()) ? `[${found.join('')}]` : found.join(),
-  );
-  return sql`iif(length(${note}) = length(cast(${note} as blob)),
-    instr(lower(${note}), lower(${plain.join('')})), ${note} glob ${`*${classes.join('')}*`})`;
-}
 
 export function matching({
   having,
