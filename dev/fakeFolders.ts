@@ -1,6 +1,6 @@
 import type { Folders } from '@/services/files/exchange';
 
-/** Android's folders, in memory. In one that is `gone` or `full`, only the first backup succeeds. */
+/** Android's folders, in memory. One that is `full` takes a single backup, and one that is `gone` is never found again. */
 export function createFakeFolders(scenario: string): Folders {
   const files = new Map<string, string>();
   return {

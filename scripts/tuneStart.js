@@ -1,4 +1,4 @@
-// Reorders what the page in a browser build loads. docs/performance.md says why.
+// Reorders what the page in a browser build loads. docs/architecture.md says why.
 const { readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 

@@ -1,4 +1,5 @@
-import type { Bounds } from '@/domain/model';
+import type { Bounds, Units } from '@/domain/model';
+import { UNIT_KINDS } from '@/domain/unitChoice';
 import {
   decimalsOf,
   fromUnit,
@@ -48,6 +49,11 @@ export function joinParts(parts: readonly Part[]): string {
     .flatMap(({ value, symbol }) => [value, symbol])
     .filter(Boolean)
     .join(' ');
+}
+
+/** kg, cm, km */
+export function listUnits(units: Units, t: Translate): string {
+  return [...new Set(UNIT_KINDS.map((kind) => t(`units.${units[kind]}`)))].join(', ');
 }
 
 /** A tick of an axis, with a decimal if any of the others needs one. */

@@ -21,9 +21,10 @@ export function SettingsScreen({ route }: { route: { params?: { show: 'health' }
       <BodySettings />
       <SectionLabel title={t('settings.app')} />
       <AppSettings />
-      {link && <HealthSettings link={link} cue={route.params} />}
+
       <SectionLabel title={t('settings.theme')} />
       <ThemePicker />
+      {link && <HealthSettings link={link} cue={route.params} />}
       <SectionLabel title={t('settings.yourData')} />
       <DataSettings />
       <SectionLabel title={t('settings.about')} />

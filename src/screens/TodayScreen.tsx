@@ -39,7 +39,11 @@ export function TodayScreen(): ReactElement {
             <BodyCard metric="weight" recent={weight} />
             <BodyCard metric="waist" recent={waist} />
           </CardRow>
-          {goal ? <GoalCard goal={goal} standing={standing} /> : <TrendCard standing={standing} />}
+          {goal ? (
+            <GoalCard goal={goal} standing={standing} />
+          ) : (
+            <TrendCard standing={weight.days.length > 1 ? standing : null} />
+          )}
         </>
       );
     }

@@ -42,3 +42,21 @@ test.each([
     expect(assets.filter(({ ext }) => ext === 'ttf')).toHaveLength(4);
   },
 );
+
+test('a browser’s page loads what Today needs, and no other screen, language or animation', () => {
+  const page = readFileSync('dist/web/index.html', 'utf8');
+  const first = Buffer.concat(
+    [...page.matchAll(/<script src="(.+?)"/g)].map(([, url]) => readFileSync(`dist/web${url}`)),
+  );
+  const texts = [
+    'Log your first weight.',
+    'json_group_array',
+    'chart-marks',
+    'history-list',
+    'Trendgerade',
+    'AnimatedValue',
+  ];
+  const foundIn = (bytes) => texts.filter((text) => bytes.includes(text));
+  expect(foundIn(bundle('web', 'web'))).toEqual(texts);
+  expect(foundIn(first)).toEqual(texts.slice(0, 2));
+});

@@ -108,3 +108,11 @@ test('Progress draws a near goal as a line and a far one as a label, and names t
   await choose('3M');
   expect(marks()).toEqual(['goal-label', 'goal-line']);
 });
+
+test('a first day offers a goal without repeating its weight as a trend', async () => {
+  await launch({ entries: [daysAgo(1, 80)] });
+  expect('Set a goal').toBeShown();
+  expect(/^Trend/).not.toBeShown();
+  await log({ Weight: '79' });
+  expect(/^Trend/).toBeShown();
+});

@@ -29,21 +29,19 @@ test('a slow change has a rate that does not round to nothing', async () => {
   await openProgress([364, 273, 182, 91, 0].map((age) => daysAgo(age, 73 + (7 * age) / 365)));
   await choose('BMI');
   await choose('1Y');
-  expect(names('group', 'Rate')).toEqual(['Rate −0.19 / month, This period']);
+  expect(names('group', 'Rate')).toEqual(['Rate −0.19 / month, Best-fit line, this period']);
 });
 
 test('two days are joined, with no trend and no rate', async () => {
   await openProgress([daysAgo(20, 80), daysAgo(0, 76)]);
   expect('Trend').not.toBeShown();
-  expect(names('group', 'Rate')).toEqual([
-    'Rate Shows once 3 days in this period have an entry, This period',
-  ]);
+  expect(names('group', 'Rate')).toEqual(['Rate Shows once 3 days in this period have an entry']);
 });
 
 test('a new entry shows at once, in the user’s units', async () => {
   await openProgress([daysAgo(14, 80), daysAgo(7, 79)], { unitSystem: 'imperial' });
   await log({ Weight: '172' });
-  expect(names('group', 'Rate')).toEqual(['Rate −2.18 lb / week, This period']);
+  expect(names('group', 'Rate')).toEqual(['Rate −2.18 lb / week, Best-fit line, this period']);
   expect(names('img', 'Weight')).toEqual([
     'Weight chart, 9 Dec – 7 Jan, 3 points. Start 176.4 lb, latest 172.0 lb, change −4.4 lb. Lowest 172.0 lb, highest 176.4 lb.',
   ]);

@@ -28,7 +28,7 @@ test('Imperial sets all four units, each can then be set alone, and Metric sets 
   expect(await repository.listMeasurements()).toMatchObject([{ weightKg: 151 / 2.20462, waistCm: 86 }]);
   await setUnits({ Weight: 'st' });
   await choose('Metric');
-  expect('kg, cm, cm, km').toBeShown();
+  expect('kg, cm, km').toBeShown();
   await setUnits({ Weight: 'lb', Waist: 'in', Height: 'ft', Distance: 'mi' });
   expect(controls('radio', 'Imperial')[0]).toBeChecked();
 });

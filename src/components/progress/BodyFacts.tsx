@@ -38,7 +38,7 @@ export function BodyFacts({
       )}
       <Fact
         title={t('progress.rate')}
-        caption={t('progress.thisPeriod')}
+        caption={typeof rate === 'string' ? undefined : t('progress.fittedLine')}
         value={
           typeof rate === 'string'
             ? null

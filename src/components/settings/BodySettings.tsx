@@ -7,10 +7,11 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useLocale } from '@/context/locale';
 import { useProfile } from '@/context/profile';
 import { UNIT_SYSTEMS } from '@/domain/model';
-import { UNIT_KINDS, unitsOf } from '@/domain/unitChoice';
+import { unitsOf } from '@/domain/unitChoice';
 import { useChangeSetting } from '@/hooks/data/profile';
 import { useStacked } from '@/hooks/useFontScale';
 import { useMeasure, useQuantity } from '@/hooks/useQuantity';
+import { listUnits } from '@/locales/quantity';
 
 export function BodySettings(): ReactElement {
   const { t } = useLocale();
@@ -36,7 +37,7 @@ export function BodySettings(): ReactElement {
       <RowButton
         lead={<IconTile name="options" />}
         title={t('settings.eachUnit')}
-        value={UNIT_KINDS.map((kind) => t(`units.${unitsOf(profile)[kind]}`)).join(', ')}
+        value={listUnits(unitsOf(profile), t)}
         onPress={() => navigation.navigate('Units')}
       />
       <RowButton

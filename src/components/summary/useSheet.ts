@@ -81,7 +81,7 @@ export function useSheet(read: SummarySource | undefined): SummarySheet | null {
           value: t(`progress.per.${rate.per}`, {
             change: written('weight', (quantity) => quantity.rate(rate.change)),
           }),
-          caption: t('progress.thisPeriod'),
+          caption: t('progress.fittedLine'),
         },
     ].filter((fact) => !!fact),
     charts: models.map((model) => ({

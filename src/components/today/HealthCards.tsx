@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { HealthStatusRow } from '@/components/settings/HealthSettings';
 import { PillButton } from '@/components/ui/Button';
 import { RetryRow } from '@/components/ui/RetryRow';
-import { RowGroup, Spread } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/Row';
 import { CardRow, SectionTitle } from '@/components/ui/Section';
 import { useLocale } from '@/context/locale';
 import { METRICS } from '@/domain/metrics';
@@ -39,10 +39,9 @@ export function HealthCards(): ReactElement | null {
       )}
       {GROUPS.map((group, index) => (
         <Fragment key={group}>
-          <Spread>
-            <SectionTitle title={t(`health.groups.${group}`)} />
+          <SectionTitle title={t(`health.groups.${group}`)}>
             {index === 0 && !connected && <PillButton {...t('health.hide')} onPress={hide} />}
-          </Spread>
+          </SectionTitle>
           {index === 0 && retry && <RetryRow title={t('health.notUpdated')} onRetry={retry} />}
           <CardRow>
             {metrics

@@ -14,19 +14,23 @@ import { TOUCH_TARGET } from '@/theme/layout';
 
 import { StandingHead } from './StandingHead';
 
-/** Stands in the goal's place while there is none. */
-export function TrendCard({ standing }: { standing: Standing }): ReactElement {
+/** Stands in the goal's place while there is none. A single day has no `standing`, as its trend would only repeat it. */
+export function TrendCard({ standing }: { standing: Standing | null }): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocale();
   const weight = useQuantity('weight');
   return (
     <Card style={styles.card}>
-      <View accessible>
-        <StandingHead title={t('progress.trend')} icon="analytics" standing={standing}>
-          <Amount size="heading" parts={weight.parts(standing.trendKg)} />
-        </StandingHead>
-      </View>
-      <Divider />
+      {standing && (
+        <>
+          <View accessible style={styles.trend}>
+            <StandingHead title={t('progress.trend')} icon="analytics" standing={standing}>
+              <Amount size="heading" parts={weight.parts(standing.trendKg)} />
+            </StandingHead>
+          </View>
+          <Divider />
+        </>
+      )}
       <Touchable label={t('goal.set')} onPress={() => navigation.navigate('Goal')} style={styles.offer}>
         <Text size="small" tone="muted" style={styles.grow}>
           {t('goal.set')}
@@ -38,7 +42,8 @@ export function TrendCard({ standing }: { standing: Standing }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, paddingBottom: 2 },
+  card: { paddingHorizontal: 14, paddingVertical: 2 },
+  trend: { paddingTop: 12 },
   offer: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
   grow: { flex: 1 },
 });

@@ -7,9 +7,10 @@ import { Footnote } from '@/components/ui/Section';
 import { useLocale } from '@/context/locale';
 import { useProfileIfAny } from '@/context/profile';
 import { dayOf } from '@/domain/days';
-import { UNIT_KINDS, unitsOf } from '@/domain/unitChoice';
+import { unitsOf } from '@/domain/unitChoice';
 import type { RestorePlan } from '@/hooks/data/restore';
 import { useMeasure } from '@/hooks/useQuantity';
+import { listUnits } from '@/locales/quantity';
 
 export function BackupContents({
   plan: {
@@ -44,10 +45,7 @@ export function BackupContents({
           value={format.number(entries.length)}
         />
         <Fact title={height.name} value={height.text(profile.heightCm)} />
-        <Fact
-          title={t('settings.units')}
-          value={UNIT_KINDS.map((kind) => t(`units.${units[kind]}`)).join(', ')}
-        />
+        <Fact title={t('settings.units')} value={listUnits(units, t)} />
         {profile.goal && <Fact title={t('goal.title')} value={weight.text(profile.goal.weightKg)} />}
       </RowGroup>
       {here > 0 && <Footnote text={t('transfer.duplicates', { count: here })} />}

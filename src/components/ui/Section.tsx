@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStacked } from '@/hooks/useFontScale';
 
+import { Spread } from './Row';
 import { Text } from './Text';
 
 export function SectionLabel({ title }: { title: string }): ReactElement {
@@ -13,11 +14,14 @@ export function SectionLabel({ title }: { title: string }): ReactElement {
   );
 }
 
-export function SectionTitle({ title }: { title: string }): ReactElement {
+export function SectionTitle({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <Text heading={2} size="title" weight="bold" style={styles.title}>
-      {title}
-    </Text>
+    <Spread style={styles.title}>
+      <Text heading={2} size="title" weight="bold" style={styles.shrink}>
+        {title}
+      </Text>
+      {children}
+    </Spread>
   );
 }
 
@@ -44,6 +48,7 @@ export function CardRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   label: { textTransform: 'uppercase', letterSpacing: 0.5, paddingHorizontal: 4, paddingTop: 8 },
   title: { paddingTop: 8 },
+  shrink: { flexShrink: 1 },
   footnote: { paddingHorizontal: 4 },
   cards: { gap: 8 },
   across: { flexDirection: 'row' },

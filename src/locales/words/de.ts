@@ -268,6 +268,7 @@ export const words = {
       activeEnergy: { title: 'Energie', label: 'Mit aktiver Energie' },
       restingHR: { title: 'Ruhepuls', label: 'Mit Ruhepuls' },
     },
+    fittedLine: 'Trendgerade, dieser Zeitraum',
     thisPeriod: 'Dieser Zeitraum',
     periodBefore: 'Zeitraum davor',
     healthyBand: 'Normal {{range}}',

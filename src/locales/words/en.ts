@@ -267,6 +267,7 @@ export const words = {
       activeEnergy: { title: 'Energy', label: 'With active energy' },
       restingHR: { title: 'Resting HR', label: 'With resting HR' },
     },
+    fittedLine: 'Best-fit line, this period',
     thisPeriod: 'This period',
     periodBefore: 'Period before',
     healthyBand: 'Healthy {{range}}',

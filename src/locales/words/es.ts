@@ -265,6 +265,7 @@ export const words = {
       activeEnergy: { title: 'Energía', label: 'Con energía activa' },
       restingHR: { title: 'Pulso', label: 'Con pulso en reposo' },
     },
+    fittedLine: 'Línea de ajuste, este periodo',
     thisPeriod: 'Este periodo',
     periodBefore: 'Periodo anterior',
     healthyBand: 'Normal {{range}}',

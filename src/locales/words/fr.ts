@@ -281,6 +281,7 @@ export const words = {
       activeEnergy: { title: 'Énergie', label: 'Avec l’énergie active' },
       restingHR: { title: 'FC repos', label: 'Avec la FC au repos' },
     },
+    fittedLine: 'Pente moyenne de la période',
     thisPeriod: 'Cette période',
     periodBefore: 'Période précédente',
     healthyBand: 'Normal {{range}}',

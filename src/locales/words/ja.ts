@@ -249,6 +249,7 @@ export const words = {
       activeEnergy: { title: 'エネルギー', label: 'グラフに活動エネルギーを表示' },
       restingHR: { title: '安静時心拍', label: 'グラフに安静時心拍数を表示' },
     },
+    fittedLine: 'この期間の近似直線',
     thisPeriod: 'この期間',
     periodBefore: '前の期間',
     healthyBand: '普通体重 {{range}}',

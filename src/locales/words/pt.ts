@@ -265,6 +265,7 @@ export const words = {
       activeEnergy: { title: 'Energia', label: 'Com energia ativa' },
       restingHR: { title: 'FC rep.', label: 'Com FC em repouso' },
     },
+    fittedLine: 'Linha de ajuste, este período',
     thisPeriod: 'Este período',
     periodBefore: 'Período anterior',
     healthyBand: 'Adequado {{range}}',

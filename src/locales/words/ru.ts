@@ -259,6 +259,7 @@ export const words = {
       activeEnergy: { title: 'Энергия', label: 'С энергией активности' },
       restingHR: { title: 'Пульс', label: 'С пульсом в покое' },
     },
+    fittedLine: 'По линии тренда за период',
     thisPeriod: 'Этот период',
     periodBefore: 'Прошлый период',
     healthyBand: 'Норма {{range}}',
