@@ -41,7 +41,7 @@ export function SummaryScreen(): ReactElement {
         <Row title={t('summary.empty')} tone="muted" />
       </RowGroup>
     ) : (
-      <Skeleton height={400} />
+      <Skeleton card height={400} />
     );
   }
 

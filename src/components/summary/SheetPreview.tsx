@@ -11,7 +11,10 @@ import { PALETTES } from '@/theme/palette';
 
 import type { SummarySheet, SheetNotes } from './sheet';
 
-const INSIDE_AN_AMOUNT = /(?<=\d) |(?<!–) (?=\d)/g;
+/** Keeps each amount on one line, and puts the kg under it. */
+function inLines(value: string): string {
+  return value.replace(' (', '\n(').replace(/(?<=\d) |(?<!–) (?=\d)/g, '\u00a0');
+}
 
 function Small({ children }: PropsWithChildren): ReactElement {
   return (
@@ -39,7 +42,7 @@ export function SheetPreview({ sheet, notes }: { sheet: SummarySheet; notes: She
             <View key={title} accessible style={{ width: large ? '100%' : '48%' }}>
               <Small>{title}</Small>
               <Text size="small" weight="bold">
-                {value.replace(' (', '\n(').replace(INSIDE_AN_AMOUNT, '\u00a0')}
+                {inLines(value)}
               </Text>
               {caption ? <Small>{caption}</Small> : null}
             </View>
@@ -65,7 +68,7 @@ export function SheetPreview({ sheet, notes }: { sheet: SummarySheet; notes: She
                   weight={row === 0 ? 'semibold' : 'regular'}
                   style={{ flex: [7, 5, 4, 2.5][column], textAlign: column === 0 ? 'left' : 'right' }}
                 >
-                  {cell}
+                  {column === 0 ? cell : inLines(cell)}
                 </Text>
               ))}
             </View>

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 54, paddingVertical: 4 },
   words: { flexShrink: 1, paddingVertical: 8 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, paddingVertical: 4 },
   grow: { flex: 1 },
   button: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   group: { paddingVertical: 0 },
