@@ -62,28 +62,6 @@ function Running({ environment, launched }: { environment: Environment; launched
   );
 }
 
-function Launch({
-  environment,
-  launched,
-  retry,
-}: {
-  environment: Environment;
-  launched: Launched | StorageError;
-  retry(): void;
-}): ReactElement {
-  if (!(launched instanceof StorageError)) return <Running environment={environment} launched={launched} />;
-
-  return (
-    <Ground>
-      <Fault
-        fault={isOutOfSpace(launched) ? 'space' : launched.fault}
-        cause={launched.message}
-        onRetry={retry}
-      />
-    </Ground>
-  );
-}
-
 /** What no data decides is set up while the database opens. */
 export function App({ environment }: { environment: Environment }): ReactElement {
   const [launched, setLaunched] = useState<Launched | StorageError | null>(null);
@@ -95,7 +73,17 @@ export function App({ environment }: { environment: Environment }): ReactElement
     <LocaleProvider>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <InputRoot>
-          {launched && <Launch environment={environment} launched={launched} retry={retry} />}
+          {launched instanceof StorageError ? (
+            <Ground>
+              <Fault
+                fault={isOutOfSpace(launched) ? 'space' : launched.fault}
+                cause={launched.message}
+                onRetry={retry}
+              />
+            </Ground>
+          ) : (
+            launched && <Running environment={environment} launched={launched} />
+          )}
         </InputRoot>
       </SafeAreaProvider>
     </LocaleProvider>

@@ -79,9 +79,9 @@ export function HistoryScreen({ route: { params } }: { route: { params?: { month
           )}
         </TabTitle>
         {!blank && <SearchField text={typed} onChange={type} />}
-        {search && found ? (
-          <Text role="status" size="caption" tone="muted" style={styles.count}>
-            {t('common.entries', { count: found })}
+        {view?.search && items?.length ? (
+          <Text role={found ? 'status' : undefined} size="caption" tone="muted" style={styles.count}>
+            {found ? t('common.entries', { count: found }) : '\u00a0'}
           </Text>
         ) : null}
       </View>

@@ -21,7 +21,6 @@ export function SettingsScreen({ route }: { route: { params?: { show: 'health' }
       <BodySettings />
       <SectionLabel title={t('settings.app')} />
       <AppSettings />
-
       <SectionLabel title={t('settings.theme')} />
       <ThemePicker />
       {link && <HealthSettings link={link} cue={route.params} />}

@@ -1,6 +1,5 @@
 export const FONTS = {
   regular: 'Inter_400Regular',
-
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;

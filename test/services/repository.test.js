@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { daysIn, fromIsoDate, startOf } from '@/domain/days';
 import { findInNote, LONGEST_SEARCH } from '@/domain/search';

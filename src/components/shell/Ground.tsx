@@ -30,6 +30,5 @@ export function Ground({
 
 const styles = StyleSheet.create({
   ground: { flex: 1 },
-
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

@@ -166,5 +166,9 @@ export function useMonths(
 }
 
 export function useEntryCount(filter: EntryFilter | undefined): number | undefined {
-  return useReading(['count', filter], filter && ((repository) => repository.countMeasurements(filter))).data;
+  const { data, isPlaceholderData } = useReading(
+    ['count', filter],
+    filter && ((repository) => repository.countMeasurements(filter)),
+  );
+  return isPlaceholderData ? undefined : data;
 }

@@ -15,7 +15,7 @@ export const COMPANION_PLOT = { top: 246, bottom: 298 };
 export const HEIGHT_WITH_COMPANION = 320;
 
 /** Of the font size. Inter's digits are a little narrower. */
-export const CHARACTER_WIDTH = 0.6;
+const CHARACTER_WIDTH = 0.6;
 export const LABEL_GAP = 8;
 export const ROOM_FOR_A_DOT = 7;
 
