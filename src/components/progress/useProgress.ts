@@ -40,6 +40,8 @@ export function useProgress(metric: Metric, frame: Timeframe): ProgressState {
   const { today } = calendar;
   const fromStore = isHealthMetric(metric);
   const body = useBodySource(metric, frame);
+  // All alone grows with the years, so it is read while the first chart is being looked at.
+  useBodySource(metric, body.data && !body.isFetching ? { period: 'All' } : undefined);
   const stored = fromStore ? undefined : body.data;
 
   // A body metric's last chart stays while the next is read, so what is drawn under it follows that one's dates.

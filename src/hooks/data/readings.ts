@@ -63,11 +63,12 @@ export async function readBodySource(
   return { metric, frame, firstDay, readings: { days, newest: readingOf(last, field) } };
 }
 
-export function useBodySource(metric: Metric, frame: Timeframe): UseQueryResult<BodySource> {
+export function useBodySource(metric: Metric, frame: Timeframe | undefined): UseQueryResult<BodySource> {
   const { field } = METRICS[metric];
   return useReading(
     ['chart', metric, frame],
     field &&
+      frame &&
       (async (repository, today) => {
         const source = await readBodySource(repository, { metric, field, frame }, today);
         const days = rangeOf(frame, today, source.firstDay);
